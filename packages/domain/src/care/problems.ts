@@ -1,0 +1,3 @@
+export const careProblems = {
+  linkCodeInvalid: 'Code invalid or expired',
+} as const;

@@ -1,0 +1,5 @@
+export * from './medicine';
+export * from './occurrence';
+export * from './problems';
+export * from './schedule';
+export * from './stock-change';

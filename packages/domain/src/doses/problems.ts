@@ -1,0 +1,3 @@
+export const doseProblems = {
+  endBeforeStart: 'The end date is before the start date',
+} as const;

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, recordFields } from '../common';
+
+/** A count or a refill. What is left is worked out from these and the doses taken since. */
+export const stockChangeSchema = z.object({
+  ...recordFields,
+  medicineId: idSchema,
+  kind: z.enum(['count', 'refill']),
+  amount: z.number().min(0),
+  at: instantSchema,
+});
+export type StockChange = z.infer<typeof stockChangeSchema>;

@@ -1,0 +1,3 @@
+export const readingProblems = {
+  systolicNotAboveDiastolic: 'Systolic must exceed diastolic',
+} as const;

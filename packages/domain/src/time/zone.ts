@@ -1,0 +1,117 @@
+import {
+  dateOfDayNumber,
+  dayNumber,
+  minuteOfDay,
+  shiftDays,
+  timeOfMinute,
+  type LocalDate,
+  type LocalTime,
+} from './calendar';
+import { DAY, MINUTE, type Instant, type Span } from './durations';
+
+/** A time zone, as the milliseconds that its wall clock is ahead of UTC at an instant. */
+export type Zone = (instant: Instant) => number;
+
+/** Offsets are looked up a week at a time; no zone changes twice within one. */
+const BLOCK = 7 * DAY;
+
+interface Block {
+  before: number;
+  changesAt: Instant;
+  after: number;
+}
+
+const zones = new Map<string, Zone>();
+
+/**
+ * The zone with an IANA name; throws a RangeError for an unknown one.
+ *
+ * It reads numeric clock fields, which Hermes formats for any zone. Hermes lacks the `longOffset`
+ * name that zone libraries rely on, and its `Date` keeps the zone that it started in.
+ */
+export function namedZone(name: string): Zone {
+  const key = name.toLowerCase();
+  let zone = zones.get(key);
+  if (!zone) zones.set(key, (zone = cachedByBlock(offsetReader(name))));
+  return zone;
+}
+
+export function isZoneName(name: string): boolean {
+  try {
+    namedZone(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function offsetReader(timeZone: string): Zone {
+  const clock = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return instant => {
+    const fields = clock.format(instant).match(/\d+/g) ?? [];
+    const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
+  };
+}
+
+function cachedByBlock(read: Zone): Zone {
+  const blocks = new Map<number, Block>();
+  return instant => {
+    const index = Math.floor(instant / BLOCK);
+    let block = blocks.get(index);
+    if (!block) blocks.set(index, (block = readBlock(read, index * BLOCK)));
+    return instant < block.changesAt ? block.before : block.after;
+  };
+}
+
+function readBlock(read: Zone, start: Instant): Block {
+  let [early, late] = [start, start + BLOCK];
+  const [before, after] = [read(early), read(late)];
+  while (before !== after && late - early > MINUTE) {
+    const middle = early + Math.floor((late - early) / 2 / MINUTE) * MINUTE;
+    if (read(middle) === before) early = middle;
+    else late = middle;
+  }
+  return { before, changesAt: late, after };
+}
+
+/** The local day as a `dayNumber`; far cheaper than `localDateOf` in a loop over samples. */
+export const localDayOf = (instant: Instant, zone: Zone): number =>
+  Math.floor((instant + zone(instant)) / DAY);
+
+export const localDateOf = (instant: Instant, zone: Zone): LocalDate =>
+  dateOfDayNumber(localDayOf(instant, zone));
+
+/** Minutes since local midnight, by the wall clock. */
+export const localMinuteOf = (instant: Instant, zone: Zone): number =>
+  Math.floor(((((instant + zone(instant)) % DAY) + DAY) % DAY) / MINUTE);
+
+export const localTimeOf = (instant: Instant, zone: Zone): LocalTime =>
+  timeOfMinute(localMinuteOf(instant, zone));
+
+/**
+ * When the wall clock shows `time` on `date`. A time shown twice means the first; a time that the
+ * clock jumps over is read with the offset from before the jump.
+ */
+export function instantOf(date: LocalDate, time: LocalTime, zone: Zone): Instant {
+  const wall = dayNumber(date) * DAY + minuteOfDay(time) * MINUTE;
+  for (const probe of [wall - DAY, wall, wall + DAY]) {
+    const offset = zone(probe);
+    if (zone(wall - offset) === offset) return wall - offset;
+  }
+  return wall - zone(wall - DAY);
+}
+
+/** From the start of `first` to the end of `last`. */
+export const spanOfDates = (first: LocalDate, last: LocalDate, zone: Zone): Span => ({
+  from: instantOf(first, '00:00', zone),
+  to: instantOf(shiftDays(last, 1), '00:00', zone),
+});
