@@ -1,0 +1,5 @@
+import type { HealthSync } from '../health-sync';
+
+export function createNativeHealthSync(): HealthSync {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Reminders } from '../reminders';
+
+export function createNativeReminders(): Reminders {
+  return { showNotice: () => Promise.resolve(), onOpen: () => () => undefined };
+}
