@@ -1,0 +1,32 @@
+import { startHealthImport } from '../features/connections/start';
+import { startPush } from '../features/notes/start';
+import { startReminders } from '../features/reminders/start';
+import { startCareCache } from '../features/roster/start';
+import type { Ports } from '../platform/ports';
+import { createServices } from '../services/create-services';
+import { CrashNet } from './CrashNet';
+import { followLinks } from './links';
+import { Providers } from './Providers';
+import { RootStack } from './RootStack';
+
+/**
+ * Builds the app on the given outside world. Background work starts here and not in a component,
+ * because the system may wake the app for a notification's button without mounting any screen.
+ */
+export function createApp(ports: Ports) {
+  const services = createServices(ports);
+  for (const start of [startReminders, startPush, startCareCache, startHealthImport])
+    start(services);
+  const openWaitingLink = followLinks(ports);
+
+  function Root() {
+    return (
+      <Providers services={services}>
+        <CrashNet>
+          <RootStack onReady={openWaitingLink} />
+        </CrashNet>
+      </Providers>
+    );
+  }
+  return { Root, services };
+}

@@ -1,0 +1,59 @@
+import { getActionFromState, getStateFromPath } from '@react-navigation/native';
+import { navigationRoot } from '../navigation/navigation-ref';
+import type { Ports } from '../platform/ports';
+
+const SCHEME = 'daykeel://';
+
+const PATHS = {
+  screens: {
+    Home: {
+      screens: {
+        Today: 'today',
+        Medicines: 'medicines',
+        CareTeam: 'care-team',
+        Roster: 'patients',
+      },
+    },
+    Connections: 'connections',
+    LogReading: 'log/:type?',
+    MedicineDetail: 'medicines/:medicineId',
+    MissedItems: 'missed',
+    NoteDetail: 'notes/:noteId',
+    PatientDetail: 'patients/:patientId',
+    Privacy: 'privacy',
+    ReminderCheck: 'reminder-check',
+  },
+};
+
+/**
+ * Opens the `daykeel://` links that browsers and notifications send. A link that arrives before
+ * the signed-in screens exist waits: call the result whenever they appear.
+ */
+export function followLinks({ device, reminders }: Ports): () => void {
+  let waiting: string | null = null;
+
+  function openWaiting() {
+    const reachable = navigationRoot.isReady()
+      ? navigationRoot.getRootState()?.routeNames
+      : undefined;
+    if (waiting === null || !reachable?.includes('Home')) return;
+    const state = getStateFromPath<ReactNavigation.RootParamList>(
+      waiting.slice(SCHEME.length),
+      PATHS,
+    );
+    waiting = null;
+    const action =
+      state && reachable.includes(state.routes[0]?.name ?? '') && getActionFromState(state, PATHS);
+    if (action) navigationRoot.dispatch(action);
+  }
+
+  function receive(link: string | null) {
+    if (link?.startsWith(SCHEME)) waiting = link;
+    openWaiting();
+  }
+
+  device.onLink(receive);
+  reminders.onOpen(receive);
+  void device.launchLink().then(receive);
+  return openWaiting;
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { size, space, useLook } from '../theme';
+import { Column, Row } from './Layout';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+export interface PageHeaderProps {
+  title: string;
+  /** A quiet line with the title, such as the date. */
+  subtitle?: string;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+}
+
+export function TitleHeader({ title, subtitle, actions }: PageHeaderProps) {
+  return (
+    <Row wrap justify="space-between" style={styles.header}>
+      <Column style={styles.title}>
+        {subtitle ? (
+          <Text variant="subtitle" color="quiet">
+            {subtitle}
+          </Text>
+        ) : null}
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+      </Column>
+      <Row wrap style={styles.title}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+export function BackHeader({ title, subtitle, actions }: PageHeaderProps) {
+  const { t } = useTranslation();
+  const { largeText } = useLook();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.header}>
+      <RoundButton
+        icon={ChevronLeft}
+        label={t('back')}
+        directional
+        onPress={() => navigation.goBack()}
+      />
+      <Column fill>
+        {title ? (
+          <Text variant="bar" role="heading" centered={!largeText}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="subtitle" color="quiet" centered={!largeText}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row justify="flex-end" style={!largeText && styles.balance}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
+  title: { maxWidth: '100%' },
+  balance: { minWidth: size.touch },
+});

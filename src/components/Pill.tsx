@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { radius, size, space, tintOf, useLook, type Tone } from '../theme';
+import { Glyph } from './Glyph';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A status in a word or two. */
+export function Pill({
+  label,
+  tone = 'quiet',
+  icon,
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}) {
+  const { colors } = useLook();
+  return (
+    <Row
+      gap="xs"
+      style={{
+        maxWidth: '100%',
+        paddingHorizontal: space.sm,
+        paddingVertical: space.xxs,
+        borderRadius: radius.field,
+        backgroundColor: colors[tintOf(tone)],
+      }}
+    >
+      {icon && <Glyph icon={icon} color={tone} size={size.iconSmall} />}
+      <Text variant="caption" weight="SemiBold" color={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}

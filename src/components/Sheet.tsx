@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motion, radius, size, space, themedStyles } from '../theme';
+import { Directed, Row } from './Layout';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A dialog that rises from the bottom edge, shown for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Directed style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Animated.View entering={FadeInDown.duration(motion.quick)} style={styles.sheet}>
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="section" role="heading">
+                {title}
+              </Text>
+              <RoundButton icon={X} label={t('close')} onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.lg }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Directed>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.readableWidth,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { padding: space.lg, paddingBottom: space.sm },
+  body: { gap: space.md, paddingHorizontal: space.lg },
+}));
