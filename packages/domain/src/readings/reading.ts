@@ -1,18 +1,10 @@
 import { z } from 'zod';
 import { derivedId, idSchema, instantSchema, recordFields, textSchema } from '../common';
-
-export const READING_TYPES = [
-  'bp',
-  'pulse',
-  'glucose',
-  'weight',
-  'heart_rate',
-  'steps',
-  'sleep',
-  'spo2',
-  'temperature',
-] as const;
-export type ReadingType = (typeof READING_TYPES)[number];
+import { MINUTE, type Instant } from '../time';
+import { measurementProblems } from './bounds';
+import { readingProblems } from './problems';
+import { READING_TYPES } from './reading-types';
+import { readUnit, STORED_UNITS, toStored } from './units';
 
 export const READING_SOURCES = ['manual', 'photo', 'health_connect', 'wearable', 'file'] as const;
 export type ReadingSource = (typeof READING_SOURCES)[number];
@@ -20,20 +12,9 @@ export type ReadingSource = (typeof READING_SOURCES)[number];
 export const MEAL_TAGS = ['fasting', 'before_meal', 'after_meal', 'bedtime'] as const;
 export type MealTag = (typeof MEAL_TAGS)[number];
 
-/** The unit that each type is stored and sent in. */
-export const STORED_UNITS = {
-  bp: 'mmHg',
-  pulse: 'bpm',
-  glucose: 'mg/dL',
-  weight: 'kg',
-  heart_rate: 'bpm',
-  steps: 'steps',
-  sleep: 'min',
-  spo2: '%',
-  temperature: '°C',
-} as const satisfies Record<ReadingType, string>;
+export const READING_NOTE_LENGTH = 1000;
 
-export const readingSchema = z.object({
+const sentReadingSchema = z.object({
   ...recordFields,
   type: z.enum(READING_TYPES),
   value1: z.number(),
@@ -45,7 +26,7 @@ export const readingSchema = z.object({
   source: z.enum(READING_SOURCES),
   externalId: textSchema(200).nullish(),
   photoUri: textSchema(200).nullish(),
-  note: textSchema(1000).nullish(),
+  note: textSchema(READING_NOTE_LENGTH).nullish(),
   mealTag: z.enum(MEAL_TAGS).nullish(),
   /**
    * For sleep, the minutes from going to bed until `takenAt`; without it, `value1`.
@@ -59,7 +40,34 @@ export const readingSchema = z.object({
   /** The file import that brought it, so that the import can be undone. */
   importId: idSchema.nullish(),
 });
-export type Reading = z.infer<typeof readingSchema>;
+export type Reading = z.infer<typeof sentReadingSchema>;
+
+function checkValues(reading: Reading, context: z.RefinementCtx): void {
+  const unit = readUnit(reading.type, reading.unit);
+  const problems = unit
+    ? measurementProblems(reading, unit)
+    : { unit: readingProblems.unknownUnit };
+  for (const [field, message] of Object.entries(problems)) {
+    if (message) context.addIssue({ code: 'custom', path: [field], message });
+  }
+}
+
+function inStoredUnit(reading: Reading): Reading {
+  const { type, value1, value2 } = reading;
+  const unit = readUnit(type, reading.unit);
+  if (!unit) return reading;
+  const stored = { ...reading, unit: STORED_UNITS[type], value1: toStored(value1, unit) };
+  return value2 == null ? stored : { ...stored, value2: toStored(value2, unit) };
+}
+
+/** Checks the values in the unit that they came in, and yields them in the stored unit. */
+export const readingSchema = sentReadingSchema.superRefine(checkValues).overwrite(inStoredUnit);
+
+const CLOCK_LEEWAY = 5 * MINUTE;
+
+/** Whether a reading's time is further ahead of `now` than two clocks commonly differ. */
+export const isTakenInFuture = (takenAt: string, now: Instant): boolean =>
+  Date.parse(takenAt) > now + CLOCK_LEEWAY;
 
 export const importedReadingId = (patientId: string, externalId: string): string =>
   derivedId('reading', patientId, externalId);

@@ -1,5 +1,6 @@
 import type { Instant } from '../time';
-import type { Reading, ReadingType } from './reading';
+import type { Reading } from './reading';
+import type { ReadingType } from './reading-types';
 
 /** What a sample has beside its time and value. */
 export type SampleDetail = Pick<Reading, 'source'> &

@@ -1,0 +1,59 @@
+import type { UnitChoices } from '../account';
+import { firstQuantityOf, measurementProblems, VALID_BOUNDS, type Quantity } from './bounds';
+import type { Measurement, ReadingType } from './reading-types';
+import { readTypedQuantity } from './typed-quantity';
+import { STORED_UNITS, unitOf, type ReadingUnit } from './units';
+
+export type NumberFieldName = 'value1' | 'value2' | 'pulse';
+
+export interface NumberField {
+  name: NumberFieldName;
+  quantity: Quantity;
+  unit: ReadingUnit;
+  optional?: boolean;
+}
+
+/** The numbers that are typed for a reading, in the order that a device shows them. */
+export function numberFieldsOf(type: ReadingType, units: UnitChoices): NumberField[] {
+  const unit = unitOf(type, units);
+  const first: NumberField = { name: 'value1', quantity: firstQuantityOf(type), unit };
+  if (type !== 'bp') return [first];
+  return [
+    first,
+    { name: 'value2', quantity: 'diastolic', unit },
+    { name: 'pulse', quantity: 'pulse', unit: STORED_UNITS.pulse, optional: true },
+  ];
+}
+
+/** Whether a whole-number field holds a valid value that one more digit could only spoil. */
+export function isFullyTyped(text: string, { quantity, unit }: NumberField): boolean {
+  const { value } = readTypedQuantity(text, quantity, unit);
+  return value !== undefined && value * 10 > VALID_BOUNDS[quantity].max;
+}
+
+interface TypedNumbers {
+  /** In stored units; absent until they make a valid reading. */
+  values?: Omit<Measurement, 'type'>;
+  pulse?: number;
+  problems: Partial<Record<NumberFieldName, string>>;
+}
+
+export function readTypedNumbers(
+  type: ReadingType,
+  typed: Record<NumberFieldName, string>,
+  units: UnitChoices,
+  before: Partial<Record<NumberFieldName, number | null>> = {},
+): TypedNumbers {
+  const numbers: Partial<Record<NumberFieldName, number>> = {};
+  const problems: TypedNumbers['problems'] = {};
+  for (const { name, quantity, unit, optional } of numberFieldsOf(type, units)) {
+    if (optional && typed[name].trim() === '') continue;
+    const { value, problem } = readTypedQuantity(typed[name], quantity, unit, before[name]);
+    numbers[name] = value;
+    problems[name] = problem;
+  }
+  const { value1, value2 = null, pulse } = numbers;
+  if (value1 === undefined || problems.value2) return { pulse, problems };
+  problems.value1 = measurementProblems({ type, value1, value2 }, STORED_UNITS[type]).value1;
+  return { values: problems.value1 ? undefined : { value1, value2 }, pulse, problems };
+}
