@@ -1,1 +1,4 @@
 export * from './goal';
+export * from './period';
+export * from './sleep';
+export * from './steps';
