@@ -1,5 +1,17 @@
+export * from './adherence';
+export * from './answers';
+export * from './dose';
+export * from './dose-lists';
+export * from './generator';
+export * from './last-taken';
 export * from './medicine';
+export * from './medicine-changes';
+export * from './medicine-edits';
 export * from './occurrence';
+export * from './plain-records';
 export * from './problems';
+export { isPaused, lastDateOf, latestRevision, timingOf } from './revisions';
 export * from './schedule';
+export * from './schedule-edits';
 export * from './stock-change';
+export * from './supply';

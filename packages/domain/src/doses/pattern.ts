@@ -1,0 +1,112 @@
+import {
+  dateOfDayNumber,
+  DAY,
+  dayNumber,
+  HOUR,
+  instantOf,
+  localDayOf,
+  namedZone,
+  type Instant,
+  type LocalDate,
+  type Span,
+  type Zone,
+} from '../time';
+import { clockPosition } from './dose';
+import { lastDateOf } from './revisions';
+import type { Revision, Timing } from './schedule';
+
+/** A dose as one revision alone would have it. */
+export interface PlannedDose {
+  position: string;
+  dueAt: Instant;
+  amount: number | null | undefined;
+  revision: Revision;
+  optional: boolean;
+}
+
+const dates = new Map<number, LocalDate>();
+
+/** Writing a date costs more than the rest of a dose, and every patient has the same few. */
+export function rememberedDate(day: number): LocalDate {
+  let date = dates.get(day);
+  if (!date) dates.set(day, (date = dateOfDayNumber(day)));
+  return date;
+}
+
+export const clockOf = (timing: Timing, patientZone: Zone): Zone =>
+  timing.homeZone ? namedZone(timing.homeZone) : patientZone;
+
+function isMonthDay(day: number, monthDays: readonly number[]): boolean {
+  const dayOfMonth = new Date(day * DAY).getUTCDate();
+  const endsMonth = new Date((day + 1) * DAY).getUTCDate() === 1;
+  return monthDays.some(wanted => wanted === dayOfMonth || (endsMonth && wanted > dayOfMonth));
+}
+
+/** Day 0 was a Thursday. */
+const weekdayOfDay = (day: number) => ((((day + 3) % 7) + 7) % 7) + 1;
+
+/** Tells whether a `dayNumber` has doses. */
+export function dayFilter(timing: Timing): (day: number) => boolean {
+  const { weekdays, cycle, monthDays } = timing;
+  const lastDate = lastDateOf(timing);
+  const [first, last] = [dayNumber(timing.startDate), lastDate ? dayNumber(lastDate) : Infinity];
+  return day =>
+    day >= first &&
+    day <= last &&
+    weekdays.includes(weekdayOfDay(day)) &&
+    (!cycle || (day - first) % (cycle.on + cycle.off) < cycle.on) &&
+    (!monthDays || isMonthDay(day, monthDays));
+}
+
+export function taperAmount({ steps, startDate }: Timing, day: number): number | undefined {
+  if (!steps) return undefined;
+  let stepEnd = dayNumber(startDate);
+  for (const step of steps) {
+    stepEnd += step.days;
+    if (day < stepEnd) return step.amount;
+  }
+  return undefined;
+}
+
+/** The moment from which an every-so-many-hours timing counts. */
+export const intervalStart = (timing: Timing, zone: Zone): Instant =>
+  instantOf(timing.startDate, timing.times[0]?.time ?? '00:00', clockOf(timing, zone));
+
+export const firstIntervalDose = (revision: Revision, zone: Zone) =>
+  revision.firstDose
+    ? { at: Date.parse(revision.firstDose.at), number: revision.firstDose.number }
+    : { at: intervalStart(revision, zone), number: 0 };
+
+/** What a revision asks for on the days that the span touches, earliest first. */
+export function patternDoses(revision: Revision, span: Span, patientZone: Zone): PlannedDose[] {
+  if (revision.paused) return [];
+  const zone = clockOf(revision, patientZone);
+  const hasDoses = dayFilter(revision);
+  const notBefore = revision.notBefore ? Date.parse(revision.notBefore) : -Infinity;
+  const doses: PlannedDose[] = [];
+  const add = (position: string, dueAt: Instant, day: number, ownAmount?: number | null) => {
+    const amount = taperAmount(revision, day) ?? ownAmount ?? revision.amount;
+    if (dueAt >= notBefore) doses.push({ position, dueAt, amount, revision, optional: false });
+  };
+
+  if (revision.everyHours) {
+    const [first, gap] = [firstIntervalDose(revision, patientZone), revision.everyHours * HOUR];
+    const skipped = Math.max(0, Math.ceil((span.from - first.at) / gap));
+    for (let count = skipped; first.at + count * gap < span.to; count++) {
+      const dueAt = first.at + count * gap;
+      const day = localDayOf(dueAt, zone);
+      if (hasDoses(day)) add(`#${first.number + count}`, dueAt, day, revision.times[0]?.amount);
+    }
+    return doses;
+  }
+
+  const lastDay = localDayOf(span.to, zone);
+  for (let day = localDayOf(span.from, zone); day <= lastDay; day++) {
+    if (!hasDoses(day)) continue;
+    const date = rememberedDate(day);
+    for (const { time, slot, amount } of revision.times) {
+      add(clockPosition(date, slot), instantOf(date, time, zone), day, amount);
+    }
+  }
+  return doses;
+}
