@@ -1,0 +1,1 @@
+"""The network that finds digits, and how it is taught."""

@@ -1,0 +1,1 @@
+"""Draws labelled scenes of measuring devices. No photograph is used."""
