@@ -1,2 +1,3 @@
 export * from './problems';
+export * from './sign-in';
 export * from './user';

@@ -27,6 +27,12 @@ export const unitChoicesSchema = z.object({
 });
 export type UnitChoices = z.infer<typeof unitChoicesSchema>;
 
+export const DEFAULT_UNITS: UnitChoices = {
+  glucoseUnit: 'mg/dL',
+  weightUnit: 'kg',
+  temperatureUnit: '°C',
+};
+
 export const userSchema = z.object({
   id: idSchema,
   role: z.enum(ROLES),
@@ -34,11 +40,12 @@ export const userSchema = z.object({
   email: emailSchema,
   language: z.enum(LANGUAGES),
   ...unitChoicesSchema.shape,
+  hasPassword: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
 export const profileChangeSchema = userSchema
-  .omit({ id: true, role: true, email: true, createdAt: true })
+  .omit({ id: true, role: true, email: true, hasPassword: true, createdAt: true })
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

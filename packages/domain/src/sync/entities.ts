@@ -27,6 +27,8 @@ export interface Tombstone {
   id: string;
   updatedAt: string;
   deleted: true;
+  /** It went with a whole import or connection, so importing again may bring it back. */
+  withdrawn?: boolean;
 }
 
 export type RecordChange<E extends Entity = Entity> = {
@@ -38,5 +40,5 @@ export type Draft<E extends WritableEntity> = Omit<Records[E], 'updatedAt'>;
 
 /** One thing that a person's action does: saves the record or, with `remove`, deletes it. */
 export type Edit<E extends WritableEntity = WritableEntity> = {
-  [K in E]: { entity: K; record: Draft<K>; remove?: boolean };
+  [K in E]: { entity: K; record: Draft<K>; remove?: boolean; withdrawn?: boolean };
 }[E];

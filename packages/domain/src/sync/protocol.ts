@@ -3,7 +3,11 @@ import type { RecordChange, WritableEntity } from './entities';
 
 export const MAX_SYNC_CHANGES = 500;
 
-export type SentChange = RecordChange<WritableEntity> & { changeId: string };
+export type SentChange = RecordChange<WritableEntity> & {
+  changeId: string;
+  /** An Undo or a resend: unlike an import, it may bring back a deleted reading. */
+  restore?: boolean;
+};
 
 export interface SyncRequest {
   deviceId: string;

@@ -1,0 +1,5 @@
+import type { Settings } from '../settings';
+
+export type AssistantModel = object;
+
+export const createAssistantModel = (_settings: Settings): AssistantModel | null => null;

@@ -1,0 +1,26 @@
+import type { Role, User } from '@daykeel/domain';
+import { createParamDecorator, SetMetadata, type ExecutionContext } from '@nestjs/common';
+import type { Request } from 'express';
+
+/** Who is asking, and from which session. */
+export interface Caller extends Omit<User, 'createdAt' | 'hasPassword'> {
+  sessionId: string;
+}
+
+export interface CallerRequest extends Request {
+  caller?: Caller;
+}
+
+export const IS_PUBLIC = Symbol('public');
+export const ALLOWED_ROLES = Symbol('roles');
+
+/** Every route without this needs a session. */
+export const Public = () => SetMetadata(IS_PUBLIC, true);
+
+/** Other roles get 403. */
+export const Roles = (...roles: Role[]) => SetMetadata(ALLOWED_ROLES, roles);
+
+export const CurrentUser = createParamDecorator(
+  (_data: unknown, context: ExecutionContext) =>
+    context.switchToHttp().getRequest<CallerRequest>().caller,
+);

@@ -1,0 +1,39 @@
+import { SECOND } from '@daykeel/domain';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { DataSource, type DataSourceOptions } from 'typeorm';
+import type { Settings } from '../settings';
+import { migrations } from './migrations';
+import { withSchemaLock } from './schema-lock';
+
+const optionsFor = (url: string, poolSize?: number): DataSourceOptions => ({
+  type: 'postgres',
+  url,
+  poolSize,
+  migrations,
+  applicationName: 'daykeel',
+  connectTimeoutMS: 10 * SECOND,
+  installExtensions: false,
+  parseInt8: true,
+});
+
+async function openMigrated(options: DataSourceOptions): Promise<DataSource> {
+  const database = await new DataSource(options).initialize();
+  try {
+    await withSchemaLock(database, () => database.runMigrations({ transaction: 'all' }));
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}
+
+/** A migrated connection, for commands that run without the server. */
+export const openDatabase = (url: string) => openMigrated(optionsFor(url));
+
+export function databaseModule(settings: Settings) {
+  const options = optionsFor(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  return TypeOrmModule.forRootAsync({
+    useFactory: () => ({ ...options, autoLoadEntities: true, toRetry: () => false }),
+    dataSourceFactory: (withEntities = options) => openMigrated(withEntities),
+  });
+}

@@ -1,0 +1,5 @@
+import assistant from './assistant.json';
+import mail from './mail.json';
+import report from './report.json';
+
+export const en = { assistant, mail, report };

@@ -1,0 +1,3 @@
+export type PhotoReader = object;
+
+export const createPhotoReader = (): PhotoReader => ({});
