@@ -51,6 +51,9 @@ export type EnteredReading = Pick<
   'type' | 'value1' | 'value2' | 'unit' | 'takenAt' | 'note' | 'mealTag' | 'spanMinutes'
 >;
 
+/** The reading and, after a blood pressure, the pulse that was typed with it. */
+export type EnteredReadings = [EnteredReading, ...EnteredReading[]];
+
 export interface EntryContext {
   type: ReadingType;
   units: UnitChoices;
@@ -114,9 +117,9 @@ function readSleep(
   return { values: { value1: minutes, spanMinutes: null }, problems: { bedTime: problem } };
 }
 
-/** Yields the reading that the form describes and, after a blood pressure, the pulse typed with it. */
+/** Checks the form's text and yields its readings in stored units. */
 export const readingEntrySchema = (context: EntryContext) =>
-  entrySchema.transform((entry, issues): [EnteredReading, ...EnteredReading[]] => {
+  entrySchema.transform((entry, issues): EnteredReadings => {
     const { type, units, original } = context;
     const now = context.now();
     const instant = entry.takenAt ?? now;

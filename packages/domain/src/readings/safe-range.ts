@@ -85,3 +85,13 @@ export const safeRangeSchema = (type: ReadingType) =>
         if (message) context.addIssue({ code: 'custom', path: [name], message });
       }
     });
+
+/** The shortest calendar day, when the clocks go forward. */
+const WHOLE_DAY_MINUTES = 23 * 60;
+
+/** The limits that judge a reading. A range for steps is for whole days, not an hour's count. */
+export const limitsFor = (
+  { type, spanMinutes }: { type: ReadingType; spanMinutes?: number | null },
+  ranges: RangeTable,
+): RangeLimits | undefined =>
+  type === 'steps' && (spanMinutes ?? Infinity) < WHOLE_DAY_MINUTES ? undefined : ranges[type];

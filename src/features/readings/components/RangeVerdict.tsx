@@ -1,0 +1,34 @@
+import { flagOf, limitsFor, partFlags, type Measurement } from '@daykeel/domain';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { FlagPill } from '../../../components/FlagPill';
+import { Column } from '../../../components/Layout';
+import { Pill } from '../../../components/Pill';
+import { useRanges } from '../hooks/use-ranges';
+
+/** Says of each number whether it is outside the patient's safe range. */
+export function RangeVerdict({ reading, pulse }: { reading: Measurement; pulse?: number }) {
+  const { t } = useTranslation('readings');
+  const ranges = useRanges();
+  const limits = limitsFor(reading, ranges);
+  if (!limits) return null;
+
+  const [first, second] = partFlags(reading, limits);
+  const parts = [
+    [reading.type === 'bp' ? 'systolic' : 'whole', first],
+    ['diastolic', second],
+    ['pulse', pulse === undefined ? 'normal' : flagOf({ value1: pulse }, ranges.pulse)],
+  ] as const;
+  const pills = parts.flatMap(([part, flag]) =>
+    flag === 'normal' ? (
+      []
+    ) : (
+      <FlagPill key={part} flag={flag} label={t(`verdict.${part}.${flag}`)} />
+    ),
+  );
+  return (
+    <Column gap="xs" align="center" aria-live="polite" style={{ alignSelf: 'stretch' }}>
+      {pills.length > 0 ? pills : <Pill tone="good" icon={Check} label={t('verdict.normal')} />}
+    </Column>
+  );
+}
