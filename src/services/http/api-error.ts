@@ -13,3 +13,9 @@ export class ApiError extends Error {
     this.fields = body.fields ?? {};
   }
 }
+
+const BAD_CONTENT = [400, 413, 415, 422];
+
+/** The server refused what was sent, and would refuse it again. */
+export const isRefusedContent = (error: unknown): error is ApiError =>
+  error instanceof ApiError && BAD_CONTENT.includes(error.status);

@@ -3,7 +3,9 @@ import type { StoreApi } from 'zustand';
 import type { Photo } from '../../platform/photo-picker';
 import type { KeyValueStore } from '../../platform/storage';
 import type { Unsubscribe } from '../../platform/subscription';
+import type { Imports } from '../records/imports';
 import type { PatientRecords } from '../records/patient-records';
+import type { Sync } from '../sync/sync';
 
 /** One person's data on this device. */
 export interface Account {
@@ -12,11 +14,8 @@ export interface Account {
   store: KeyValueStore;
   /** Empty for a doctor or caregiver. */
   records: PatientRecords;
-  sync: {
-    status: StoreApi<{ unsent: number; rejected: number; lastSyncAt: number | null }>;
-    /** Sends and pulls until nothing is left or the network fails. Never rejects. */
-    run(): Promise<void>;
-  };
+  imports: Imports;
+  sync: Sync;
   photos: {
     /** Keeps the photo, queues its upload and returns the `photoUri` for a record. */
     add(photo: Photo): string;
@@ -27,7 +26,7 @@ export interface Account {
 
 export type SessionState =
   | { status: 'starting'; account?: undefined }
-  /** The keychain or the store could not be read. Nothing is reset; `retry` tries again. */
+  /** The keychain or the store could not be read. Nothing is reset; `ready` tries again. */
   | { status: 'unreadable'; account?: undefined }
   /** After a 401 the account stays open, so that reminders and their Take go on. */
   | { status: 'signedOut'; account?: Account; reason?: 'expired' | 'deleted'; email?: string }
@@ -41,6 +40,8 @@ export interface Session {
   signIn(grant: { token: string; user: User }): Promise<void>;
   /** Ends the session and wipes this person's data from the device. */
   signOut(): Promise<void>;
+  /** Wipes the device after the server has deleted the account. */
+  forgetDeletedAccount(): Promise<void>;
   /** Takes effect at once, and reaches the server when it can. */
   changeProfile(change: ProfileChange): void;
   /** Calls `start` for each account that is opened, and what that returns just before it closes. */

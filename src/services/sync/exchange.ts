@@ -1,0 +1,143 @@
+import {
+  MAX_SYNC_CHANGES,
+  newId,
+  SECOND,
+  toIso,
+  type Entity,
+  type SyncRequest,
+  type SyncResponse,
+} from '@daykeel/domain';
+import type { AxiosInstance } from 'axios';
+import type { Clock } from '../../platform/clock';
+import type { KeyValueStore } from '../../platform/storage';
+import { ApiError, isRefusedContent } from '../http/api-error';
+import type { Ledger } from '../records/ledger';
+import { inSlices } from '../slices';
+import { storedValue } from '../stored-value';
+import { nextBatch, type Batch } from './batch';
+import { queueEverything } from './resend';
+import type { SyncStatus } from './sync';
+import { readReply } from './take-reply';
+
+/** While history streams in, screens are told of it this often. */
+const HISTORY_REFRESH = 2 * SECOND;
+const NOTHING: Batch = { changes: [], samples: [] };
+
+interface Progress extends Pick<SyncStatus, 'lastSyncAt' | 'hasRecent'> {
+  cursor: string | null;
+  /** The first download's counts; null once it is complete. */
+  download: { received: number; remaining: number } | null;
+}
+
+export const syncProgress = storedValue<Progress>('sync/progress', {
+  cursor: null,
+  lastSyncAt: null,
+  hasRecent: false,
+  download: { received: 0, remaining: 0 },
+});
+const deviceIdValue = storedValue('sync/device', '');
+
+function progressAfter(before: Progress, reply: SyncResponse, now: number): Progress {
+  const { cursor, hasMore, remaining = 0 } = reply;
+  const received = (before.download?.received ?? 0) + reply.changes.length;
+  return {
+    cursor,
+    lastSyncAt: now,
+    hasRecent:
+      before.hasRecent || !hasMore || ('backfilling' in reply && reply.backfilling === true),
+    download: before.download && hasMore ? { received, remaining } : null,
+  };
+}
+
+/** A stamp that the server clamped comes back as a change, so only the others count as sent. */
+function newestStampHeld(batch: Batch, reply: SyncResponse): string {
+  const rejected = new Set(reply.results.flatMap(r => (r.status === 'rejected' ? r.changeId : [])));
+  const taken = batch.changes.filter(change => !rejected.has(change.changeId));
+  const held = new Map(
+    [...taken, ...reply.changes].map(({ record }) => [record.id, record.updatedAt]),
+  );
+  return [...held.values()].reduce((a, b) => (a > b ? a : b), toIso(0));
+}
+
+interface ExchangeParts {
+  api: AxiosInstance;
+  store: KeyValueStore;
+  clock: Clock;
+  ledger: Ledger;
+  signal: AbortSignal;
+  /** The server went back to a backup. */
+  onRestored(): void;
+}
+
+/** One round of POST /sync. The app may die between any two of its writes. */
+export function createExchange({ api, store, clock, ledger, signal, onRestored }: ExchangeParts) {
+  const [progress, deviceId] = [syncProgress(store), deviceIdValue(store)];
+  const unannounced = new Set<Entity>();
+  let announcedAt = 0;
+
+  async function post({ changes }: Batch): Promise<SyncResponse> {
+    if (!deviceId.getState()) deviceId.set(newId());
+    const { cursor } = progress.getState();
+    const request: SyncRequest = {
+      deviceId: deviceId.getState(),
+      timeZone: clock.timeZone(),
+      cursor,
+      changes,
+    };
+    const { data } = await api.post<SyncResponse | undefined>('/sync', request, { signal });
+    // A hotel's sign-in page answers every request with 200.
+    if (typeof data?.cursor !== 'string') {
+      throw new ApiError(0, { code: 'unreachable', message: 'The answer was not from the server' });
+    }
+    return data;
+  }
+
+  function announce() {
+    ledger.announce(unannounced);
+    unannounced.clear();
+    announcedAt = clock.now();
+  }
+
+  async function take(batch: Batch, reply: SyncResponse) {
+    const newest = Date.parse(newestStampHeld(batch, reply));
+    ledger.stamps.learn(Date.parse(reply.serverTime), clock.now(), newest);
+    if (reply.resend) {
+      await inSlices(queueEverything(ledger));
+      unannounced.add('safe_range');
+      onRestored();
+    }
+    const { file, settle } = readReply(ledger, batch, reply);
+    for (const { entity } of reply.changes) unannounced.add(entity);
+    await inSlices(file());
+    // The cursor is saved while the changes are still queued. It is how a restore that loses
+    // them gets noticed.
+    const { hasRecent } = progress.getState();
+    progress.set(progressAfter(progress.getState(), reply, clock.now()));
+    settle();
+    ledger.stamps.settle();
+    const streaming = hasRecent && reply.hasMore;
+    if (!streaming || Math.abs(clock.now() - announcedAt) > HISTORY_REFRESH) announce();
+  }
+
+  /** Says whether the server has more. A request refused whole is halved until the cause is alone. */
+  async function round(limit = MAX_SYNC_CHANGES): Promise<boolean> {
+    const batch = await inSlices(nextBatch(ledger, limit));
+    const [first, second] = batch.changes;
+    let reply: SyncResponse;
+    try {
+      reply = await post(batch);
+    } catch (error) {
+      if (!isRefusedContent(error) || !first) throw error;
+      if (second) return round(Math.ceil(batch.changes.length / 2));
+      const { code, message, fields } = error;
+      reply = await post(NOTHING);
+      reply.results = [
+        { changeId: first.changeId, status: 'rejected', error: { code, message, fields } },
+      ];
+    }
+    await take(batch, reply);
+    return reply.hasMore;
+  }
+
+  return { round, announce };
+}

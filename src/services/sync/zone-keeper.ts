@@ -1,0 +1,26 @@
+import { isZoneName, newId, toIso } from '@daykeel/domain';
+import type { Clock } from '../../platform/clock';
+import type { KeyValueStore } from '../../platform/storage';
+import type { PatientRecords } from '../records/patient-records';
+import { storedValue } from '../stored-value';
+
+const ownZone = storedValue<string | null>('sync/zone', null);
+
+/**
+ * Keeps the patient's timeline of zones. The first device starts it; after that only a device
+ * whose own zone changes adds to it, so a tablet left at home cannot flip it back.
+ * Call it only once the server's timeline has arrived.
+ */
+export function noteZone(records: PatientRecords, store: KeyValueStore, clock: Clock): void {
+  const [timeZone, before] = [clock.timeZone(), ownZone(store).getState()];
+  if (timeZone === before || !isZoneName(timeZone)) return;
+
+  const current = [...records.list('zone_change')]
+    .sort((a, b) => (a.since < b.since ? -1 : 1))
+    .pop();
+  if (!current || (before !== null && current.timeZone !== timeZone)) {
+    const since = toIso(Math.max(clock.now(), current ? Date.parse(current.since) + 1 : 0));
+    records.apply([{ entity: 'zone_change', record: { id: newId(), timeZone, since } }]);
+  }
+  ownZone(store).set(timeZone);
+}
