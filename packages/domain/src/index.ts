@@ -6,6 +6,7 @@ export * from './connections';
 export * from './doses';
 export * from './locale';
 export * from './readings';
+export * from './reminders';
 export * from './statistics';
 export * from './sync';
 export * from './time';

@@ -1,0 +1,3 @@
+export * from './planner';
+export * from './reminder';
+export * from './target';
