@@ -1,5 +1,5 @@
 import type { LocalDate } from '../time';
-import { isMedicineDose, type Dose } from './dose';
+import { isMedicineDose, type Dose, type DoseStatus } from './dose';
 
 export interface Adherence {
   taken: number;
@@ -19,6 +19,10 @@ export const countsForAdherence = (dose: Dose): boolean =>
 export function adherenceOf(doses: readonly Dose[]): Adherence {
   const counts = { taken: 0, skipped: 0, missed: 0, pending: 0 };
   for (const dose of doses) if (countsForAdherence(dose)) counts[dose.status]++;
+  return adherenceOfCounts(counts);
+}
+
+export function adherenceOfCounts(counts: Record<DoseStatus, number>): Adherence {
   const due = counts.taken + counts.skipped + counts.missed;
   return { ...counts, due, percent: due === 0 ? null : Math.floor((counts.taken * 100) / due) };
 }

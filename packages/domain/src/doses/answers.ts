@@ -1,7 +1,7 @@
 import { commonProblems, newId } from '../common';
 import type { Edit } from '../sync/entities';
 import { HOUR, toIso, type Instant } from '../time';
-import { MISSED_AFTER, occurrenceOf, type Dose } from './dose';
+import { isMissedAt, occurrenceOf, type Dose } from './dose';
 import type { Medicine } from './medicine';
 import type { Occurrence } from './occurrence';
 import { doseProblems } from './problems';
@@ -29,7 +29,7 @@ const answer = (dose: Dose, change: Partial<Occurrence>): Edit[] => [
   { entity: 'occurrence', record: { ...occurrenceOf(dose), ...change } },
 ];
 
-const isLate = (dose: Dose, now: Instant) => !dose.optional && now >= dose.dueAt + MISSED_AFTER;
+const isLate = (dose: Dose, now: Instant) => !dose.optional && isMissedAt(dose.dueAt, now);
 
 /** Records a missed dose as taken at a given time, or corrects the time of a taken one. */
 export function takeDoseAt(dose: Dose, takenAt: Instant, now: Instant): Edit[] {

@@ -2,7 +2,7 @@ import type { Reading } from '../readings';
 import type { Edit } from '../sync/entities';
 import { DAY, localDateOf, spanOfDates, type Instant, type LocalDate } from '../time';
 import { EARLY_AFTER, takeDoseAt } from './answers';
-import { MISSED_AFTER, withSchedules, type Dose, type DoseSource } from './dose';
+import { isMissedAt, withSchedules, type Dose, type DoseSource } from './dose';
 import { dosesIn } from './generator';
 import { nearestTo, widen } from './planned-doses';
 
@@ -32,8 +32,8 @@ export function dosesToday(source: DoseSource, now: Instant): Dose[] {
   const lingers = ({ dueAt, actedAt, asNeeded }: Dose) =>
     !asNeeded &&
     dueAt <= now &&
-    dueAt + MISSED_AFTER > day.from &&
-    (actedAt === null ? now < dueAt + MISSED_AFTER : actedAt >= day.from);
+    !isMissedAt(dueAt, day.from) &&
+    (actedAt === null ? !isMissedAt(dueAt, now) : actedAt >= day.from);
   return dosesIn(source, widen(day, DAY), now).filter(dose => dose.date === today || lingers(dose));
 }
 
@@ -66,7 +66,7 @@ export function taskForReading(
     ({ subjectType, readingType }) => subjectType === 'reading' && readingType === reading.type,
   );
   const tasks = dosesIn(ofType, { from: at - DAY, to: at + EARLY_AFTER + 1 }, now).filter(
-    task => task.date === date || at < task.dueAt + MISSED_AFTER,
+    task => task.date === date || !isMissedAt(task.dueAt, at),
   );
   const nearest = nearestTo(at, tasks);
   return nearest?.answer ? undefined : nearest;

@@ -6,6 +6,8 @@ import type { Schedule } from './schedule';
 
 export const MISSED_AFTER = 2 * HOUR;
 
+export const isMissedAt = (dueAt: Instant, now: Instant): boolean => now >= dueAt + MISSED_AFTER;
+
 /** One patient's records, wherever they are kept. */
 export interface DoseSource {
   /** Deleted medicines and archived schedules too: they hold history. */

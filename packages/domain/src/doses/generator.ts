@@ -1,5 +1,5 @@
 import { DAY, localDayOf, type Instant, type Span, type Zone } from '../time';
-import { doseKey, MISSED_AFTER, type Dose, type DoseSource } from './dose';
+import { doseKey, isMissedAt, type Dose, type DoseSource } from './dose';
 import type { Medicine } from './medicine';
 import { isAnswer, type Occurrence } from './occurrence';
 import { rememberedDate, type PlannedDose } from './pattern';
@@ -29,7 +29,7 @@ function openDose({ schedule, medicine, zone }: Subject, planned: PlannedDose, n
     strength: revision.strength ?? medicine?.strength ?? '',
     dueAt,
     date: rememberedDate(localDayOf(dueAt, zone)),
-    status: !optional && now >= dueAt + MISSED_AFTER ? 'missed' : 'pending',
+    status: !optional && isMissedAt(dueAt, now) ? 'missed' : 'pending',
     optional,
     asNeeded: false,
     actedAt: null,

@@ -1,4 +1,4 @@
-import { dosesIn, MISSED_AFTER, nextDose, withSchedules, type Dose } from '../doses';
+import { dosesIn, isMissedAt, nextDose, withSchedules, type Dose } from '../doses';
 import { DAY, MINUTE, type Instant } from '../time';
 import { planRefills } from './refills';
 import { groupByInstant, type DoseReminder, type PlanInput, type Reminder } from './reminder';
@@ -16,7 +16,7 @@ const MAX_FOLLOW_UPS = 14;
 const isOpen = (dose: Dose) => dose.status === 'pending' && !dose.optional;
 
 export function reminderAt(at: Instant, doses: Dose[]): DoseReminder {
-  const inTime = doses.filter(dose => at < dose.dueAt + MISSED_AFTER);
+  const inTime = doses.filter(dose => !isMissedAt(dose.dueAt, at));
   const about = inTime.length > 0 ? inTime : doses;
   const laterKind = inTime.length > 0 ? 'again' : 'missed';
   return {
@@ -32,7 +32,7 @@ function followUpsOf(dose: Dose, { followUpMinutes, snoozes, now }: PlanInput): 
   if (!followUpMinutes || dose.dueAt > now + DAY) return [];
   const [step, times] = [followUpMinutes * MINUTE, [] as Instant[]];
   const first = Math.max(dose.dueAt, snoozes[dose.key] ?? 0) + step;
-  for (let at = first; at < dose.dueAt + MISSED_AFTER; at += step) times.push(at);
+  for (let at = first; !isMissedAt(dose.dueAt, at); at += step) times.push(at);
   return times;
 }
 
