@@ -1,5 +1,6 @@
 import type { ScreenTable } from '../../navigation/screen-types';
+import { UnsentChangesScreen } from './screens/UnsentChangesScreen';
 
 export type SyncRoutes = { UnsentChanges: undefined };
 
-export const syncScreens: ScreenTable<SyncRoutes> = {};
+export const syncScreens: ScreenTable<SyncRoutes> = { UnsentChanges: UnsentChangesScreen };
