@@ -5,15 +5,18 @@ const SLICE_MS = 10;
 
 declare const performance: { now(): number };
 
+/** Milliseconds on a clock that nobody can set. */
+export const uptime = (): number => performance.now();
+
 /** Runs the work in short slices, so that taps and frames get through in between. */
 export async function inSlices<T>(work: Sliced<T>): Promise<T> {
-  let sliceStart = performance.now();
+  let sliceStart = uptime();
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
-    if (performance.now() - sliceStart > SLICE_MS) {
+    if (uptime() - sliceStart > SLICE_MS) {
       await new Promise<void>(resume => setTimeout(resume, 0));
-      sliceStart = performance.now();
+      sliceStart = uptime();
     }
   }
 }

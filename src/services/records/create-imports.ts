@@ -9,21 +9,13 @@ import {
 import type { Clock } from '../../platform/clock';
 import { chunksOf, groupBy } from '../collections';
 import { inSlices, type Sliced } from '../slices';
-import { ALL_TIME } from './day-list';
+import { subjectOf } from './changes';
 import { fileChanges } from './file-changes';
-import type { ImportCounts, ImportedDraft, ImportFilter, Imports } from './imports';
+import type { ImportCounts, ImportedDraft, Imports } from './imports';
 import type { Ledger, OwnChange } from './ledger';
-import {
-  externalIdOf,
-  isImported,
-  isSample,
-  shapeOf,
-  toReading,
-  toSample,
-  type ImportedReading,
-  type Sample,
-} from './sample';
+import { isImported, isSample, toReading, type ImportedReading } from './sample';
 import { bucketOf } from './sample-shelves';
+import { withdrawImports } from './withdraw-imports';
 
 const CHUNK = 500;
 const MEASURED = ['takenAt', 'value1', 'value2', 'spanMinutes', 'sensor', 'beyondLimit'] as const;
@@ -38,16 +30,13 @@ function keepingNotes(reading: ImportedReading, { note, mealTag }: Reading): Imp
 
 const asChange = (record: Reading): OwnChange => ({ entity: 'reading', record });
 
-function matches({ source, span = ALL_TIME, recordIds, externalId }: ImportFilter, sample: Sample) {
-  if (sample.state === 'withdrawn' || sample.time < span.from || sample.time >= span.to)
-    return false;
-  if (recordIds && !recordIds.has(sample.uuid)) return false;
-  return shapeOf(sample).source === source && (!externalId || externalId(externalIdOf(sample)));
-}
-
 export function createImports(ledger: Ledger, clock: Clock): Imports {
-  const { shelves, stamps } = ledger;
+  const { shelves, queue, stamps } = ledger;
   const { samples, readings, graves, patientId } = shelves;
+
+  /** A reading with a queued change keeps to the queue, so that its changes stay in order. */
+  const isMarkable = (record: Reading) =>
+    isSample(record) && !queue.latest.has(subjectOf({ entity: 'reading', record }));
 
   function validate(draft: ImportedDraft, updatedAt: string, now: Instant) {
     const id = importedReadingId(patientId, draft.externalId.trim());
@@ -60,9 +49,8 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
       const packed = samples.candidates(bucket, group);
       return group.flatMap(reading => {
         const sample = packed.get(reading.externalId);
-        const stored = sample
-          ? toReading(sample, patientId, reading.id)
-          : readings.find(reading.id);
+        const shows = sample && sample.state !== 'withdrawn';
+        const stored = shows ? toReading(sample, patientId, reading.id) : readings.find(reading.id);
         if (stored ? measuresTheSame(stored, reading) : graves.has('reading', reading.id))
           return [];
         counts[stored ? 'updated' : 'added']++;
@@ -82,46 +70,13 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
         yield;
       }
       const changed: Reading[] = newOrChanged(valid.values(), counts);
-      ledger.commit(changed.filter(reading => !isSample(reading)).map(asChange));
-      yield* fileChanges(shelves, changed.filter(isSample).map(asChange), {
+      ledger.commit(changed.filter(reading => !isMarkable(reading)).map(asChange));
+      yield* fileChanges(shelves, changed.filter(isMarkable).map(asChange), {
         sampleState: 'unsent',
       });
       shelves.flush();
     }
     counts.skipped = drafts.length - counts.added - counts.updated - counts.invalid;
-  }
-
-  function* withdraw(filter: ImportFilter, counts: { removed: number }): Sliced {
-    const { types = READING_TYPES, span = ALL_TIME } = filter;
-    for (const type of types) {
-      for (const bucket of samples.within(type, span)) {
-        const stored = samples.read(bucket);
-        const leaving = new Set(stored.filter(sample => matches(filter, sample)));
-        if (leaving.size > 0) {
-          const mark = { state: 'withdrawn', stamp: Date.parse(stamps.next()) } as const;
-          samples.write(
-            bucket,
-            stored.map(sample => (leaving.has(sample) ? { ...sample, ...mark } : sample)),
-          );
-          counts.removed += leaving.size;
-          shelves.flush();
-        }
-        yield;
-      }
-      for (const day of readings.latestDays(type, span)) {
-        const leaving = day.filter(
-          row => isImported(row) && matches(filter, toSample(row, 'sent')),
-        );
-        ledger.commit(
-          leaving.map(({ id }) => ({
-            entity: 'reading',
-            record: { id, updatedAt: stamps.next(), deleted: true, withdrawn: true },
-          })),
-        );
-        counts.removed += leaving.length;
-        yield;
-      }
-    }
   }
 
   return {
@@ -134,7 +89,7 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
     },
     async withdraw(filter) {
       const counts = { removed: 0 };
-      await inSlices(withdraw(filter, counts)).finally(() => {
+      await inSlices(withdrawImports(ledger, filter, counts)).finally(() => {
         if (counts.removed > 0) ledger.announce(['reading']);
       });
       return counts.removed;

@@ -26,13 +26,12 @@ export function openLedger(store: KeyValueStore, patientId: string, clock: Clock
   const versions = new Map<Entity, number>();
   const listeners = new Set<Listener>();
 
+  function replay() {
+    const newest = [...queue.latest.values()].map(item => item.change);
+    atOnce(fileChanges(shelves, newest));
+  }
   // The app may have died between queueing a change and filing it.
-  atOnce(
-    fileChanges(
-      shelves,
-      [...queue.latest.values()].map(item => item.change),
-    ),
-  );
+  replay();
 
   function announce(entities: Iterable<Entity>) {
     const changed = new Set(entities);
@@ -46,6 +45,7 @@ export function openLedger(store: KeyValueStore, patientId: string, clock: Clock
     queue,
     stamps,
     announce,
+    replay,
     /** The queue is written first. Once that write is made, the changes cannot be lost. */
     commit(changes: readonly OwnChange[]): void {
       queue.add(changes.map(toQueued));

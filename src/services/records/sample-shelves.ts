@@ -1,4 +1,4 @@
-import { READING_TYPES, type ReadingType, type Span } from '@daykeel/domain';
+import { READING_TYPES, type Instant, type ReadingType, type Span } from '@daykeel/domain';
 import type { Sliced } from '../slices';
 import { readJson, type BucketStore } from './bucket-store';
 import { ALL_TIME, dayOf, openDayList } from './day-list';
@@ -14,6 +14,11 @@ export type SampleBucket = `${ReadingType}/${number}`;
 export const bucketOf = (reading: ImportedReading): SampleBucket =>
   `${reading.type}/${dayOf(Date.parse(reading.takenAt))}`;
 
+interface Unsent {
+  count: number;
+  newest: Instant;
+}
+
 export interface Located {
   bucket: SampleBucket;
   id: string;
@@ -23,7 +28,7 @@ export interface Located {
 /** Watch, sensor and file readings, packed into one binary value for each type and day. */
 export function openSampleShelves(store: BucketStore, patientId: string) {
   const days = openDayList(store, 'sample');
-  const unsent = new Map(readJson<[SampleBucket, number][]>(store, UNSENT_KEY, []));
+  const unsent = new Map(readJson<[SampleBucket, Unsent][]>(store, UNSENT_KEY, []));
   const cache = new Map<SampleBucket, readonly Sample[]>();
   const bytesOf = (bucket: SampleBucket) => store.getBytes(`sample/${bucket}`);
 
@@ -40,23 +45,23 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
     return remember(bucket, bytes ? decodeSamples(bytes) : []);
   }
 
-  function noteUnsent(bucket: SampleBucket, count: number) {
-    if (count === (unsent.get(bucket) ?? 0)) return;
-    if (count > 0) unsent.set(bucket, count);
-    else unsent.delete(bucket);
+  function noteUnsent(bucket: SampleBucket, waiting: Sample[]) {
+    const newest = waiting.reduce((stamp, sample) => Math.max(stamp, sample.stamp), 0);
+    if (waiting.length > 0) unsent.set(bucket, { count: waiting.length, newest });
+    else if (!unsent.delete(bucket)) return;
     store.set(UNSENT_KEY, JSON.stringify([...unsent]));
   }
 
   function write(bucket: SampleBucket, samples: Sample[]) {
     const [type = '', day] = bucket.split('/');
-    const count = samples.reduce((sum, sample) => sum + Number(sample.state !== 'sent'), 0);
+    const waiting = samples.filter(sample => sample.state !== 'sent');
     samples.sort((a, b) => a.time - b.time || a.print - b.print);
     days.add(type, [Number(day)]);
     // Whenever the app dies, a bucket with unsent samples is on the list.
-    if (count > 0) noteUnsent(bucket, count);
+    if (waiting.length > 0) noteUnsent(bucket, waiting);
     if (samples.length > 0) store.set(`sample/${bucket}`, encodeSamples(samples));
     else store.remove(`sample/${bucket}`);
-    noteUnsent(bucket, count);
+    if (waiting.length === 0) noteUnsent(bucket, waiting);
     remember(bucket, samples);
   }
 
@@ -100,7 +105,7 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
     /** Oldest first. */
     within,
     all: () => READING_TYPES.flatMap(type => within(type, ALL_TIME)),
-    unsent: unsent as ReadonlyMap<SampleBucket, number>,
+    unsent: unsent as ReadonlyMap<SampleBucket, Unsent>,
   };
 }
 export type SampleShelves = ReturnType<typeof openSampleShelves>;

@@ -1,8 +1,11 @@
-import { toIso, type Instant } from '@daykeel/domain';
+import { SECOND, toIso, type Instant } from '@daykeel/domain';
 import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/storage';
+import { uptime } from '../slices';
 import { storedValue } from '../stored-value';
 import type { Queue } from './queue';
+
+const TOLERATED_DRIFT = 2 * SECOND;
 
 const serverClock = storedValue('sync/clock', {
   /** How far the server's clock is ahead of the phone's. */
@@ -17,29 +20,43 @@ const serverClock = storedValue('sync/clock', {
  */
 export function openStamps(store: KeyValueStore, clock: Clock, queue: Queue) {
   const known = serverClock(store);
-  const newestKnown = () =>
+  const newestUpTo = (limit: Instant) =>
     queue
       .all()
-      .filter(item => !item.refusal)
-      .reduce(
-        (newest, { change }) => Math.max(newest, Date.parse(change.record.updatedAt)),
-        known.getState().newest,
-      );
-  let last = newestKnown();
+      .map(({ change }) => Date.parse(change.record.updatedAt))
+      .reduce((a, b) => (b > limit ? a : Math.max(a, b)), known.getState().newest);
+  /** Constant for as long as nobody sets the clock. */
+  const setting = () => clock.now() - uptime();
+
+  let last = newestUpTo(Infinity);
+  let checkedSetting = Infinity;
+  let inDoubt = true;
 
   return {
     next(): string {
+      inDoubt ||= Math.abs(setting() - checkedSetting) > TOLERATED_DRIFT;
       last = Math.max(clock.now() + known.getState().offset, last + 1);
       return toIso(last);
     },
-    learn(serverTime: Instant, receivedAt: Instant, newestHeld: Instant): void {
+    learn(serverTime: Instant, newestHeld: Instant): void {
       const newest = Math.max(known.getState().newest, newestHeld);
-      known.set({ offset: serverTime - receivedAt, newest });
+      known.set({ offset: serverTime - clock.now(), newest });
+      checkedSetting = setting();
       last = Math.max(last, newest);
     },
-    /** Lets go of stamps from a clock that ran ahead, once the server has replaced them. */
-    settle(): void {
-      last = newestKnown();
+    /** Some stamps came from a clock that has not been compared with the server's since. */
+    inDoubt: () => inDoubt,
+    /** Forgets stamps beyond `limit`. The doubt ends once `replace` has given those new ones. */
+    rewind(limit: Instant, replace: () => void): void {
+      const before = last;
+      last = newestUpTo(limit);
+      try {
+        replace();
+        inDoubt = false;
+      } catch (error) {
+        last = Math.max(last, before);
+        throw error;
+      }
     },
   };
 }

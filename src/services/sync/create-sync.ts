@@ -36,7 +36,10 @@ export function createSync(parts: SyncParts): Sync {
   let trouble: SyncStatus['trouble'] = null;
 
   function unsentRecords() {
-    const samples = [...ledger.shelves.samples.unsent.values()].reduce((a, b) => a + b, 0);
+    const samples = [...ledger.shelves.samples.unsent.values()].reduce(
+      (sum, { count }) => sum + count,
+      0,
+    );
     return samples + waiting().filter(item => !item.refusal).length;
   }
 

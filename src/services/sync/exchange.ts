@@ -16,6 +16,7 @@ import { inSlices } from '../slices';
 import { storedValue } from '../stored-value';
 import { nextBatch, type Batch } from './batch';
 import { queueEverything } from './resend';
+import { restampFuture } from './restamp';
 import type { SyncStatus } from './sync';
 import { readReply } from './take-reply';
 
@@ -100,7 +101,9 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
 
   async function take(batch: Batch, reply: SyncResponse) {
     const newest = Date.parse(newestStampHeld(batch, reply));
-    ledger.stamps.learn(Date.parse(reply.serverTime), clock.now(), newest);
+    const serverTime = Date.parse(reply.serverTime);
+    ledger.stamps.learn(serverTime, newest);
+    if (ledger.stamps.inDoubt()) restampFuture(ledger, serverTime);
     if (reply.resend) {
       await inSlices(queueEverything(ledger));
       unannounced.add('safe_range');
@@ -114,14 +117,19 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
     const { hasRecent } = progress.getState();
     progress.set(progressAfter(progress.getState(), reply, clock.now()));
     settle();
-    ledger.stamps.settle();
     const streaming = hasRecent && reply.hasMore;
     if (!streaming || Math.abs(clock.now() - announcedAt) > HISTORY_REFRESH) announce();
   }
 
+  /** Stamps in doubt wait for one empty round, which brings the server's time. */
+  async function gather(limit: number): Promise<Batch> {
+    const batch = await inSlices(nextBatch(ledger, limit));
+    return ledger.stamps.inDoubt() ? NOTHING : batch;
+  }
+
   /** Says whether the server has more. A request refused whole is halved until the cause is alone. */
   async function round(limit = MAX_SYNC_CHANGES): Promise<boolean> {
-    const batch = await inSlices(nextBatch(ledger, limit));
+    const batch = await gather(limit);
     const [first, second] = batch.changes;
     let reply: SyncResponse;
     try {
