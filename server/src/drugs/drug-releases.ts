@@ -1,0 +1,27 @@
+import type { DataSource } from 'typeorm';
+import type { ReleasedDrug } from './rxnorm-release';
+
+/** Replaces the loaded release. Every running server switches to it by itself. */
+export async function storeRelease(database: DataSource, products: ReleasedDrug[]) {
+  await database.transaction(async manager => {
+    await manager.query('DELETE FROM drug_releases');
+    await manager.query('INSERT INTO drug_releases (products) VALUES ($1)', [
+      JSON.stringify(products),
+    ]);
+  });
+}
+
+/** Changes with each load, and is null before the first. */
+export async function latestReleaseId(database: DataSource): Promise<number | null> {
+  const [{ id }] = await database.query<[{ id: number | null }]>(
+    'SELECT max(id) AS id FROM drug_releases',
+  );
+  return id;
+}
+
+export async function latestRelease(database: DataSource): Promise<ReleasedDrug[] | undefined> {
+  const [release] = await database.query<{ products: ReleasedDrug[] }[]>(
+    'SELECT products FROM drug_releases ORDER BY id DESC LIMIT 1',
+  );
+  return release?.products;
+}

@@ -1,0 +1,42 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Column, Row } from './Layout';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+interface PagerProps {
+  title: string;
+  previousLabel: string;
+  nextLabel: string;
+  /** There is nothing further on. */
+  atEnd?: boolean;
+  onStep(step: -1 | 1): void;
+}
+
+/** A day's or period's name between arrows to its neighbours. */
+export function Pager({ title, previousLabel, nextLabel, atEnd, onStep }: PagerProps) {
+  return (
+    <Row>
+      <RoundButton
+        kind="plain"
+        directional
+        icon={ChevronLeft}
+        label={previousLabel}
+        onPress={() => onStep(-1)}
+      />
+      <Column fill aria-live="polite">
+        <Text variant="strong" centered>
+          {title}
+        </Text>
+      </Column>
+      <RoundButton
+        kind="plain"
+        directional
+        icon={ChevronRight}
+        label={nextLabel}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}
