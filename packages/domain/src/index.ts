@@ -7,6 +7,7 @@ export * from './doses';
 export * from './locale';
 export * from './readings';
 export * from './reminders';
+export * from './scan';
 export * from './statistics';
 export * from './sync';
 export * from './time';

@@ -1,4 +1,12 @@
-import { Module } from '@nestjs/common';
+import { Module, type OnApplicationShutdown } from '@nestjs/common';
+import { ServerPorts } from '../ports';
+import { ScanController } from './scan.controller';
 
-@Module({})
-export class ScanModule {}
+@Module({ controllers: [ScanController] })
+export class ScanModule implements OnApplicationShutdown {
+  constructor(private readonly ports: ServerPorts) {}
+
+  onApplicationShutdown() {
+    this.ports.photoReader.close();
+  }
+}

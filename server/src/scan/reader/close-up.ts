@@ -1,0 +1,78 @@
+import type { Detector } from './detector';
+import { likeness, toPose, type Pose } from './geometry';
+import { isCharacter, SYMBOLS, type Glyph } from './glyph';
+import { greatestFirst, meanOf, ramp, sumOf } from './maths';
+import type { Picture } from './picture';
+import { viewOf, type View } from './view';
+
+/** One way to look at a display: its large digits' height in pixels, a stretch and a tilt. */
+export interface Lens {
+  digitHeight: number;
+  stretch: number;
+  tilt: number;
+}
+
+/** The area that holds all of a display's numbers, in heights of its large digits. */
+const ACROSS = 7;
+const DOWN = 6.5;
+
+export function closeUp(pose: Pose, { digitHeight, stretch, tilt }: Lens): View {
+  const framing = { ...pose, angle: pose.angle + tilt, zoom: digitHeight / pose.height, stretch };
+  return viewOf(framing, ACROSS * pose.height, DOWN * pose.height);
+}
+
+type Sighting = Glyph & { lens: Lens };
+
+/** A lens has less say about a glyph that it shows too small to make out. */
+const sayOf = (lens: Lens, { height }: Glyph) => 0.02 + ramp(height * lens.digitHeight, 8, 20);
+
+function agreed(first: Sighting, sightings: Sighting[], lenses: readonly Lens[]): Glyph {
+  const weight = (sighting: Sighting) => sighting.presence * sayOf(sighting.lens, first);
+  const mean = (name: Exclude<keyof Glyph, 'symbols'>) =>
+    meanOf(sightings, sighting => sighting[name], weight);
+  return {
+    x: mean('x'),
+    y: mean('y'),
+    height: mean('height'),
+    angle: mean('angle'),
+    presence: sumOf(sightings, weight) / sumOf(lenses, lens => sayOf(lens, first)),
+    symbols: SYMBOLS.map((_, index) => meanOf(sightings, one => one.symbols[index] ?? 0, weight)),
+    upright: mean('upright'),
+    pointAfter: mean('pointAfter'),
+    hasPrevious: mean('hasPrevious'),
+    hasNext: mean('hasNext'),
+    aside: mean('aside'),
+  };
+}
+
+function isSameGlyph(a: Glyph, b: Glyph): boolean {
+  if (isCharacter(a) !== isCharacter(b)) return false;
+  const reach = (isCharacter(a) ? 0.22 : 1.2) * a.height;
+  return Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < a.height / 2 && likeness(a, b) > 0.55;
+}
+
+/**
+ * What several looks at a display agree on. Places and sizes are in heights of its large digits,
+ * from the pose's point.
+ */
+export async function examine(
+  detect: Detector,
+  picture: Picture,
+  pose: Pose,
+  lenses: readonly Lens[],
+): Promise<Glyph[]> {
+  const sightings: Sighting[] = [];
+  for (const lens of lenses) {
+    for (const glyph of await detect(picture, closeUp(pose, lens))) {
+      const [height, angle] = [glyph.height / pose.height, glyph.angle - pose.angle];
+      sightings.push({ ...glyph, ...toPose(pose, glyph), height, angle, lens });
+    }
+  }
+  const groups: [Sighting, ...Sighting[]][] = [];
+  for (const sighting of greatestFirst(sightings, ({ presence }) => presence)) {
+    const group = groups.find(([first]) => isSameGlyph(first, sighting));
+    if (!group) groups.push([sighting]);
+    else if (group.every(({ lens }) => lens !== sighting.lens)) group.push(sighting);
+  }
+  return groups.map(group => agreed(group[0], group, lenses));
+}
