@@ -84,7 +84,7 @@ export function Field({
   );
 }
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'ref'> {
+export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'ref'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

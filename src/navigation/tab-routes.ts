@@ -1,10 +1,10 @@
-import type { ReadingType } from '@daykeel/domain';
+import type { LocalDate, PeriodLength, ReadingType } from '@daykeel/domain';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 
 export type TabRoutes = {
   Today: undefined;
   Medicines: undefined;
-  Charts: { type?: ReadingType } | undefined;
+  Charts: { type?: ReadingType; length?: PeriodLength; date?: LocalDate } | undefined;
   CareTeam: undefined;
   Assistant: undefined;
   Roster: undefined;

@@ -29,6 +29,8 @@ const light = {
   weight: '#D96410',
   gaugeStart: '#0099FF',
   gaugeEnd: '#1BC5BD',
+  sun: '#FFC24B',
+  hull: '#123A66',
   scrim: '#0B122073',
   shadow: '#0B12201F',
   /** Behind and on a camera view or the logo, which look the same in both schemes. */

@@ -1,5 +1,5 @@
 import type { ScreenTable } from '../../navigation/screen-types';
 
-export type SettingsRoutes = { Settings: undefined };
+export type SettingsRoutes = { Settings: undefined; Privacy: undefined };
 
 export const settingsScreens: ScreenTable<SettingsRoutes> = {};
