@@ -50,6 +50,6 @@ export async function createBrowserPhone() {
     secrets: createSecrets(name, switches),
     storage,
   };
-  return { ...parts, ports, standIns, storage };
+  return { ...parts, clock, ports, standIns, storage };
 }
 export type BrowserPhone = Awaited<ReturnType<typeof createBrowserPhone>>;

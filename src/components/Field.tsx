@@ -84,7 +84,10 @@ export function Field({
   );
 }
 
-export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'ref'> {
+export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
+  FieldProps,
+  'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

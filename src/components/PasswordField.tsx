@@ -7,7 +7,9 @@ import { space } from '../theme';
 import { FormField, type FormFieldProps } from './Field';
 import { RoundButton } from './RoundButton';
 
-export function PasswordField<Values extends FieldValues, Output>(field: FormFieldProps<Values, Output>) {
+export function PasswordField<Values extends FieldValues, Output>(
+  field: FormFieldProps<Values, Output>,
+) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
   return (
@@ -17,7 +19,13 @@ export function PasswordField<Values extends FieldValues, Output>(field: FormFie
       autoCorrect={false}
       autoComplete="new-password"
       trailing={
-        <RoundButton kind="plain" icon={shown ? EyeOff : Eye} label={t(shown ? 'password.hide' : 'password.show')} style={{ marginEnd: -space.sm }} onPress={() => setShown(!shown)} />
+        <RoundButton
+          kind="plain"
+          icon={shown ? EyeOff : Eye}
+          label={t(shown ? 'password.hide' : 'password.show')}
+          style={{ marginEnd: -space.sm }}
+          onPress={() => setShown(!shown)}
+        />
       }
       {...field}
     />

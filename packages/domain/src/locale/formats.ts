@@ -47,6 +47,9 @@ export function createFormats(locale: string, hour12: boolean) {
     hourCycle: hour12 ? 'h12' : 'h23',
     timeZone: 'UTC',
   });
+  const hours = hour12
+    ? new Intl.DateTimeFormat(locale, { hour: 'numeric', hourCycle: 'h12', timeZone: 'UTC' })
+    : clock;
   const numbers = remembered(
     (decimals: number | undefined) =>
       new Intl.NumberFormat(locale, {
@@ -64,6 +67,8 @@ export function createFormats(locale: string, hour12: boolean) {
     time: remembered((time: LocalTime) =>
       clock.format(minuteOfDay(time) * MINUTE).replace(/\s/g, '\u00a0'),
     ),
+    /** A whole hour for an axis: "6 AM" or "06:00". */
+    hour: (time: LocalTime) => hours.format(minuteOfDay(time) * MINUTE),
     /** With exactly `decimals` places, or else with as many as it needs, up to three. */
     number: (value: number, decimals?: number) => numbers(decimals).format(value),
     /** Takes a whole percentage, 0 to 100. */

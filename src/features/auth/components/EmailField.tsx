@@ -7,7 +7,10 @@ interface EmailFieldProps<Values extends { email: string }, Output> {
   onNext(): void;
 }
 
-export function EmailField<Values extends { email: string }, Output>({ control, onNext }: EmailFieldProps<Values, Output>) {
+export function EmailField<Values extends { email: string }, Output>({
+  control,
+  onNext,
+}: EmailFieldProps<Values, Output>) {
   const { t } = useTranslation('auth');
   return (
     <FormField

@@ -8,8 +8,12 @@ export function Opening({ title, message }: { title: string; message: string }) 
   return (
     <Column gap="sm" align="center" style={{ paddingBottom: space.md }}>
       <Logo size={size.mainButton} />
-      <Text variant="title" role="heading" centered style={{ paddingTop: space.sm }}>{title}</Text>
-      <Text color="quiet" centered>{message}</Text>
+      <Text variant="title" role="heading" centered style={{ paddingTop: space.sm }}>
+        {title}
+      </Text>
+      <Text color="quiet" centered>
+        {message}
+      </Text>
     </Column>
   );
 }

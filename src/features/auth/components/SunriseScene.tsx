@@ -15,7 +15,15 @@ const BADGES = [
 ] as const;
 
 /** A week of readings, which doubles as the sea's nearest wave. */
-const READINGS = [[24, 226], [76, 214], [128, 228], [180, 219], [232, 229], [284, 215], [336, 223]] as const;
+const READINGS = [
+  [24, 226],
+  [76, 214],
+  [128, 228],
+  [180, 219],
+  [232, 229],
+  [284, 215],
+  [336, 223],
+] as const;
 const WAVE = `M0 220L${READINGS.join('L')}L360 219`;
 
 /** A boat on an even keel at sunrise. */
@@ -45,10 +53,16 @@ export function SunriseScene() {
         <Path d="M0 198q45 10 90 0t90-2 90 2 90-2v64H0z" fill={`url(#${sea})`} />
         <Path d={`${WAVE}V260H0z`} fill={colors.white} opacity={0.18} />
         <Path d={WAVE} fill="none" stroke={colors.white} strokeWidth={2.5} strokeLinejoin="round" />
-        {READINGS.map(([x, y]) => <Circle key={x} cx={x} cy={y} r="4.5" fill={colors.white} />)}
+        {READINGS.map(([x, y]) => (
+          <Circle key={x} cx={x} cy={y} r="4.5" fill={colors.white} />
+        ))}
       </Svg>
       {BADGES.map(({ icon, color, place }, index) => (
-        <Animated.View key={color} entering={FadeInDown.duration(motion.calm).delay(index * motion.quick)} style={[styles.badge, place]}>
+        <Animated.View
+          key={color}
+          entering={FadeInDown.duration(motion.calm).delay(index * motion.quick)}
+          style={[styles.badge, place]}
+        >
           <Glyph icon={icon} color={color} size={size.iconLarge} />
         </Animated.View>
       ))}
@@ -57,6 +71,18 @@ export function SunriseScene() {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  scene: { width: '100%', aspectRatio: 360 / 250, overflow: 'hidden', borderRadius: radius.sheet, backgroundColor: colors.actionTint },
-  badge: { position: 'absolute', padding: space.md, borderRadius: radius.tile, backgroundColor: colors.card, boxShadow: `0 6px 16px ${colors.shadow}` },
+  scene: {
+    width: '100%',
+    aspectRatio: 360 / 250,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.actionTint,
+  },
+  badge: {
+    position: 'absolute',
+    padding: space.md,
+    borderRadius: radius.tile,
+    backgroundColor: colors.card,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
 }));

@@ -26,7 +26,10 @@ export function useCodeSignIn() {
   const { api, session, ports } = useServices();
   return useMutation({
     async mutationFn({ newPassword, ...proof }: CodeErrand & { code: string }) {
-      const { data: grant } = await api.post<SignInGrant>('/auth/verify', { ...proof, deviceName: ports.device.name });
+      const { data: grant } = await api.post<SignInGrant>('/auth/verify', {
+        ...proof,
+        deviceName: ports.device.name,
+      });
       if (newPassword) {
         const headers = { Authorization: `Bearer ${grant.token}` };
         await api.put('/account/password', { password: newPassword }, { headers });
@@ -41,7 +44,10 @@ export function usePasswordSignIn() {
   const { api, session, ports } = useServices();
   return useMutation({
     async mutationFn(login: PasswordSignIn) {
-      const { data } = await api.post<SignInGrant>('/auth/login', { ...login, deviceName: ports.device.name });
+      const { data } = await api.post<SignInGrant>('/auth/login', {
+        ...login,
+        deviceName: ports.device.name,
+      });
       await session.signIn(data);
     },
   });

@@ -31,21 +31,35 @@ export function ChooseRoleScreen({ navigation, route }: ScreenProps<'ChooseRole'
   const proven = route.params?.proven;
   return (
     <Page title="">
-      <Opening title={t('role.title')} message={proven ? t('role.unknownAddress', { email: proven.email }) : t('role.message')} />
+      <Opening
+        title={t('role.title')}
+        message={proven ? t('role.unknownAddress', { email: proven.email }) : t('role.message')}
+      />
       {ROLES.map(role => (
-        <TappablePanel key={role} onPress={() => navigation.navigate('CreateAccount', { role, proven })}>
+        <TappablePanel
+          key={role}
+          onPress={() => navigation.navigate('CreateAccount', { role, proven })}
+        >
           <Row gap="md">
             {!largeText && <GlyphTile {...TILES[role]} size={size.mainButton} />}
             <Column fill gap="xxs">
               <Text variant="section">{t(`common:roles.${role}`)}</Text>
-              <Text variant="detail" color="quiet">{t(`role.${role}`)}</Text>
+              <Text variant="detail" color="quiet">
+                {t(`role.${role}`)}
+              </Text>
             </Column>
             {!largeText && <Glyph icon={ChevronRight} color="quiet" directional />}
           </Row>
         </TappablePanel>
       ))}
       <RowGroup>
-        <ChoiceRow icon={Globe} label={t('common:language')} options={LANGUAGE_OPTIONS} value={language} onChange={next => choose({ language: next })} />
+        <ChoiceRow
+          icon={Globe}
+          label={t('common:language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={next => choose({ language: next })}
+        />
       </RowGroup>
     </Page>
   );

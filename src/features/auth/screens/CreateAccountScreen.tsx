@@ -20,7 +20,10 @@ import { useCodeSignIn, useSendCode } from '../hooks/use-sign-in';
 const formSchema = z.object({
   displayName: userSchema.shape.displayName,
   email: emailSchema,
-  password: z.string().transform(typed => typed || undefined).pipe(passwordSchema.optional()),
+  password: z
+    .string()
+    .transform(typed => typed || undefined)
+    .pipe(passwordSchema.optional()),
 });
 
 export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>) {
@@ -37,7 +40,10 @@ export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>) {
   const submit = handleSubmit(({ email, ...typed }) => {
     const errand = { email, profile: { role, language, ...unitsFor(country), ...typed } };
     if (email !== proven?.email) return sendCode.mutate(errand);
-    signIn.mutate({ ...errand, code: proven.code }, { onError: error => hasCode(error, 'code_invalid') && sendCode.mutate(errand) });
+    signIn.mutate(
+      { ...errand, code: proven.code },
+      { onError: error => hasCode(error, 'code_invalid') && sendCode.mutate(errand) },
+    );
   });
 
   return (
@@ -45,15 +51,40 @@ export function CreateAccountScreen({ route }: ScreenProps<'CreateAccount'>) {
       title=""
       footer={
         <>
-          <FailureBanner error={sendCode.error ?? (hasCode(signIn.error, 'code_invalid') ? null : signIn.error)} />
-          <ActionButton label={t('common:continue')} height="main" busy={sendCode.isPending || signIn.isPending} onPress={submit} />
+          <FailureBanner
+            error={sendCode.error ?? (hasCode(signIn.error, 'code_invalid') ? null : signIn.error)}
+          />
+          <ActionButton
+            label={t('common:continue')}
+            height="main"
+            busy={sendCode.isPending || signIn.isPending}
+            onPress={submit}
+          />
         </>
       }
     >
-      <Opening title={t('create.title')} message={t(role === 'patient' ? 'create.patient' : 'create.member')} />
-      <FormField control={control} name="displayName" label={t('create.name')} autoComplete="name" autoCapitalize="words" enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => setFocus('email')} />
+      <Opening
+        title={t('create.title')}
+        message={t(role === 'patient' ? 'create.patient' : 'create.member')}
+      />
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('create.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('email')}
+      />
       <EmailField control={control} onNext={() => setFocus('password')} />
-      <PasswordField control={control} name="password" label={t('password')} hint={t('create.passwordHint')} onSubmitEditing={submit} />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('password')}
+        hint={t('create.passwordHint')}
+        onSubmitEditing={submit}
+      />
       <Banner icon={Info} title={t('create.notAdvice')} detail={t('common:disclaimer')} />
     </Page>
   );

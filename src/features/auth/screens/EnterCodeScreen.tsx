@@ -41,13 +41,34 @@ export function EnterCodeScreen({ route: { params: errand } }: ScreenProps<'Ente
       footer={
         <>
           <FailureBanner error={sendCode.error ?? (wrong ? null : signIn.error)} />
-          <ActionButton label={t('common:continue')} height="main" disabled={code.length < DIGITS} busy={signIn.isPending} onPress={() => signIn.mutate({ ...errand, code })} />
+          <ActionButton
+            label={t('common:continue')}
+            height="main"
+            disabled={code.length < DIGITS}
+            busy={signIn.isPending}
+            onPress={() => signIn.mutate({ ...errand, code })}
+          />
         </>
       }
     >
-      <Opening title={t('code.title')} message={t('code.message', { email: errand.email, minutes: SIGN_IN_CODE_MINUTES })} />
-      <CodeBoxes label={t('code.label')} kind="digits" length={DIGITS} value={code} onChange={type} error={wrong ? t('problems:wrongCode') : undefined} />
-      <ActionButton kind="plain" label={t('code.sendAgain')} busy={sendCode.isPending} onPress={sendAgain} />
+      <Opening
+        title={t('code.title')}
+        message={t('code.message', { email: errand.email, minutes: SIGN_IN_CODE_MINUTES })}
+      />
+      <CodeBoxes
+        label={t('code.label')}
+        kind="digits"
+        length={DIGITS}
+        value={code}
+        onChange={type}
+        error={wrong ? t('problems:wrongCode') : undefined}
+      />
+      <ActionButton
+        kind="plain"
+        label={t('code.sendAgain')}
+        busy={sendCode.isPending}
+        onPress={sendAgain}
+      />
     </Page>
   );
 }

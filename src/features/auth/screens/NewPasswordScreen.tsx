@@ -29,13 +29,24 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
       footer={
         <>
           <FailureBanner error={sendCode.error} />
-          <ActionButton label={t('reset.submit')} height="main" busy={sendCode.isPending} onPress={submit} />
+          <ActionButton
+            label={t('reset.submit')}
+            height="main"
+            busy={sendCode.isPending}
+            onPress={submit}
+          />
         </>
       }
     >
       <Opening title={t('reset.title')} message={t('reset.message')} />
       <EmailField control={control} onNext={() => setFocus('newPassword')} />
-      <PasswordField control={control} name="newPassword" label={t('common:password.new')} hint={t('common:password.rule')} onSubmitEditing={submit} />
+      <PasswordField
+        control={control}
+        name="newPassword"
+        label={t('common:password.new')}
+        hint={t('common:password.rule')}
+        onSubmitEditing={submit}
+      />
     </Page>
   );
 }

@@ -28,12 +28,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   const submit = handleSubmit(login => {
     sendCode.reset();
-    signIn.mutate(login, { onError: error => isWrongLogin(error) && setError('password', { message: error.message }) });
+    signIn.mutate(login, {
+      onError: error => isWrongLogin(error) && setError('password', { message: error.message }),
+    });
   });
 
   async function mailCode() {
     signIn.reset();
-    if (await trigger('email', { shouldFocus: true })) sendCode.mutate({ email: emailSchema.parse(getValues('email')) });
+    if (await trigger('email', { shouldFocus: true }))
+      sendCode.mutate({ email: emailSchema.parse(getValues('email')) });
   }
 
   return (
@@ -41,16 +44,41 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       title=""
       footer={
         <>
-          <FailureBanner error={sendCode.error ?? (isWrongLogin(signIn.error) ? null : signIn.error)} />
-          <ActionButton label={t('signIn.submit')} height="main" busy={signIn.isPending} onPress={submit} />
+          <FailureBanner
+            error={sendCode.error ?? (isWrongLogin(signIn.error) ? null : signIn.error)}
+          />
+          <ActionButton
+            label={t('signIn.submit')}
+            height="main"
+            busy={signIn.isPending}
+            onPress={submit}
+          />
         </>
       }
     >
       <Opening title={t('signIn.title')} message={t('signIn.message')} />
       <EmailField control={control} onNext={() => setFocus('password')} />
-      <PasswordField control={control} name="password" label={t('password')} autoComplete="current-password" onSubmitEditing={submit} />
-      <ActionButton kind="plain" height="compact" label={t('signIn.forgot')} style={{ alignSelf: 'flex-end' }} onPress={() => navigation.navigate('NewPassword', { email: getValues('email') })} />
-      <ActionButton kind="tinted" icon={Mail} label={t('signIn.byCode')} busy={sendCode.isPending} onPress={mailCode} />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('password')}
+        autoComplete="current-password"
+        onSubmitEditing={submit}
+      />
+      <ActionButton
+        kind="plain"
+        height="compact"
+        label={t('signIn.forgot')}
+        style={{ alignSelf: 'flex-end' }}
+        onPress={() => navigation.navigate('NewPassword', { email: getValues('email') })}
+      />
+      <ActionButton
+        kind="tinted"
+        icon={Mail}
+        label={t('signIn.byCode')}
+        busy={sendCode.isPending}
+        onPress={mailCode}
+      />
     </Page>
   );
 }

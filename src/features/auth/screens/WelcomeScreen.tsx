@@ -40,8 +40,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     <Page
       footer={
         <>
-          <ActionButton label={t('welcome.create')} kind={returning ? 'tinted' : 'filled'} height="main" onPress={() => navigation.navigate('ChooseRole')} />
-          <ActionButton label={t('signIn.submit')} kind={returning ? 'filled' : 'tinted'} height="main" onPress={() => navigation.navigate('SignIn')} />
+          <ActionButton
+            label={t('welcome.create')}
+            kind={returning ? 'tinted' : 'filled'}
+            height="main"
+            onPress={() => navigation.navigate('ChooseRole')}
+          />
+          <ActionButton
+            label={t('signIn.submit')}
+            kind={returning ? 'filled' : 'tinted'}
+            height="main"
+            onPress={() => navigation.navigate('SignIn')}
+          />
         </>
       }
     >
@@ -50,25 +60,56 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Logo size={size.iconTile} />
           <Text variant="heading">{t('common:appName')}</Text>
         </Row>
-        <ActionButton kind="tinted" tone="quiet" height="compact" icon={Globe} label={LANGUAGE_NAMES[language]} onPress={() => setChoosing(true)} />
+        <ActionButton
+          kind="tinted"
+          tone="quiet"
+          height="compact"
+          icon={Globe}
+          label={LANGUAGE_NAMES[language]}
+          onPress={() => setChoosing(true)}
+        />
       </Row>
-      {reason && <Banner urgent icon={Info} tone="caution" title={t(`${reason}.title`)} detail={t(`${reason}.message`)} />}
+      {reason && (
+        <Banner
+          urgent
+          icon={Info}
+          tone="caution"
+          title={t(`${reason}.title`)}
+          detail={t(`${reason}.message`)}
+        />
+      )}
       <SunriseScene />
-      <Text variant="title" role="heading" style={{ paddingTop: space.sm }}>{t('welcome.title')}</Text>
+      <Text variant="title" role="heading" style={{ paddingTop: space.sm }}>
+        {t('welcome.title')}
+      </Text>
       {PROMISES.map(({ key, icon, color }) => (
         <Row key={key} gap="md">
           <GlyphTile icon={icon} color={color} />
           <Column fill>
             <Text variant="strong">{t(`welcome.${key}.title`)}</Text>
-            <Text variant="detail" color="quiet">{t(`welcome.${key}.detail`)}</Text>
+            <Text variant="detail" color="quiet">
+              {t(`welcome.${key}.detail`)}
+            </Text>
           </Column>
         </Row>
       ))}
       <Column style={{ flexGrow: 1 }} justify="flex-end">
-        <ActionButton kind="plain" tone="quiet" height="compact" label={t('welcome.privacy')} onPress={() => navigation.navigate('Privacy')} />
+        <ActionButton
+          kind="plain"
+          tone="quiet"
+          height="compact"
+          label={t('welcome.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </Column>
       {choosing && (
-        <ChoiceSheet label={t('common:language')} options={LANGUAGE_OPTIONS} value={language} onChange={next => choose({ language: next })} onClose={() => setChoosing(false)} />
+        <ChoiceSheet
+          label={t('common:language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={next => choose({ language: next })}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </Page>
   );

@@ -9,6 +9,7 @@ export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE
 export function useDisplayChoices() {
   const stored = displayChoices(useServices().deviceStore);
   const attempt = useAttempt();
-  const choose = (change: Partial<DisplayChoices>) => attempt(() => stored.set({ ...stored.getState(), ...change }));
+  const choose = (change: Partial<DisplayChoices>) =>
+    attempt(() => stored.set({ ...stored.getState(), ...change }));
   return [useStore(stored), choose] as const;
 }

@@ -1,0 +1,3 @@
+import { register } from '@swc-node/register/register';
+
+register({}, { matcher: file => /server[\\/]src[\\/]/.test(file) });

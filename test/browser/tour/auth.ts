@@ -1,0 +1,29 @@
+import type { Stop } from '../support/stop';
+
+const press =
+  (...names: (string | RegExp)[]) =>
+  async phone => {
+    for (const name of names) await phone.button(name).click();
+  };
+
+export const stops: Stop[] = [
+  { name: 'welcome', as: 'visitor', go: phone => phone.button('Create account').waitFor() },
+  { name: 'role', as: 'visitor', go: press('Create account') },
+  {
+    name: 'create-with-errors',
+    as: 'visitor',
+    go: press('Create account', /^Patient/, 'Continue'),
+  },
+  { name: 'sign-in', as: 'visitor', go: press('Sign in') },
+  { name: 'new-password', as: 'visitor', go: press('Sign in', 'Forgot password?') },
+  {
+    name: 'code',
+    as: 'visitor',
+    async go(phone) {
+      await phone.button('Sign in').click();
+      await phone.field('Email').fill('maria.keller@example.com');
+      await phone.button('Email me a code').click();
+      await phone.field('Code').fill('4821');
+    },
+  },
+];
