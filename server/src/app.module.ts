@@ -19,12 +19,15 @@ import { LimitsModule } from './limits/limits.module';
 import { LinksModule } from './links/links.module';
 import { Mailer } from './mail/mailer';
 import { NotesModule } from './notes/notes.module';
+import { PhotosModule } from './photos/photos.module';
 import { ServerPorts } from './ports';
 import { PushModule } from './push/push.module';
 import { RangesModule } from './ranges/ranges.module';
+import { RecordsModule } from './records/records.module';
 import { RosterModule } from './roster/roster.module';
 import { ScanModule } from './scan/scan.module';
 import { SETTINGS, type Settings } from './settings';
+import { SyncModule } from './sync/sync.module';
 import { TransferModule } from './transfer/transfer.module';
 import { WearablesModule } from './wearables/wearables.module';
 
@@ -39,6 +42,9 @@ export interface ServerSetup {
     LimitsModule,
     AuthModule,
     AccountModule,
+    RecordsModule,
+    SyncModule,
+    PhotosModule,
     DrugsModule,
     LinksModule,
     RosterModule,

@@ -14,6 +14,8 @@ const optionsFor = (url: string, poolSize?: number): DataSourceOptions => ({
   connectTimeoutMS: 10 * SECOND,
   installExtensions: false,
   parseInt8: true,
+  // Compiling a query that looks up thousands of patients takes longer than running it.
+  extra: { options: '-c jit=off' },
 });
 
 async function openMigrated(options: DataSourceOptions): Promise<DataSource> {

@@ -1,4 +1,6 @@
-import type { ApiErrorBody } from '../common';
+import { z } from 'zod';
+import { requiredTextSchema, type ApiErrorBody } from '../common';
+import { zoneNameSchema } from '../time';
 import type { RecordChange, WritableEntity } from './entities';
 
 export const MAX_SYNC_CHANGES = 500;
@@ -17,6 +19,23 @@ export interface SyncRequest {
   changes: SentChange[];
 }
 
+/** Its content is checked apart, so that one bad change does not refuse the whole batch. */
+const uncheckedChangeSchema = z.object({
+  changeId: requiredTextSchema(200),
+  entity: z.unknown().optional(),
+  record: z.unknown().optional(),
+  restore: z.boolean().optional(),
+});
+export type UncheckedChange = z.infer<typeof uncheckedChangeSchema>;
+
+export const syncEnvelopeSchema = z.object({
+  deviceId: requiredTextSchema(200),
+  timeZone: zoneNameSchema,
+  cursor: z.string().max(400).nullish(),
+  changes: z.array(z.unknown()).max(MAX_SYNC_CHANGES).pipe(z.array(uncheckedChangeSchema)),
+});
+export type SyncEnvelope = z.infer<typeof syncEnvelopeSchema>;
+
 export interface ChangeResult {
   changeId: string;
   status: 'applied' | 'superseded' | 'rejected';
@@ -25,12 +44,15 @@ export interface ChangeResult {
 
 export interface SyncResponse {
   results: ChangeResult[];
+  /** Also holds the server's copy of each record that was not stored as it was sent. */
   changes: RecordChange[];
   cursor: string;
   hasMore: boolean;
   serverTime: string;
   /** The server was restored from a backup: the device should send all that it holds again. */
   resend?: boolean;
+  /** A first download has delivered the recent days, and only older history is still to come. */
+  backfilling?: boolean;
   /** About how many records are still to come, while `hasMore`. */
   remaining?: number;
 }

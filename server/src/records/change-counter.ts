@@ -1,0 +1,65 @@
+import type { Instant } from '@daykeel/domain';
+import type { EntityManager } from 'typeorm';
+
+/**
+ * A moment in a patient's history: how many changes there have been, and a random mark drawn for
+ * that moment. A database that was restored counts through the same numbers with other marks.
+ */
+export interface Head {
+  seq: number;
+  mark: number;
+}
+
+export interface ChangeCounter extends Head {
+  patientId: string;
+  /** The zone of the first sync, which holds while the patient has no timeline of zones. */
+  firstZone: string;
+  deviceZones: [device: string, timeZone: string][];
+  hasClamps: boolean;
+}
+
+/**
+ * Takes the patient's row lock until the transaction ends. Changes therefore commit in the order of
+ * their numbers, and a reader that has seen one number has seen all before it.
+ */
+export async function lockCounter(
+  manager: EntityManager,
+  patientId: string,
+  sync?: { timeZone: string; at: Instant },
+): Promise<ChangeCounter> {
+  const [counter] = await manager.query<[ChangeCounter]>(
+    `INSERT INTO change_counters AS old (patient_id, first_zone, last_sync_at) VALUES ($1, $2, $3)
+     ON CONFLICT (patient_id) DO UPDATE
+       SET first_zone = coalesce(old.first_zone, $2), last_sync_at = coalesce($3, old.last_sync_at)
+     RETURNING patient_id AS "patientId", seq, mark, coalesce(first_zone, 'UTC') AS "firstZone",
+               device_zones AS "deviceZones", has_clamps AS "hasClamps"`,
+    [patientId, sync?.timeZone, sync && new Date(sync.at)],
+  );
+  return counter;
+}
+
+export async function advanceCounter(
+  manager: EntityManager,
+  counter: ChangeCounter,
+  changes: number,
+  now: Instant,
+) {
+  const [[head]] = await manager.query<[[Head]]>(
+    `WITH passed AS (INSERT INTO past_marks VALUES ($1, $2, $3, $4))
+     UPDATE change_counters SET seq = seq + $5, mark = random() * 2e9 WHERE patient_id = $1
+     RETURNING seq, mark`,
+    [counter.patientId, counter.seq, counter.mark, new Date(now), changes],
+  );
+  Object.assign(counter, head);
+}
+
+/** Whether the patient's history, as this database has it, ever went through that moment. */
+export async function wentThrough(manager: EntityManager, counter: ChangeCounter, head: Head) {
+  if (head.seq === 0) return true;
+  if (head.seq >= counter.seq) return head.seq === counter.seq && head.mark === counter.mark;
+  const found = await manager.query<unknown[]>(
+    'SELECT 1 FROM past_marks WHERE patient_id = $1 AND seq = $2 AND mark = $3',
+    [counter.patientId, head.seq, head.mark],
+  );
+  return found.length > 0;
+}

@@ -1,0 +1,98 @@
+import type {
+  Reading,
+  ReadingSeries,
+  ReadingSource,
+  ReadingType,
+  SampleDetail,
+  Span,
+} from '@daykeel/domain';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { appendDay, utcDayOf, type ReadingDay } from './reading-days';
+
+/** A reading as its JSON text, with the values that its flag depends on. */
+export interface ReadingRow extends Pick<Reading, 'type' | 'value1' | 'value2'> {
+  body: string;
+}
+
+export interface PageRequest {
+  types: readonly ReadingType[];
+  span: Span;
+  limit: number;
+  /** The last reading of the page before. */
+  after?: Pick<Reading, 'id' | 'takenAt'>;
+}
+
+export interface ImportFilter {
+  source: ReadingSource;
+  importId?: string;
+  externalIdPrefix?: string;
+}
+
+export const ALL_TIME: Span = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SAFE_INTEGER };
+
+@Injectable()
+export class ReadingQueries {
+  constructor(private readonly database: DataSource) {}
+
+  /** A series for every patient asked for. Its details carry no ids. */
+  async series(patientIds: readonly string[], type: ReadingType, span: Span) {
+    const days = await this.database.query<(ReadingDay & { patient: string })[]>(
+      `SELECT patient, days.* FROM unnest($1::uuid[]) patient, LATERAL (
+         SELECT day, samples, details FROM reading_days
+         WHERE patient_id = patient AND type = $2 AND day BETWEEN $3 AND $4 ORDER BY day) days`,
+      [patientIds, type, utcDayOf(span.from), utcDayOf(span.to - 1)],
+    );
+    const all = new Map<string, ReadingSeries>(
+      patientIds.map(id => [id, { type, times: [], values: [], details: [] }]),
+    );
+    const shared = new Map<string, SampleDetail>();
+    for (const day of days) appendDay(all.get(day.patient)!, day, span, shared);
+    return all;
+  }
+
+  async seriesOf(patientId: string, type: ReadingType, span: Span): Promise<ReadingSeries> {
+    return (await this.series([patientId], type, span)).get(patientId)!;
+  }
+
+  /** Newest first. */
+  async latest(patientId: string, type: ReadingType, limit: number): Promise<Reading[]> {
+    const rows = await this.database.query<{ body: string }[]>(
+      `SELECT body FROM records WHERE patient_id = $1 AND kind = $2
+       ORDER BY at DESC, id DESC LIMIT $3`,
+      [patientId, type, limit],
+    );
+    return rows.map(({ body }) => JSON.parse(body));
+  }
+
+  /** Oldest first. */
+  page(patientId: string, { types, span, limit, after }: PageRequest): Promise<ReadingRow[]> {
+    const from = after ? Math.max(span.from, Date.parse(after.takenAt)) : span.from;
+    // With a branch for each type, PostgreSQL merges their index scans and sorts nothing.
+    const branches = types.map(
+      (_, i) => `(SELECT at, id, kind, body, value1, value2 FROM records
+        WHERE patient_id = $1 AND kind = $${6 + i} AND at >= $2 AND at < $3
+          AND ($4::uuid IS NULL OR (at, id) > ($2, $4))
+        ORDER BY at, id LIMIT $5)`,
+    );
+    return this.database.query(
+      `SELECT body, kind AS type, value1, value2 FROM (${branches.join(' UNION ALL ')}) readings
+       ORDER BY at, id LIMIT $5`,
+      [patientId, from, span.to, after?.id, limit, ...types],
+    );
+  }
+
+  /** The ids of the readings that one import or connection brought. */
+  async importedIds(manager: EntityManager, patientId: string, filter: ImportFilter) {
+    const { externalIdPrefix = '', ...fields } = filter;
+    const rows = await manager.query<{ id: string }[]>(
+      // Searching the text first spares parsing most rows.
+      `SELECT id FROM records WHERE patient_id = $1 AND entity = 'reading' AND
+         CASE WHEN strpos(body, $2) > 0
+           THEN body::jsonb @> $3 AND starts_with(coalesce(body::jsonb ->> 'externalId', ''), $4) END
+       ORDER BY kind, at`,
+      [patientId, filter.importId ?? filter.source, fields, externalIdPrefix],
+    );
+    return rows.map(({ id }) => id);
+  }
+}

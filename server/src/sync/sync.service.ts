@@ -1,0 +1,114 @@
+import {
+  acceptChanges,
+  checkChange,
+  createLedger,
+  derivedId,
+  recordKey,
+  toIso,
+  type CheckedChange,
+  type Instant,
+  type RecordChange,
+  type SyncEnvelope,
+  type SyncResponse,
+} from '@daykeel/domain';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import type { Caller } from '../auth/caller';
+import { Clock } from '../common/clock';
+import { CleanUp } from '../jobs/clean-up';
+import { lockCounter, wentThrough, type ChangeCounter } from '../records/change-counter';
+import { loadEntries } from '../records/record-rows';
+import { RecordWriter } from '../records/record-writer';
+import { forgetOldClamps, loadClamps, saveClamps } from './clamps';
+import { readCursor, writeCursor, type Cursor } from './cursor';
+import { DeviceZones } from './device-zones';
+import { isPastRecentDays, startDownload, type SentRow } from './first-download';
+import { pull } from './pull';
+
+interface Batch {
+  changes: CheckedChange[];
+  device: string;
+  sessionId: string;
+  now: Instant;
+}
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly writer: RecordWriter,
+    private readonly zones: DeviceZones,
+    cleanUp: CleanUp,
+  ) {
+    cleanUp.add(now => forgetOldClamps(database.manager, now));
+  }
+
+  async sync({ id: patientId, sessionId }: Caller, request: SyncEnvelope): Promise<SyncResponse> {
+    const { timeZone } = request;
+    const now = this.clock.now();
+    const device = derivedId('device', request.deviceId);
+    const cursor = request.cursor ? readCursor(request.cursor) : undefined;
+    const changes = request.changes.map(change => checkChange(change, patientId, now));
+
+    const { counter, seqBefore, results, corrections } = await this.database.transaction(
+      async manager => {
+        const counter = await lockCounter(manager, patientId, { timeZone, at: now });
+        const seqBefore = counter.seq;
+        const accepted = await this.accept(manager, counter, { changes, device, sessionId, now });
+        await this.zones.note(manager, counter, device, timeZone);
+        return { counter, seqBefore, ...accepted };
+      },
+    );
+
+    const { manager } = this.database;
+    const continues = cursor && (await wentThrough(manager, counter, cursor.head));
+    const position = continues
+      ? cursor
+      : { seen: seqBefore, download: await startDownload(manager, patientId, seqBefore, now) };
+    const { rows, next } = await pull(manager, counter, device, position);
+    return {
+      results,
+      changes: eachOnce(corrections, rows),
+      serverTime: toIso(now),
+      ...progressOf(next),
+      ...(cursor && !continues && { resend: true }),
+    };
+  }
+
+  private async accept(manager: EntityManager, counter: ChangeCounter, batch: Batch) {
+    const { changes, device, now } = batch;
+    const stored = await loadEntries(
+      manager,
+      counter.patientId,
+      changes.flatMap(change => ('entry' in change ? change.entry : [])),
+      changes.flatMap(change => ('error' in change && change.target) || []),
+    );
+    const ledger = createLedger(stored, counter.firstZone);
+    const earlierClamps = await loadClamps(manager, counter, device, changes);
+    const { clamps, ...answer } = acceptChanges(ledger, changes, now, earlierClamps);
+
+    await saveClamps(manager, counter, device, clamps);
+    await this.writer.save(manager, counter, { stored, written: ledger.written() }, batch);
+    return answer;
+  }
+}
+
+function eachOnce(corrections: RecordChange[], rows: SentRow[]): RecordChange[] {
+  const pulled = rows.map(({ entity, body }) => ({ entity, record: JSON.parse(body) }));
+  const keyed = [...corrections, ...pulled].map(
+    change => [recordKey(change.entity, change.record.id), change] as const,
+  );
+  return [...new Map(keyed).values()];
+}
+
+function progressOf(cursor: Cursor) {
+  const { head, seen, download } = cursor;
+  const hasMore = seen < head.seq || download !== undefined;
+  return {
+    cursor: writeCursor(cursor),
+    hasMore,
+    ...(hasMore && { remaining: head.seq - seen + (download?.left ?? 0) }),
+    ...(download && isPastRecentDays(download) && { backfilling: true }),
+  };
+}
