@@ -5,6 +5,7 @@ import {
   flagOf,
   instantOfBound,
   isDateBound,
+  limitsFor,
   namedZone,
   occurrenceOf,
   plannedUntil,
@@ -44,7 +45,11 @@ export class HistoryService {
     ]);
 
     const items = rows.slice(0, limit).map(row => {
-      const flag = flagOf(row, ranges[row.type]);
+      // Only the limits of steps depend on more than the row has.
+      const flag = flagOf(
+        row,
+        limitsFor(row.type === 'steps' ? JSON.parse(row.body) : row, ranges),
+      );
       return `${row.body.slice(0, -1)},"patientId":"${patientId}","flag":"${flag}"}`;
     });
     const last = rows.length > limit ? rows[limit - 1] : undefined;
