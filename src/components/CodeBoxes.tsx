@@ -32,6 +32,7 @@ export function CodeBoxes({ label, length, kind, value, onChange, error }: CodeB
         autoCapitalize="characters"
         autoComplete={digits ? 'one-time-code' : 'off'}
         rootStyle={styles.boxes}
+        textInputStyle={styles.unseen}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -61,6 +62,7 @@ const useStyles = themedStyles(({ colors, direction }) => ({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
+  unseen: { color: 'transparent' },
   symbol: { fontSize: size.iconLarge },
   focused: { borderColor: colors.action },
   wrong: { borderColor: colors.danger },

@@ -26,7 +26,13 @@ export function Text({
       allowFontScaling={false}
       style={[
         font(variant, weight),
-        { color: colors[color], writingDirection: direction, flexShrink: 1, maxWidth: '100%' },
+        {
+          color: colors[color],
+          writingDirection: direction,
+          flexShrink: 1,
+          minWidth: 0,
+          maxWidth: '100%',
+        },
         centered && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },
         style,
