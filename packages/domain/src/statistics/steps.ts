@@ -10,6 +10,8 @@ export interface DayTotal {
 
 export interface HourOfSteps extends Span {
   total: number;
+  /** With all the hours before it. */
+  soFar: number;
 }
 
 interface Stretch extends Span {
@@ -77,7 +79,8 @@ export function stepsByHour(samples: ReadingSeries, day: Span): HourOfSteps[] {
   for (let from = day.from; from < day.to; from += HOUR) {
     const to = Math.min(from + HOUR, day.to);
     if (timed.some(stretch => stretch.from < to && stretch.to > from)) {
-      hours.push({ from, to, total: walkedBy(to) - walkedBy(from) });
+      const soFar = walkedBy(to);
+      hours.push({ from, to, total: soFar - walkedBy(from), soFar });
     }
   }
   return hours;
