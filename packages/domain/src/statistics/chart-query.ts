@@ -28,6 +28,10 @@ export const chartTypeOf = (type: ReadingType): ChartType =>
 export const typesOnChart = (type: ChartType): ReadingType[] =>
   type === 'heart_rate' ? ['heart_rate', 'pulse'] : [type];
 
+/** What a person logs by hand from a chart. */
+export const typedTypeOf = (type: ChartType): ReadingType =>
+  type === 'heart_rate' ? 'pulse' : type;
+
 export const lengthsOfChart = (type: ChartType): readonly PeriodLength[] =>
   type === 'weight' ? PERIOD_LENGTHS : REPORT_LENGTHS;
 

@@ -89,5 +89,10 @@ function curveThrough(points: readonly PlotPoint[], frame: PlotFrame): string {
 }
 
 /** The area between two smooth lines. */
-export const ribbonPath = (upper: PlotPoint[], lower: PlotPoint[], frame: PlotFrame): string =>
+export interface Ribbon {
+  upper: PlotPoint[];
+  lower: PlotPoint[];
+}
+
+export const ribbonPath = ({ upper, lower }: Ribbon, frame: PlotFrame): string =>
   `M${curveThrough(upper, frame)}L${curveThrough([...lower].reverse(), frame)}z`;

@@ -67,6 +67,9 @@ export function glucoseShares(series: ReadingSeries, limits?: RangeLimits): Gluc
   };
 }
 
+export const percentInRange = ({ levels }: GlucoseShares): number =>
+  levels.find(({ level }) => level === 'inRange')?.percent ?? 0;
+
 export function figuresByMeal(series: ReadingSeries, limits?: RangeLimits): MealFigures[] {
   const byTag = groupSamples(series, (_, detail) => detail.mealTag);
   return MEAL_TAGS.flatMap(tag => {

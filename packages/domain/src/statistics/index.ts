@@ -17,3 +17,4 @@ export * from './stops';
 export * from './trace';
 export * from './trace-layers';
 export * from './typical-day';
+export * from './typical-day-plot';

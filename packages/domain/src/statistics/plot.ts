@@ -45,6 +45,10 @@ export function bandedType({ type, traces, ranges }: Chart): ReadingType | undef
   return drawn.find(candidate => ranges[candidate]);
 }
 
+/** Whether there is a choice of line or bars: a night's timeline or one day's total has none. */
+export const hasBothStyles = (chart: Chart): boolean =>
+  chart.period.length === 'day' ? chart.type === 'steps' && chart.hours.length > 0 : hasDailyTotals(chart);
+
 function readingsContent(chart: Chart, zone: Zone): Content {
   const { axis, ranges, traces } = chart;
   const [leading, banded] = [leadingTrace(chart), bandedType(chart)];

@@ -43,8 +43,8 @@ const recordsOf = ({ times, values, details }: ReadingSeries): SleepRecord[] =>
     to: times[index]!,
     minutes: values[index]!,
     source,
-    ...(id && { id }),
-    ...(note && { note }),
+    id,
+    note,
   }));
 
 /** Gathers spans that overlap, or lie within `slack` of each other, oldest first. */
@@ -86,10 +86,13 @@ function dayOf(date: LocalDate, sleeps: Omit<Sleep, 'nap'>[], zone: Zone): Sleep
       return !daytime || minutes >= DAYTIME_NAP.underMinutes;
     })
     .sort((a, b) => b.minutes - a.minutes);
+  const records = sleeps.flatMap(sleep => sleep.records);
+  const { to, id, note } = records[0]!;
   return {
     date,
     total: sumOf(sleeps.map(sleep => sleep.minutes)),
-    sources: [...new Set(sleeps.flatMap(sleep => sleep.records.map(record => record.source)))],
+    sources: [...new Set(records.map(record => record.source))],
+    ...(records.length === 1 && { only: { at: to, id, note } }),
     sleeps: sleeps.map(sleep => ({ ...sleep, nap: sleep !== night })),
   };
 }

@@ -1,11 +1,13 @@
-import type { ReadingSeries, ReadingSource } from '../readings';
-import { HOUR, MINUTE, type LocalDate, type Span, type Zone } from '../time';
+import type { ReadingSeries, ReadingSource, SampleDetail } from '../readings';
+import { HOUR, MINUTE, type Instant, type LocalDate, type Span, type Zone } from '../time';
 import { countBefore, samplesByDate, sumOf } from './samples';
 
 export interface DayTotal {
   date: LocalDate;
   total: number;
   sources: ReadingSource[];
+  /** The reading behind the total, where there is just one. */
+  only?: { at: Instant } & Pick<SampleDetail, 'id' | 'note'>;
 }
 
 export interface HourOfSteps extends Span {
@@ -16,7 +18,8 @@ export interface HourOfSteps extends Span {
 
 interface Stretch extends Span {
   steps: number;
-  source: ReadingSource;
+  at: Instant;
+  detail: SampleDetail;
 }
 
 /** A longer stretch says too little about when its steps were walked. */
@@ -24,11 +27,12 @@ const LONGEST_TIMED_STRETCH = 3 * HOUR;
 
 /** A count without a length is the day's total, so it overlaps every other count of its day. */
 const stretchesOf = ({ times, values, details }: ReadingSeries): Stretch[] =>
-  details.map(({ spanMinutes, source }, index) => ({
-    from: spanMinutes ? times[index]! : -Infinity,
-    to: spanMinutes ? times[index]! + spanMinutes * MINUTE : Number.MAX_VALUE,
+  details.map((detail, index) => ({
+    from: detail.spanMinutes ? times[index]! : -Infinity,
+    to: detail.spanMinutes ? times[index]! + detail.spanMinutes * MINUTE : Number.MAX_VALUE,
     steps: values[index]!,
-    source,
+    at: times[index]!,
+    detail,
   }));
 
 /** The stretches that give the most steps without any two covering the same moment. */
@@ -54,10 +58,12 @@ function withoutOverlap(stretches: Stretch[]): Stretch[] {
 export const stepsByDay = (series: ReadingSeries, zone: Zone): DayTotal[] =>
   samplesByDate(series, zone).map(([date, samples]) => {
     const counted = withoutOverlap(stretchesOf(samples));
+    const { at, detail } = counted[0]!;
     return {
       date,
       total: sumOf(counted.map(stretch => stretch.steps)),
-      sources: [...new Set(counted.map(stretch => stretch.source))],
+      sources: [...new Set(counted.map(stretch => stretch.detail.source))],
+      ...(counted.length === 1 && { only: { at, id: detail.id, note: detail.note } }),
     };
   });
 

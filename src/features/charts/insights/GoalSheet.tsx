@@ -1,0 +1,71 @@
+import { GOAL_RULES, type GoalType } from '@daykeel/domain';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { ActionButton } from '../../../components/ActionButton';
+import { FieldError } from '../../../components/Field';
+import { Column, Row } from '../../../components/Layout';
+import { MeasureFigure } from '../../../components/MeasureFigure';
+import { RoundButton } from '../../../components/RoundButton';
+import { SegmentSwitch } from '../../../components/SegmentSwitch';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useFailureText } from '../../../components/use-failure-text';
+import { useChartWords } from '../words/use-chart-words';
+
+const COMMON_TARGETS = { sleep: [360, 420, 480, 540], steps: [3000, 6000, 8000, 10_000] };
+
+interface GoalSheetProps {
+  type: GoalType;
+  initial: number;
+  onSave(target: number): void;
+  onClose(): void;
+}
+
+export function GoalSheet({ type, initial, onSave, onClose }: GoalSheetProps) {
+  const { t, measure } = useChartWords();
+  const failureText = useFailureText();
+  const [target, setTarget] = useState(initial);
+  const [failure, setFailure] = useState<string>();
+  const { least, most, step } = GOAL_RULES[type];
+
+  function save() {
+    try {
+      onSave(target);
+      onClose();
+    } catch (error) {
+      setFailure(failureText(error));
+    }
+  }
+
+  return (
+    <Sheet title={t(`goal.title.${type}`)} onClose={onClose}>
+      <Text color="quiet">{t('goal.about')}</Text>
+      <Row>
+        <RoundButton
+          icon={Minus}
+          label={t('goal.less')}
+          disabled={target <= least}
+          onPress={() => setTarget(Math.max(least, target - step))}
+        />
+        <Column fill align="center" aria-live="polite">
+          <MeasureFigure variant="figure" measurement={{ type, value1: target }} />
+        </Column>
+        <RoundButton
+          icon={Plus}
+          label={t('goal.more')}
+          disabled={target >= most}
+          onPress={() => setTarget(Math.min(most, target + step))}
+        />
+      </Row>
+      <SegmentSwitch
+        label={t('goal.common')}
+        options={COMMON_TARGETS[type].map(value => ({ value, label: measure.value({ type, value1: value }) }))}
+        value={target}
+        onChange={setTarget}
+      />
+      <FieldError message={failure} />
+      <ActionButton height="main" label={t('goal.save')} onPress={save} />
+    </Sheet>
+  );
+}

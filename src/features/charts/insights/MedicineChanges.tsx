@@ -1,0 +1,29 @@
+import { localDateOf, type MedicineChange } from '@daykeel/domain';
+import { Fragment } from 'react';
+import { Panel, Rule } from '../../../components/Panel';
+import { medicineChangeText } from '../words/stop-text';
+import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { Captioned } from './parts';
+
+export function MedicineChanges({ changes }: { changes: MedicineChange[] }) {
+  const words = useChartWords();
+  const { t, format, zone, today } = words;
+  if (changes.length === 0) return null;
+  return (
+    <Panel>
+      <Captioned heading title={t('medicine.changes')} />
+      {changes.map((change, index) => (
+        <Fragment key={index}>
+          <Rule />
+          <Captioned
+            title={medicineChangeText(words, change)}
+            detail={joinFacts([
+              format.day(localDateOf(change.at, zone), today),
+              change.kind !== 'stopped' && DOSAGE,
+            ])}
+          />
+        </Fragment>
+      ))}
+    </Panel>
+  );
+}

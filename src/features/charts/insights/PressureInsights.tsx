@@ -1,0 +1,53 @@
+import { HOME_AVERAGE, type ChartOf } from '@daykeel/domain';
+import { Grid } from '../../../components/Grid';
+import { MeasureFigure } from '../../../components/MeasureFigure';
+import { Meter } from '../../../components/Meter';
+import { Panel } from '../../../components/Panel';
+import { Text } from '../../../components/Text';
+import { readingsCountText } from '../words/figure-text';
+import { datesText } from '../words/period-text';
+import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { Captioned, FigureTile, NO_FIGURE } from './parts';
+
+const PARTS_OF_DAY = ['morning', 'evening'] as const;
+
+export function PressureInsights({ chart }: { chart: ChartOf<'bp'> }) {
+  const words = useChartWords();
+  if (!chart.morning && !chart.evening) return null;
+  return (
+    <Grid>
+      {PARTS_OF_DAY.map(part => (
+        <FigureTile
+          key={part}
+          label={words.t(`pressure.${part}`)}
+          figure={chart[part] ? { type: chart.type, ...chart[part] } : NO_FIGURE}
+          detail={readingsCountText(words, chart[part]?.count ?? 0)}
+        />
+      ))}
+    </Grid>
+  );
+}
+
+export function HomeAverage({ home }: Pick<ChartOf<'bp'>, 'home'>) {
+  const words = useChartWords();
+  const { t, format } = words;
+  const { average, fullDays } = home;
+  const progress = t('pressure.home.progress', {
+    done: format.number(fullDays),
+    needed: format.number(HOME_AVERAGE.leastDays),
+  });
+  const basis = average ? readingsCountText(words, average.count) : progress;
+  return (
+    <Panel gap="sm">
+      <Captioned heading title={t('pressure.home.title')} detail={joinFacts([datesText(words, home), basis])} />
+      {average ? (
+        <MeasureFigure variant="heading" measurement={{ type: 'bp', ...average }} />
+      ) : (
+        <Meter label={progress} share={fullDays / HOME_AVERAGE.leastDays} color="pressure" />
+      )}
+      <Text variant="caption" color="quiet">
+        {t(average ? 'pressure.home.method' : 'pressure.home.needs')}
+      </Text>
+    </Panel>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  FAR_GLUCOSE,
+  percentInRange,
+  type GlucoseLevel,
+  type GlucoseShares,
+  type RangeLimits,
+} from '@daykeel/domain';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '../../../components/Layout';
+import { Panel } from '../../../components/Panel';
+import { Text } from '../../../components/Text';
+import { faded, radius, space, useLook } from '../../../theme';
+import { useChartWords } from '../words/use-chart-words';
+import { Captioned } from './parts';
+
+function useLevelColors(): Record<GlucoseLevel, string> {
+  const { danger, good, weight } = useLook().colors;
+  return {
+    veryLow: danger,
+    low: faded(danger, 0.55),
+    inRange: faded(good, 0.85),
+    high: faded(weight, 0.55),
+    veryHigh: weight,
+  };
+}
+
+export function SharesBar({ shares }: { shares: GlucoseShares }) {
+  const colors = useLevelColors();
+  return (
+    <Row aria-hidden gap="xxs">
+      {shares.levels
+        .filter(({ percent }) => percent > 0)
+        .map(({ level, percent }) => (
+          <View key={level} style={[styles.part, { flex: percent, backgroundColor: colors[level] }]} />
+        ))}
+    </Row>
+  );
+}
+
+export function SharesPanel({ shares, limits }: { shares: GlucoseShares; limits: RangeLimits }) {
+  const { t, format, measure } = useChartWords();
+  const colors = useLevelColors();
+  const beyond = (side: 'under' | 'over', value1: number) =>
+    t(`glucose.${side}`, { value: measure.value({ type: 'glucose', value1 }) });
+  const bounds: Record<GlucoseLevel, string> = {
+    veryLow: beyond('under', Math.min(limits.low, FAR_GLUCOSE.below)),
+    low: beyond('under', limits.low),
+    inRange: measure.range('glucose', limits),
+    high: beyond('over', limits.high),
+    veryHigh: beyond('over', Math.max(limits.high, FAR_GLUCOSE.above)),
+  };
+  return (
+    <Panel>
+      <Captioned heading title={t(`glucose.shares.${shares.of}`)}>
+        <Text variant="heading">{format.percent(percentInRange(shares))}</Text>
+      </Captioned>
+      <SharesBar shares={shares} />
+      <Column gap="sm">
+        {[...shares.levels].reverse().map(({ level, percent }) => (
+          <Row key={level} accessible>
+            <View style={[styles.swatch, { backgroundColor: colors[level] }]} />
+            <Row fill wrap align="baseline" style={{ rowGap: 0 }}>
+              <Text variant="label">{t(`glucose.levels.${level}`)}</Text>
+              <Text variant="caption" color="quiet">
+                {bounds[level]}
+              </Text>
+            </Row>
+            <Text variant="label" color={percent > 0 ? 'text' : 'quiet'} tabular>
+              {format.percent(percent)}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { height: space.lg, minWidth: space.xs, borderRadius: radius.small / 2 },
+  swatch: { width: space.md, height: space.md, borderRadius: radius.small / 2 },
+});

@@ -1,0 +1,92 @@
+import {
+  buildChart,
+  buildReport,
+  chartNeeds,
+  effectiveRanges,
+  goalRecord,
+  READING_TYPES,
+  reportNeeds,
+  type Entity,
+  type LatestTimes,
+  type Needs,
+  type PatientFacts,
+} from '@daykeel/domain';
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useStack } from '../../../navigation/screen-types';
+import { DOSE_ENTITIES, doseSourceOf } from '../../../services/doses/dose-source';
+import type { PatientRecords } from '../../../services/records/patient-records';
+import { useAccount } from '../../../services/session/use-session';
+import { useNow } from '../../../services/use-now';
+import type { ChartSource, OwnActions } from './chart-source';
+
+const CHARTED_ENTITIES: Entity[] = [...DOSE_ENTITIES, 'reading', 'safe_range', 'goal'];
+
+const factsFor = (records: PatientRecords, needs: Needs): PatientFacts => ({
+  series: needs.types.map(type => records.series(type, needs.samples)),
+  doses: doseSourceOf(records),
+  ranges: effectiveRanges(records.list('safe_range')),
+  goals: records.list('goal'),
+});
+
+const latestTimesOf = (records: PatientRecords): LatestTimes =>
+  Object.fromEntries(
+    READING_TYPES.flatMap(type =>
+      records.latestReadings(type, 1).map(({ takenAt }) => [type, Date.parse(takenAt)]),
+    ),
+  );
+
+function useOwnActions(): OwnActions {
+  const stack = useStack();
+  const { records, userId } = useAccount();
+  return useMemo(
+    () => ({
+      openChart: (type, { length, last }) =>
+        stack.popTo('Home', { screen: 'Charts', params: { type, length, date: last } }),
+      openReading: reading => stack.navigate('ReadingDetail', reading),
+      openHistory: type => stack.navigate('ReadingHistory', { type }),
+      logReading: type => stack.navigate('LogReading', { type }),
+      setGoal: (type, target) =>
+        records.apply([{ entity: 'goal', record: goalRecord(userId, type, target) }]),
+    }),
+    [stack, records, userId],
+  );
+}
+
+const neverChanges = () => () => undefined;
+
+/** The patient's own charts, built from this phone's records within the render that asks. */
+export function useLocalChartSource(): ChartSource {
+  const { records, userId } = useAccount();
+  const own = useOwnActions();
+  const now = useNow();
+  // A chart that is out of sight must not slow a tap on Take, or an import.
+  const version = useSyncExternalStore(useIsFocused() ? records.subscribe : neverChanges, () =>
+    records.version(CHARTED_ENTITIES),
+  );
+
+  return useMemo(() => {
+    const zone = records.zone();
+    const built = <T>(key: unknown[], build: () => T): UseQueryOptions<T> => ({
+      queryKey: ['own-charts', userId, version, now, ...key],
+      queryFn: build,
+      initialData: build,
+      staleTime: 'static',
+      gcTime: 0,
+    });
+    return {
+      zone,
+      own,
+      chart: (type, period) =>
+        built([type, period], () =>
+          buildChart(type, period, factsFor(records, chartNeeds(type, period, zone, now)), now),
+        ),
+      report: period =>
+        built(['report', period], () =>
+          buildReport(period, factsFor(records, reportNeeds(period, zone)), now),
+        ),
+      latest: () => built(['latest'], () => latestTimesOf(records)),
+    };
+  }, [records, userId, own, version, now]);
+}
