@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ChartsController } from './charts.controller';
+import { ChartsService } from './charts.service';
 
-@Module({})
+@Module({ controllers: [ChartsController], providers: [ChartsService], exports: [ChartsService] })
 export class ChartsModule {}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateSchema } from '../common';
-import type { ReadingType } from '../readings';
+import type { Reading, ReadingType } from '../readings';
 import { weekdayOf, type Instant } from '../time';
 import { periodAround, PERIOD_LENGTHS, type Period, type PeriodLength } from './period';
 
@@ -19,6 +19,9 @@ export type ChartType = (typeof CHART_TYPES)[number];
 
 /** When each type was last measured. */
 export type LatestTimes = Partial<Record<ReadingType, Instant>>;
+
+export const latestTimesOf = (latestOfEach: readonly Reading[]): LatestTimes =>
+  Object.fromEntries(latestOfEach.map(({ type, takenAt }) => [type, Date.parse(takenAt)]));
 
 export const REPORT_LENGTHS = ['day', 'week', 'month'] as const;
 

@@ -1,4 +1,4 @@
-import { answerSpan, dosesIn, medicineChanges, type Dose, type MedicineChange } from '../doses';
+import { dosesIn, medicineChanges, type Dose, type MedicineChange } from '../doses';
 import type { RangeTable } from '../readings';
 import {
   instantOf,
@@ -94,7 +94,7 @@ export function chartNeeds(type: ChartType, period: Period, zone: Zone, now: Ins
   return {
     types: typesOnChart(type),
     samples: spanOfDates(earlierOf(first, lookedBackTo), last, zone),
-    answers: answerSpan(spanOfDates(shiftDays(period.first, -1), lastDoseDay, zone)),
+    doses: spanOfDates(shiftDays(period.first, -1), lastDoseDay, zone),
   };
 }
 

@@ -7,7 +7,7 @@ import type { Goal } from './goal';
 export interface Needs {
   types: readonly ReadingType[];
   samples: Span;
-  answers: Span;
+  doses: Span;
 }
 
 /** What was loaded for some `Needs`, on the phone or on the server. */

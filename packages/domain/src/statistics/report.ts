@@ -1,7 +1,6 @@
 import {
   adherenceByMedicine,
   adherenceOf,
-  answerSpan,
   dosesIn,
   medicineChanges,
   type Adherence,
@@ -51,7 +50,7 @@ export interface PeriodReport {
 export function reportNeeds(period: Period, zone: Zone): Needs {
   const { first, last } = comparisonDates(period);
   const samples = spanOfDates(first, last, zone);
-  return { types: REPORTED_TYPES, samples, answers: answerSpan(samples) };
+  return { types: REPORTED_TYPES, samples, doses: samples };
 }
 
 function partsOf(period: Period, zone: Zone): Span[] {
@@ -69,7 +68,9 @@ const trendOf = (samples: ReadingSeries, parts: Span[]) =>
   parts.map(part => averageOf(samplesWithin(samples, part))?.value1 ?? null);
 
 function medicineReports(doses: Dose[]): MedicineReport[] {
-  const latestDoses = new Map(doses.map(dose => [dose.schedule.medicineId ?? dose.schedule.id, dose]));
+  const latestDoses = new Map(
+    doses.map(dose => [dose.schedule.medicineId ?? dose.schedule.id, dose]),
+  );
   return [...adherenceByMedicine(doses)].map(([id, adherence]) => {
     const { name, strength } = latestDoses.get(id)!;
     return { id, name, strength, ...adherence };

@@ -74,7 +74,8 @@ export function TableSheet({ chart, onClose }: { chart: Chart; onClose(): void }
   const stops = subject === 'doses' ? doses : valueStops(chart, zone, 'bars');
   const title = joinFacts([chartName(words, chart.type), periodText(words, chart.period)]);
   const thinned = chart.traces.some(
-    ({ segments, figures }) => segments.length > 0 && segments.flat().length < figures.average.count,
+    ({ segments, figures }) =>
+      segments.length > 0 && segments.flat().length < figures.average.count,
   );
 
   return (
@@ -100,12 +101,30 @@ export function TableSheet({ chart, onClose }: { chart: Chart; onClose(): void }
             onClose();
             link?.open();
           };
-          return <TableRow key={index} text={text} ranges={chart.ranges} onPress={link && follow} />;
+          return (
+            <TableRow key={index} text={text} ranges={chart.ranges} onPress={link && follow} />
+          );
         })}
       </RowGroup>
       {stops.length > shown && (
-        <ActionButton kind="tinted" label={t('table.more')} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
+        <ActionButton
+          kind="tinted"
+          label={t('table.more')}
+          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
+        />
       )}
     </Sheet>
   );
 }
+
+const useStyles = themedStyles(({ largeText }) => ({
+  row: {
+    flexDirection: largeText ? 'column' : 'row',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    minHeight: size.touch,
+    paddingVertical: space.sm,
+  },
+  cell: { flexShrink: 1, justifyContent: 'center' },
+  value: { alignItems: largeText ? 'flex-start' : 'flex-end' },
+}));

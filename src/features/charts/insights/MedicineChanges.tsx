@@ -1,6 +1,7 @@
 import { localDateOf, type MedicineChange } from '@daykeel/domain';
 import { Fragment } from 'react';
 import { Panel, Rule } from '../../../components/Panel';
+import { useMedicineText } from '../../../components/use-medicine-text';
 import { medicineChangeText } from '../words/stop-text';
 import { joinFacts, useChartWords } from '../words/use-chart-words';
 import { Captioned } from './parts';
@@ -8,6 +9,7 @@ import { Captioned } from './parts';
 export function MedicineChanges({ changes }: { changes: MedicineChange[] }) {
   const words = useChartWords();
   const { t, format, zone, today } = words;
+  const { dosage } = useMedicineText();
   if (changes.length === 0) return null;
   return (
     <Panel>
@@ -19,7 +21,7 @@ export function MedicineChanges({ changes }: { changes: MedicineChange[] }) {
             title={medicineChangeText(words, change)}
             detail={joinFacts([
               format.day(localDateOf(change.at, zone), today),
-              change.kind !== 'stopped' && DOSAGE,
+              change.kind !== 'stopped' && dosage(change),
             ])}
           />
         </Fragment>

@@ -8,6 +8,7 @@ import { MeasureFigure } from '../../../components/MeasureFigure';
 import { MEASURES } from '../../../components/measures';
 import { Panel, Rule, TappablePanel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
+import { TrendLine } from '../../../components/TrendLine';
 import { size, space, useLook } from '../../../theme';
 import { useChartContext } from '../hooks/chart-context';
 import { ChangeLine } from '../insights/ChangeLine';
@@ -15,7 +16,6 @@ import { Captioned } from '../insights/parts';
 import { SharesBar } from '../insights/SharesPanel';
 import { averageText, describeChange } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
-import { TrendLine } from './TrendLine';
 
 interface MeasureCardProps {
   measure: MeasureReport;
@@ -48,7 +48,11 @@ function MeasureFigures({ measure: { type, figures, shares }, limits }: MeasureC
         <Figure label={t('lowest')} value={measure.value({ type, ...figures.lowest })} />
         <Figure label={t('highest')} value={measure.value({ type, ...figures.highest })} />
         {limits ? (
-          <Figure label={outOfRangeLabel} value={format.number(outOfRange)} flagged={outOfRange > 0} />
+          <Figure
+            label={outOfRangeLabel}
+            value={format.number(outOfRange)}
+            flagged={outOfRange > 0}
+          />
         ) : (
           <Column />
         )}
@@ -93,7 +97,14 @@ export function MeasureCard(props: MeasureCardProps) {
         <TrendLine values={trend} color={MEASURES[type].color} />
       </Row>
       {previous && (
-        <ChangeLine {...describeChange(words, { type, before: previous, after: average, length: period.length })} />
+        <ChangeLine
+          {...describeChange(words, {
+            type,
+            before: previous,
+            after: average,
+            length: period.length,
+          })}
+        />
       )}
       <MeasureFigures {...props} />
     </>

@@ -4,10 +4,10 @@ import {
   chartNeeds,
   effectiveRanges,
   goalRecord,
+  latestTimesOf,
   READING_TYPES,
   reportNeeds,
   type Entity,
-  type LatestTimes,
   type Needs,
   type PatientFacts,
 } from '@daykeel/domain';
@@ -29,13 +29,6 @@ const factsFor = (records: PatientRecords, needs: Needs): PatientFacts => ({
   ranges: effectiveRanges(records.list('safe_range')),
   goals: records.list('goal'),
 });
-
-const latestTimesOf = (records: PatientRecords): LatestTimes =>
-  Object.fromEntries(
-    READING_TYPES.flatMap(type =>
-      records.latestReadings(type, 1).map(({ takenAt }) => [type, Date.parse(takenAt)]),
-    ),
-  );
 
 function useOwnActions(): OwnActions {
   const stack = useStack();
@@ -86,7 +79,10 @@ export function useLocalChartSource(): ChartSource {
         built(['report', period], () =>
           buildReport(period, factsFor(records, reportNeeds(period, zone)), now),
         ),
-      latest: () => built(['latest'], () => latestTimesOf(records)),
+      latest: () =>
+        built(['latest'], () =>
+          latestTimesOf(READING_TYPES.flatMap(type => records.latestReadings(type, 1))),
+        ),
     };
   }, [records, userId, own, version, now]);
 }
