@@ -8,19 +8,14 @@ import {
 } from '@daykeel/domain';
 import { View } from 'react-native';
 import { useFormat, useWording } from '../i18n/WordingProvider';
-import { radius, size, space, themedStyles, type ColorName } from '../theme';
-import { ProgressRing } from './ProgressRing';
+import { radius, size, space, themedStyles } from '../theme';
+import { ProgressRing, type ProgressRingProps } from './ProgressRing';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const RING = { diameter: 34, thickness: 3 };
 
-export interface DayMark {
-  /** How much of the day's ring is filled, from 0 to 1. */
-  share: number;
-  color: ColorName;
-  /** Fills the inside of the ring. */
-  tint?: ColorName;
+export interface DayMark extends Pick<ProgressRingProps, 'share' | 'color' | 'tint' | 'broken'> {
   /** What a screen reader says after the date. */
   label: string;
 }
@@ -101,11 +96,12 @@ function DayCell({
       </View>
     );
   }
+  const { label, ...ring } = mark;
   const cell = {
-    'aria-label': `${format.date(date, 'long')}, ${mark.label}`,
+    'aria-label': `${format.date(date, 'long')}, ${label}`,
     style: [styles.cell, date === selected && styles.selected],
     children: (
-      <ProgressRing {...RING} share={mark.share} color={mark.color} tint={mark.tint}>
+      <ProgressRing {...RING} {...ring}>
         {number}
       </ProgressRing>
     ),

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { space, useLook, type ColorName } from '../theme';
 
-interface ProgressRingProps {
+export interface ProgressRingProps {
   /** How much of the ring is filled, from 0 to 1. */
   share: number;
   diameter: number;
   color?: ColorName;
   /** Fills the inside. */
   tint?: ColorName;
+  /** Draws the track dashed and in colour, to tell "none of them" from "none yet". */
+  broken?: boolean;
   thickness?: number;
   /** Sits in the middle. */
   children?: ReactNode;
@@ -21,6 +23,7 @@ export function ProgressRing({
   diameter,
   color = 'action',
   tint,
+  broken,
   thickness = space.xs,
   children,
 }: ProgressRingProps) {
@@ -32,7 +35,12 @@ export function ProgressRing({
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={diameter} height={diameter} fill="none">
-          <Circle {...circle} stroke={colors.line} fill={tint ? colors[tint] : 'none'} />
+          <Circle
+            {...circle}
+            stroke={colors[broken ? color : 'line']}
+            strokeDasharray={broken ? [length / 36, length / 18] : undefined}
+            fill={tint ? colors[tint] : 'none'}
+          />
           {share > 0 && (
             <Circle
               {...circle}

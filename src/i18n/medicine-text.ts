@@ -95,6 +95,9 @@ export function createMedicineText({ i18n, format }: Wording) {
     /** "500 mg · 1 tablet", or nothing for a task. */
     dosage: (dose: Pick<Dose, 'strength' | 'amount' | 'unit'>): string =>
       dotted(dose.strength, dose.amount !== null && amount(dose.amount, dose.unit)),
+    /** "Metformin, 500 mg", for a screen reader. */
+    spokenName: ({ name, strength }: Pick<Dose, 'name' | 'strength'>): string =>
+      together([name, strength].filter(Boolean)),
     /** "1 tablet every day at 08:00 and 20:00". A task has no `dose`. */
     schedule(timing: Timing, dose?: UsualDose): string {
       const sentence = phrase(timing, dose);

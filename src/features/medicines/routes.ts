@@ -1,4 +1,7 @@
 import type { ScreenTable } from '../../navigation/screen-types';
+import { MedicineDetailScreen } from './screens/MedicineDetailScreen';
+import { MedicineEditorScreen } from './screens/MedicineEditorScreen';
+import { TaskEditorScreen } from './screens/TaskEditorScreen';
 
 export type MedicinesRoutes = {
   MedicineEditor: { medicineId?: string } | undefined;
@@ -6,4 +9,8 @@ export type MedicinesRoutes = {
   TaskEditor: { scheduleId?: string } | undefined;
 };
 
-export const medicinesScreens: ScreenTable<MedicinesRoutes> = {};
+export const medicinesScreens: ScreenTable<MedicinesRoutes> = {
+  MedicineEditor: MedicineEditorScreen,
+  MedicineDetail: MedicineDetailScreen,
+  TaskEditor: TaskEditorScreen,
+};

@@ -1,5 +1,6 @@
 import type { ScreenTable } from '../../navigation/screen-types';
+import { MissedItemsScreen } from './screens/MissedItemsScreen';
 
 export type TodayRoutes = { MissedItems: undefined };
 
-export const todayScreens: ScreenTable<TodayRoutes> = {};
+export const todayScreens: ScreenTable<TodayRoutes> = { MissedItems: MissedItemsScreen };

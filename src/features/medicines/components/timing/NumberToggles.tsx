@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import type { Option } from '../../../components/choice';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { radius, size, space, themedStyles } from '../../../theme';
+import type { Option } from '../../../../components/choice';
+import { Tappable } from '../../../../components/Tappable';
+import { Text } from '../../../../components/Text';
+import { radius, size, space, themedStyles } from '../../../../theme';
 
 interface NumberTogglesProps {
   label: string;

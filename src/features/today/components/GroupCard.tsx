@@ -1,0 +1,62 @@
+import { localDateOf, type Instant, type LocalDate, type Zone } from '@daykeel/domain';
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import { Panel, Rule } from '../../../components/Panel';
+import { useFormat } from '../../../i18n/WordingProvider';
+import { space, themedStyles } from '../../../theme';
+import type { TimeGroup } from '../time-groups';
+import { DoseRow } from './DoseRow';
+import { FoldedHeader } from './FoldedHeader';
+import { GroupHeader } from './GroupHeader';
+
+interface GroupCardProps {
+  group: TimeGroup;
+  /** The day on show. A group from another, such as last night's, names its own. */
+  date?: LocalDate;
+  folded?: boolean;
+  /** For each of the group's doses, as `DoseRow` takes it. */
+  lastTaken?: (Instant | null)[];
+  zone: Zone;
+  now: Instant;
+}
+
+export function GroupCard({ group, date, folded, lastTaken, zone, now }: GroupCardProps) {
+  const styles = useStyles();
+  const format = useFormat();
+  const [expanded, setExpanded] = useState(false);
+  const { dueAt, doses, phase } = group;
+  const title =
+    localDateOf(dueAt, zone) === date
+      ? format.timeAt(dueAt, zone)
+      : format.moment(dueAt, zone, now);
+  return (
+    <Panel role="group" aria-label={title} style={[styles.card, phase === 'due' && styles.due]}>
+      {folded ? (
+        <FoldedHeader
+          group={group}
+          title={title}
+          expanded={expanded}
+          onToggle={() => setExpanded(!expanded)}
+        />
+      ) : (
+        <GroupHeader group={group} title={title} zone={zone} now={now} />
+      )}
+      {(!folded || expanded) && (
+        <View style={styles.rows}>
+          {doses.map((dose, index) => (
+            <Fragment key={dose.key}>
+              {index > 0 && <Rule />}
+              <DoseRow dose={dose} lastTakenAt={lastTaken?.[index]} zone={zone} now={now} />
+            </Fragment>
+          ))}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: 0, paddingVertical: space.xs },
+  due: { borderColor: colors.action },
+  rows: { marginTop: -space.xs, paddingBottom: space.xs },
+}));
