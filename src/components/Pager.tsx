@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 
 interface PagerProps {
-  title: string;
+  title: ReactNode;
   previousLabel: string;
   nextLabel: string;
   /** There is nothing further on. */
@@ -25,9 +26,13 @@ export function Pager({ title, previousLabel, nextLabel, atEnd, onStep }: PagerP
         onPress={() => onStep(-1)}
       />
       <Column fill aria-live="polite">
-        <Text variant="strong" centered>
-          {title}
-        </Text>
+        {typeof title === 'string' ? (
+          <Text variant="strong" centered>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
       </Column>
       <RoundButton
         kind="plain"

@@ -3,6 +3,7 @@ import {
   dosesOnDates,
   dosesToday,
   localDateOf,
+  nextDose,
   shiftDays,
   type Instant,
   type LocalDate,
