@@ -40,7 +40,7 @@ declare global {
 
 /** The screens that each kind of person can reach. The first of each is where they start. */
 export const SCREENS = {
-  visitor: authScreens,
+  visitor: { ...authScreens, Privacy: settingsScreens.Privacy },
   patient: {
     Home: HomeTabs,
     ...chartsScreens,

@@ -1,9 +1,9 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { size as sizes, useLook } from '../theme';
 
-/** A sun rising over a hull and its keel. */
+/** A boat sailing level under the sun. */
 export function Logo({ size = sizes.hero }: { size?: number }) {
   const { colors } = useLook();
   const gradient = useId();
@@ -17,9 +17,9 @@ export function Logo({ size = sizes.hero }: { size?: number }) {
           </LinearGradient>
         </Defs>
         <Rect width="96" height="96" rx="26" fill={`url(#${gradient})`} />
-        <Path d="M30 41a18 18 0 0 1 36 0z" fill={colors.white} opacity={0.85} />
+        <Circle cx="28" cy="27" r="7" fill={colors.sun} />
         <Path
-          d="M18 47h60c-3 10-12 16-24 17.5L50.5 77a2.6 2.6 0 0 1-5 0L42 64.5C30 63 21 57 18 47z"
+          d="M50 18c13 10 21 24 22 40H50zM45 32v26H26c3-11 10-20 19-26zM20 63h56c-3 9-10 14-19 14H39c-9 0-16-5-19-14z"
           fill={colors.white}
         />
       </Svg>

@@ -1,10 +1,5 @@
+import { press } from '../support/press';
 import type { Stop } from '../support/stop';
-
-const press =
-  (...names: (string | RegExp)[]) =>
-  async phone => {
-    for (const name of names) await phone.button(name).click();
-  };
 
 export const stops: Stop[] = [
   { name: 'welcome', as: 'visitor', go: phone => phone.button('Create account').waitFor() },

@@ -33,7 +33,7 @@ export function SunriseScene() {
   const sea = useId();
   return (
     <View aria-hidden style={styles.scene}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 260" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 -20 360 280" preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id={sea} x1="0" y1="0" x2="1" y2="0">
             <Stop offset="0" stopColor={colors.gaugeStart} />
@@ -73,7 +73,7 @@ export function SunriseScene() {
 const useStyles = themedStyles(({ colors }) => ({
   scene: {
     width: '100%',
-    aspectRatio: 360 / 250,
+    aspectRatio: 360 / 280,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     backgroundColor: colors.actionTint,

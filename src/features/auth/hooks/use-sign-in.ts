@@ -2,6 +2,7 @@ import type { PasswordSignIn, SignInGrant, SignUpProfile } from '@daykeel/domain
 import { useMutation } from '@tanstack/react-query';
 import { useWording } from '../../../i18n/WordingProvider';
 import { useStack } from '../../../navigation/screen-types';
+import { hasCode } from '../../../services/http/has-code';
 import { useServices } from '../../../services/services-context';
 
 /** What a mailed code is for: signing in, signing up with `profile`, or setting `newPassword`. */
@@ -22,7 +23,9 @@ export function useSendCode() {
   });
 }
 
+/** A right code for an address that has no account leads on to signing up. */
 export function useCodeSignIn() {
+  const stack = useStack();
   const { api, session, ports } = useServices();
   return useMutation({
     async mutationFn({ newPassword, ...proof }: CodeErrand & { code: string }) {
@@ -36,6 +39,10 @@ export function useCodeSignIn() {
         grant.user.hasPassword = true;
       }
       await session.signIn(grant);
+    },
+    onError(error, { email, code }) {
+      if (hasCode(error, 'profile_required'))
+        stack.navigate('ChooseRole', { proven: { email, code } });
     },
   });
 }

@@ -1,0 +1,22 @@
+import type { SignedInDevice } from '@daykeel/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useServices } from '../../../services/services-context';
+
+const queryKey = ['devices'];
+
+export function useDevices() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey,
+    queryFn: async () =>
+      (await api.get<{ items: SignedInDevice[] }>('/account/sessions')).data.items,
+  });
+}
+
+export function useSignOutDevice() {
+  const { api, queries } = useServices();
+  return useMutation({
+    mutationFn: (id: string) => api.delete(`/account/sessions/${id}`),
+    onSuccess: () => queries.invalidateQueries({ queryKey }),
+  });
+}
