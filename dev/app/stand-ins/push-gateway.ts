@@ -1,6 +1,8 @@
+import { createNativePushGateway } from '../../../src/platform/native/push-gateway';
 import type { PushGateway } from '../../../src/platform/push-gateway';
 import type { PhoneParts, StandIn } from './stand-in';
 
-export function createPushStandIn(_phone: PhoneParts): StandIn<PushGateway> {
-  return { port: {} };
+/** The real gateway has no native code, so the browser phone uses it as it is. */
+export function createPushStandIn({ serverUrl }: PhoneParts): StandIn<PushGateway> {
+  return { port: createNativePushGateway(serverUrl) };
 }

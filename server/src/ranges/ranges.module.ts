@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { RangesController } from './ranges.controller';
+import { RangesService } from './ranges.service';
 
-@Module({})
+@Module({ controllers: [RangesController], providers: [RangesService] })
 export class RangesModule {}

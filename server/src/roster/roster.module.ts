@@ -1,4 +1,20 @@
-import { Module } from '@nestjs/common';
+import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
+import compression from 'compression';
+import { PushModule } from '../push/push.module';
+import { DigestBuilder } from './digest-builder';
+import { DoseAlerts } from './dose-alerts';
+import { OverviewService } from './overview.service';
+import { RosterController } from './roster.controller';
+import { RosterService } from './roster.service';
+import { TriageDigests } from './triage-digests';
 
-@Module({})
-export class RosterModule {}
+@Module({
+  imports: [PushModule],
+  controllers: [RosterController],
+  providers: [DigestBuilder, DoseAlerts, OverviewService, RosterService, TriageDigests],
+})
+export class RosterModule implements NestModule {
+  configure(consumer: MiddlewareConsumer) {
+    consumer.apply(compression({ level: 1 })).forRoutes(RosterController);
+  }
+}

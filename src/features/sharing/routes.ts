@@ -1,5 +1,6 @@
 import type { ScreenTable } from '../../navigation/screen-types';
+import { ShareCodeScreen } from './screens/ShareCodeScreen';
 
 export type SharingRoutes = { ShareCode: undefined };
 
-export const sharingScreens: ScreenTable<SharingRoutes> = {};
+export const sharingScreens: ScreenTable<SharingRoutes> = { ShareCode: ShareCodeScreen };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Role } from '../account';
 
-export type MemberRole = Exclude<Role, 'patient'>;
+export const MEMBER_ROLES = ['doctor', 'caregiver'] as const satisfies Role[];
+export type MemberRole = (typeof MEMBER_ROLES)[number];
 
 export interface CareLink {
   id: string;

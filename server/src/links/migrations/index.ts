@@ -1,1 +1,3 @@
-export const linksMigrations = [];
+import { CareLinks1790000000110 } from './1790000000110-care-links';
+
+export const linksMigrations = [CareLinks1790000000110];

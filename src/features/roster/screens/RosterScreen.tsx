@@ -1,7 +1,61 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { EmptyState } from '../../../components/EmptyState';
+import { Fetched } from '../../../components/Fetched';
 import { Page } from '../../../components/Page';
+import { useStack } from '../../../navigation/screen-types';
+import { space } from '../../../theme';
+import { RosterList } from '../components/RosterList';
+import { SavedCopyNotice } from '../components/SavedCopyNotice';
+import { useRoster } from '../queries/roster';
+
+const SLIM = { height: 'compact', style: { paddingHorizontal: space.md, gap: space.xs } } as const;
 
 export function RosterScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('tabs.Roster')}>{null}</Page>;
+  const { t } = useTranslation(['roster', 'common']);
+  const stack = useStack();
+  const query = useRoster();
+  return (
+    <Page
+      title={t('common:tabs.Roster')}
+      ownScroll={Boolean(query.data?.items.length)}
+      actions={
+        <>
+          <ActionButton
+            {...SLIM}
+            label={t('link.enter')}
+            kind="tinted"
+            onPress={() => stack.navigate('LinkPatient')}
+          />
+          <ActionButton
+            {...SLIM}
+            label={t('link.scan')}
+            icon={QrCode}
+            onPress={() => stack.navigate('ScanCode')}
+          />
+        </>
+      }
+    >
+      <Fetched query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <RosterList items={items} notice={<SavedCopyNotice query={query} />} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{
+                label: t('empty.action'),
+                kind: 'tinted',
+                onPress: () => stack.navigate('ScanCode'),
+              }}
+            />
+          )
+        }
+      </Fetched>
+    </Page>
+  );
 }

@@ -1,0 +1,72 @@
+import {
+  flagOf,
+  urgentValueOf,
+  type Measurement,
+  type RangeLimits,
+  type ReadingSeries,
+} from '../readings';
+import { sleepByDay, stepsByDay } from '../statistics';
+import { spanOfDates, type Instant, type Zone } from '../time';
+
+/** A reading outside its safe range, or a sensor's unbroken spell of them. */
+export interface Flagged extends Measurement {
+  flag: 'low' | 'high';
+  /** For a spell, the time of its last sample; the values are those of its worst. */
+  at: Instant;
+}
+
+export const isUrgentMeasurement = (measurement: Measurement): boolean =>
+  urgentValueOf(measurement) !== null;
+
+/** Of two with the same type and flag, the one further out. */
+export function worseOf(a: Flagged, b: Flagged): Flagged {
+  const outward = a.flag === 'high' ? 1 : -1;
+  const lead =
+    Number(isUrgentMeasurement(b)) - Number(isUrgentMeasurement(a)) ||
+    outward * (b.value1 - a.value1 || (b.value2 ?? 0) - (a.value2 ?? 0));
+  return lead > 0 ? b : a;
+}
+
+function flaggedSamples({ type, times, values, details }: ReadingSeries, limits: RangeLimits) {
+  const found: Flagged[] = [];
+  let spell: Flagged | undefined;
+  details.forEach(({ value2, sensor }, index) => {
+    const [at, value1] = [times[index]!, values[index]!];
+    const flag = flagOf({ value1, value2 }, limits);
+    const sample = flag === 'normal' ? undefined : { type, flag, at, value1, value2 };
+    const continuous = sensor || type === 'heart_rate';
+    if (continuous && sample && spell?.flag === flag) {
+      Object.assign(spell, worseOf(spell, sample), { at });
+      return;
+    }
+    if (sample) found.push(sample);
+    if (continuous) spell = sample;
+  });
+  return found;
+}
+
+/** Sleep and steps are judged by the day, and a day's steps are not too few until it has ended. */
+function flaggedDays(series: ReadingSeries, limits: RangeLimits, zone: Zone, now: Instant) {
+  const days =
+    series.type === 'sleep'
+      ? sleepByDay(series, zone).map(day => ({ value1: day.total, at: day.sleeps.at(-1)!.to }))
+      : stepsByDay(series, zone).map(({ total, date }) => ({
+          value1: total,
+          at: spanOfDates(date, date, zone).to - 1,
+        }));
+  return days.flatMap((day): Flagged[] => {
+    const flag = flagOf(day, limits);
+    const mayYetRise = flag === 'low' && series.type === 'steps' && day.at > now;
+    return flag === 'normal' || mayYetRise ? [] : [{ ...day, type: series.type, flag }];
+  });
+}
+
+export const flaggedIn = (
+  series: ReadingSeries,
+  limits: RangeLimits,
+  zone: Zone,
+  now: Instant,
+): Flagged[] =>
+  series.type === 'sleep' || series.type === 'steps'
+    ? flaggedDays(series, limits, zone, now)
+    : flaggedSamples(series, limits);

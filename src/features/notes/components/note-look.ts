@@ -1,0 +1,8 @@
+import type { NoteKind } from '@daykeel/domain';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+
+export const NOTE_LOOKS = {
+  note: { icon: MessageSquareText, tone: 'action' },
+  instruction: { icon: ClipboardList, tone: 'caution' },
+} as const satisfies Record<NoteKind, object>;

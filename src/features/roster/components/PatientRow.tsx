@@ -1,0 +1,71 @@
+import { isLowAdherence, type RosterItem } from '@daykeel/domain';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../../components/Layout';
+import { Monogram } from '../../../components/Monogram';
+import { Pill } from '../../../components/Pill';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { dotted } from '../../../i18n/medicine-text';
+import { useStack } from '../../../navigation/screen-types';
+import { space, useLook } from '../../../theme';
+import type { TriageText } from '../hooks/use-triage-text';
+import { Sparkline } from './Sparkline';
+import { STATUS_LOOKS } from './status-look';
+
+export const PatientRow = memo(function PatientRow({
+  item,
+  text,
+}: {
+  item: RosterItem;
+  text: TriageText;
+}) {
+  const { t } = useTranslation('roster');
+  const { largeText } = useLook();
+  const stack = useStack();
+  const { patientId, status, findings, adherence, spark } = item;
+  const lapsed = isLowAdherence(adherence);
+  const otherReasons = dotted(
+    findings.length > 1 && t('reason.more', { count: findings.length - 1 }),
+    findings.length > 0 && lapsed && text.adherence(adherence),
+  );
+  return (
+    <Tappable style={styles.row} onPress={() => stack.navigate('PatientDetail', { patientId })}>
+      {!largeText && <Monogram name={item.displayName} />}
+      <Column fill gap="xxs">
+        <Row>
+          <Column fill gap="xxs">
+            <Row wrap style={styles.name}>
+              <Text variant="strong">{item.displayName}</Text>
+              {item.reviewed && <Pill label={t('review.done')} icon={Check} />}
+            </Row>
+            <Text variant="label" color={STATUS_LOOKS[status].tone}>
+              {text.headline(item)}
+            </Text>
+          </Column>
+          {spark && !largeText && <Sparkline {...spark} />}
+        </Row>
+        {otherReasons ? (
+          <Text variant="caption" color="danger">
+            {otherReasons}
+          </Text>
+        ) : null}
+        {item.quiet && status === 'needs_attention' && (
+          <Text variant="label" color="caution">
+            {text.quiet(item)}
+          </Text>
+        )}
+        <Text variant="caption" color="quiet">
+          {dotted(lapsed ? text.untaken(adherence) : text.adherence(adherence), text.synced(item))}
+        </Text>
+      </Column>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  name: { rowGap: space.xxs },
+});

@@ -1,0 +1,63 @@
+import { awaitsReview, type PatientOverview } from '@daykeel/domain';
+import Check from 'lucide-react-native/icons/check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../../components/ActionButton';
+import { Row } from '../../../../components/Layout';
+import { RoundButton } from '../../../../components/RoundButton';
+import { useSnack } from '../../../../components/Snackbar';
+import { useFailureText } from '../../../../components/use-failure-text';
+import { useStack } from '../../../../navigation/screen-types';
+import { useLook } from '../../../../theme';
+import { useReview } from '../../queries/overview';
+import { useHeldRoster } from '../../queries/roster';
+
+const WIDE = { height: 'main', style: { flexGrow: 1, flexShrink: 1 } } as const;
+
+/** Send note, and the one tap that marks this patient reviewed and brings up the next. */
+export function PatientActions({ overview: { summary, concerns } }: { overview: PatientOverview }) {
+  const { patientId, displayName: name } = summary;
+  const { t } = useTranslation(['roster', 'common']);
+  const { largeText } = useLook();
+  const stack = useStack();
+  const snack = useSnack();
+  const failureText = useFailureText();
+  const review = useReview(patientId, error => snack({ message: failureText(error) }));
+  const next = useHeldRoster()?.items.find(
+    item => item.patientId !== patientId && awaitsReview(item),
+  );
+  const openNext = () => next && stack.setParams({ patientId: next.patientId });
+
+  const markReviewed = () =>
+    review.mutate(concerns, {
+      onSuccess() {
+        const undo = { label: t('common:undo'), onPress: () => review.mutate(null) };
+        snack({ message: t('review.marked', { name }), action: undo });
+        openNext();
+      },
+    });
+
+  const onward = awaitsReview(summary)
+    ? {
+        label: t(next ? 'review.markAndNext' : 'review.mark'),
+        icon: largeText ? undefined : Check,
+        onPress: markReviewed,
+      }
+    : next && { label: t('review.next'), onPress: openNext };
+  const compose = {
+    label: t('sendNote'),
+    icon: NotebookPen,
+    onPress: () => stack.navigate('ComposeNote', { patientId, patientName: name }),
+  };
+  if (!onward) return <ActionButton {...compose} height="main" />;
+  return (
+    <Row>
+      {largeText ? (
+        <RoundButton {...compose} />
+      ) : (
+        <ActionButton {...WIDE} {...compose} kind="tinted" />
+      )}
+      <ActionButton {...WIDE} {...onward} busy={review.isPending} />
+    </Row>
+  );
+}

@@ -1,0 +1,91 @@
+import { timelineZone, type PatientOverview, type ReadingType } from '@daykeel/domain';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Fetched } from '../../../components/Fetched';
+import { Page } from '../../../components/Page';
+import { SegmentSwitch } from '../../../components/SegmentSwitch';
+import { useStack, type ScreenProps } from '../../../navigation/screen-types';
+import { isGone } from '../../../services/care/is-gone';
+import { CareControls } from '../components/patient/CareControls';
+import { DoseSections } from '../components/patient/DoseSections';
+import { PatientActions } from '../components/patient/PatientActions';
+import { RecentReadings } from '../components/patient/RecentReadings';
+import { StatusPanel } from '../components/patient/StatusPanel';
+import { SavedCopyNotice } from '../components/SavedCopyNotice';
+import { useTriageText } from '../hooks/use-triage-text';
+import { useOverview } from '../queries/overview';
+import { useHeldRoster } from '../queries/roster';
+
+const PARTS = ['overview', 'charts', 'reports', 'care'] as const;
+
+export function PatientDetailScreen({ route }: ScreenProps<'PatientDetail'>) {
+  // The key leaves nothing of one patient on screen when the next takes their place.
+  return <PatientPage key={route.params.patientId} patientId={route.params.patientId} />;
+}
+
+function PatientPage({ patientId }: { patientId: string }) {
+  const { t } = useTranslation('roster');
+  const stack = useStack();
+  const text = useTriageText();
+  const query = useOverview(patientId);
+  const listed = useHeldRoster()?.items.find(item => item.patientId === patientId);
+  const summary = query.data?.summary ?? listed;
+
+  if (isGone(query.error)) {
+    return (
+      <Page title="">
+        <EmptyState
+          icon={Unlink}
+          color="quiet"
+          title={t('unlinked.title')}
+          message={t('unlinked.message')}
+          action={{ label: t('unlinked.back'), kind: 'tinted', onPress: () => stack.goBack() }}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={summary?.displayName ?? ''}
+      subtitle={summary && text.synced(summary)}
+      footer={query.data && <PatientActions overview={query.data} />}
+    >
+      <SavedCopyNotice query={query} />
+      <Fetched query={query}>{overview => <PatientParts overview={overview} />}</Fetched>
+    </Page>
+  );
+}
+
+function PatientParts({ overview }: { overview: PatientOverview }) {
+  const { t } = useTranslation('roster');
+  const { summary, stays } = overview;
+  const zone = useMemo(() => timelineZone(stays, 'UTC'), [stays]);
+  const [part, setPart] = useState<(typeof PARTS)[number]>('overview');
+  const [, setOpening] = useState<{ type: ReadingType } | undefined>(summary.findings[0]);
+
+  function openChart(type: ReadingType) {
+    setOpening({ type });
+    setPart('charts');
+  }
+
+  return (
+    <>
+      <SegmentSwitch
+        label={t('parts.label')}
+        options={PARTS.map(value => ({ value, label: t(`parts.${value}`) }))}
+        value={part}
+        onChange={setPart}
+      />
+      {part === 'overview' && (
+        <>
+          <StatusPanel summary={summary} onOpenChart={openChart} />
+          <RecentReadings overview={overview} zone={zone} />
+          <DoseSections overview={overview} zone={zone} />
+        </>
+      )}
+      {part === 'care' && <CareControls overview={overview} />}
+    </>
+  );
+}

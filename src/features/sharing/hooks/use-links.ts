@@ -1,0 +1,47 @@
+import type { CareLink } from '@daykeel/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { careKeys } from '../../../services/care/care-keys';
+import { isGone } from '../../../services/care/is-gone';
+import { linksQuery } from '../../../services/care/links-query';
+import { useServices } from '../../../services/services-context';
+
+/** The patient's care team, fetched again whenever the screen comes into view. */
+export function useLinks() {
+  const query = useQuery(linksQuery(useServices().api));
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return query;
+}
+
+/** Ends a link from either side. One that has already ended counts as done. */
+export function useUnlink(onUnlinked: () => void) {
+  const { api, queries } = useServices();
+  return useMutation({
+    mutationFn: (link: CareLink) =>
+      api.delete(`/links/${link.id}`).catch((error: unknown) => {
+        if (!isGone(error)) throw error;
+      }),
+    onSuccess(_reply, { id }) {
+      onUnlinked();
+      queries.setQueryData<CareLink[]>(careKeys.links, links =>
+        links?.filter(link => link.id !== id),
+      );
+    },
+  });
+}
+
+/** Turns this person's own side of a link's dose alerts on or off. */
+export function useDoseAlerts(link: CareLink) {
+  const { api, queries } = useServices();
+  return useMutation({
+    mutationFn: (on: boolean) => api.put<CareLink>(`/links/${link.id}/dose-alerts`, { on }),
+    onSuccess: () =>
+      Promise.all(
+        [careKeys.links, careKeys.overview(link.patientId)].map(queryKey =>
+          queries.invalidateQueries({ queryKey }),
+        ),
+      ),
+  });
+}

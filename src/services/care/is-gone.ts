@@ -1,0 +1,5 @@
+import { ApiError } from '../http/api-error';
+
+/** Once a link has ended, the server answers for it and its patient as for an unknown id. */
+export const isGone = (error: unknown): boolean =>
+  error instanceof ApiError && error.status === 404;
