@@ -4,15 +4,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Layout';
+import { MEASURES } from '../../../components/measures';
 import { Monogram } from '../../../components/Monogram';
 import { Pill } from '../../../components/Pill';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { TrendLine } from '../../../components/TrendLine';
 import { dotted } from '../../../i18n/medicine-text';
 import { useStack } from '../../../navigation/screen-types';
-import { space, useLook } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import type { TriageText } from '../hooks/use-triage-text';
-import { Sparkline } from './Sparkline';
 import { STATUS_LOOKS } from './status-look';
 
 export const PatientRow = memo(function PatientRow({
@@ -45,7 +46,14 @@ export const PatientRow = memo(function PatientRow({
               {text.headline(item)}
             </Text>
           </Column>
-          {spark && !largeText && <Sparkline {...spark} />}
+          {spark && spark.values.length > 1 && !largeText && (
+            <TrendLine
+              values={spark.values}
+              color={MEASURES[spark.type].color}
+              width={size.mainButton}
+              height={size.iconLarge}
+            />
+          )}
         </Row>
         {otherReasons ? (
           <Text variant="caption" color="danger">

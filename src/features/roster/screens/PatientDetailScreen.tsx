@@ -8,6 +8,9 @@ import { Page } from '../../../components/Page';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { useStack, type ScreenProps } from '../../../navigation/screen-types';
 import { isGone } from '../../../services/care/is-gone';
+import { ChartsView } from '../../charts/components/ChartsView';
+import { ReportsView } from '../../charts/components/ReportsView';
+import { useRemoteChartSource } from '../../charts/source/remote-source';
 import { CareControls } from '../components/patient/CareControls';
 import { DoseSections } from '../components/patient/DoseSections';
 import { PatientActions } from '../components/patient/PatientActions';
@@ -62,8 +65,9 @@ function PatientParts({ overview }: { overview: PatientOverview }) {
   const { t } = useTranslation('roster');
   const { summary, stays } = overview;
   const zone = useMemo(() => timelineZone(stays, 'UTC'), [stays]);
+  const source = useRemoteChartSource(summary.patientId, zone);
   const [part, setPart] = useState<(typeof PARTS)[number]>('overview');
-  const [, setOpening] = useState<{ type: ReadingType } | undefined>(summary.findings[0]);
+  const [opening, setOpening] = useState<{ type: ReadingType } | undefined>(summary.findings[0]);
 
   function openChart(type: ReadingType) {
     setOpening({ type });
@@ -85,6 +89,8 @@ function PatientParts({ overview }: { overview: PatientOverview }) {
           <DoseSections overview={overview} zone={zone} />
         </>
       )}
+      {part === 'charts' && <ChartsView source={source} opening={opening} />}
+      {part === 'reports' && <ReportsView source={source} />}
       {part === 'care' && <CareControls overview={overview} />}
     </>
   );

@@ -1,0 +1,95 @@
+import { link, linkedPair } from '../support/care-team';
+import { aReading } from '../support/changes';
+import { syncDevice } from '../support/sync-device';
+import { at, expect, test } from './support/fixtures';
+
+test('a doctor reviews the flagged patients with one tap each, and a new flag brings one back', async ({
+  world,
+}) => {
+  const member = await world.server.signUp({ role: 'doctor' });
+  const phones = {};
+  for (const [displayName, value1] of [
+    ['Tomás Rivera', 200],
+    ['Ingrid Larsen', 52],
+  ] as const) {
+    const patient = await world.server.signUp({ displayName });
+    await link(patient, member);
+    phones[displayName] = syncDevice(patient);
+    await phones[displayName].store([aReading(at('06:00'), { value1 })]);
+  }
+  const doctor = await world.phone(member);
+  await doctor.button('Next unreviewed').click();
+  await expect(doctor.text('1 low, at 52 mg/dL')).toBeVisible();
+  await doctor.button('Reviewed, next').click();
+  await expect(doctor.text('1 high, at 200 mg/dL')).toBeVisible();
+  await doctor.button('Mark reviewed').click();
+  await doctor.button('Back').click();
+  await expect(doctor.text('Reviewed')).toHaveCount(2);
+
+  await phones['Tomás Rivera'].store([aReading(at('06:30'), { value1: 230 })]);
+  await expect(doctor.button(/mg\/dL/).first()).toContainText('2 highs, highest 230 mg/dL');
+  await expect(doctor.text('Reviewed')).toHaveCount(1);
+  await doctor.field('Search patients').fill('rivera tomas');
+  await expect(doctor.button(/mg\/dL/)).toHaveText([/Tomás Rivera/]);
+});
+
+test('a range typed in the doctor’s units shows in the patient’s, with who set it, until it is reset', async ({
+  world,
+}) => {
+  const { patient, member } = await linkedPair(world.server);
+  member.user = (await member.patch('/account', { glucoseUnit: 'mmol/L' })).body;
+  const [maria, doctor] = [await world.phone(patient), await world.phone(member)];
+  await maria.openTab('Care team');
+  await doctor.button(/Maria Lopez/).click();
+  await doctor.page.getByRole('radio', { name: 'Care' }).click();
+  await doctor.button(/^Glucose/).click();
+  await doctor.field('Upper limit').fill('7,8');
+  await doctor.button('Save range').click();
+  await expect(maria.text('70–141 mg/dL')).toBeVisible();
+  await expect(maria.text('Set by Dr. Amara Osei on 7 Jan 2027')).toBeVisible();
+
+  await doctor.button(/^Glucose/).click();
+  await doctor.button('Reset to 3.9–10.0 mmol/L').click();
+  await expect(maria.text('70–180 mg/dL')).toBeVisible();
+});
+
+test('offline, the care side shows its saved copy with its age, for seven days', async ({
+  world,
+}) => {
+  const { patient, member } = await linkedPair(world.server);
+  await syncDevice(patient).store([aReading(at('06:00'), { value1: 250 })]);
+  const doctor = await world.phone(member);
+  await doctor.button(/Maria Lopez/).click();
+  await expect(doctor.text('Recent readings')).toBeVisible();
+  await doctor.flip({ offline: true });
+
+  await world.setTime('08:00', '2027-01-09');
+  await doctor.restart();
+  await expect(doctor.text('Saved copy, updated 2 days ago')).toBeVisible();
+  await doctor.button(/Maria Lopez/).click();
+  await expect(doctor.text('Recent readings')).toBeVisible();
+
+  await world.setTime('08:00', '2027-01-14');
+  await expect(doctor.text('This could not be loaded')).toBeVisible();
+  await doctor.restart();
+  await expect(doctor.text('This could not be loaded')).toBeVisible();
+});
+
+test('a note whose reply was lost keeps its text, and sending again delivers it once', async ({
+  world,
+}) => {
+  const { patient, member } = await linkedPair(world.server);
+  const doctor = await world.phone(member);
+  await doctor.button(/Maria Lopez/).click();
+  await doctor.button('Send note').click();
+  await doctor.field('Title').fill('Well done');
+  await doctor.field('Message').fill('A steady week.');
+  await doctor.page.route('**/notes', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await doctor.button('Send note').click();
+  await expect(doctor.text(/^No connection/)).toBeVisible();
+  await doctor.button('Send note').click();
+  await expect(doctor.text('Sent to Maria Lopez')).toBeVisible();
+  expect((await patient.get('/notes')).body.items).toHaveLength(1);
+});
