@@ -1,3 +1,73 @@
+import type { ReminderEvent } from '../../platform/reminders';
 import type { Services } from '../../services/services';
+import { keepReminders, type ReminderKeeper } from './keeper';
+import { TODAY_LINK } from './notices';
 
-export function startReminders(_services: Services): void {}
+export function startReminders(services: Services): void {
+  const { session, wording } = services;
+  const { reminders, background } = services.ports;
+  const words = () => wording.getState().i18n.getFixedT(null, 'reminders');
+  let keeper: ReminderKeeper | undefined;
+
+  function setLabels() {
+    const t = words();
+    reminders.setLabels({
+      buttons: {
+        take: t('button.take'),
+        takeAll: t('button.takeAll'),
+        done: t('button.done'),
+        skip: t('button.skip'),
+        snooze: t('button.snooze'),
+      },
+      channels: { reminders: t('channel.reminders'), notices: t('channel.notices') },
+    });
+  }
+
+  /** A press that cannot be saved, on a full disk or before the first unlock, must not look saved. */
+  async function save({ button, target }: Extract<ReminderEvent, { kind: 'button' }>) {
+    const saved = await keeper?.press(button, target).then(
+      () => true,
+      () => false,
+    );
+    if (saved) return;
+    const t = words();
+    await reminders.showNotice({
+      id: 'not-saved',
+      title: t('notification.notSavedTitle'),
+      body: t('notification.notSavedBody'),
+      link: TODAY_LINK,
+    });
+  }
+
+  /** Reminders come first, since the network may use up the time that the system allows. */
+  async function catchUp() {
+    const { account } = await session.ready();
+    await keeper?.run();
+    await account?.sync.run();
+    await keeper?.settled();
+  }
+
+  setLabels();
+  wording.subscribe(setLabels);
+  session.whileOpen(account => {
+    const opened = keepReminders(services, account);
+    keeper = opened;
+    return () => {
+      keeper = undefined;
+      return opened.stop();
+    };
+  });
+  background.onWake(catchUp);
+  reminders.onEvent(async event => {
+    await session.ready();
+    if (event.kind === 'button') await save(event);
+    await catchUp();
+  });
+
+  // A sign-out that was cut short may have left reminders behind.
+  void session
+    .ready()
+    .then(({ status, account }) =>
+      status === 'signedOut' && !account ? reminders.clear() : undefined,
+    );
+}

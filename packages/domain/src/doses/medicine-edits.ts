@@ -35,7 +35,7 @@ export function saveMedicine(source: DoseSource, input: MedicineInput, now: Inst
   const existing = scheduleOfMedicine(source.schedules, id);
   return [
     { entity: 'medicine', record: { ...details, id, active: true } },
-    { entity: 'schedule', record: scheduleWith(existing, subject, regimen, now, source.zone) },
+    { entity: 'schedule', record: scheduleWith(existing, subject, regimen, now, source) },
     ...(supplyCount === undefined ? [] : countSupply(id, supplyCount, now)),
   ];
 }

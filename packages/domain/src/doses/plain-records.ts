@@ -3,9 +3,16 @@ import type { Zone } from '../time';
 import type { Medicine } from './medicine';
 import { isAnswer, type Occurrence } from './occurrence';
 import { positionAt } from './planned-doses';
-import { amended, dosageOf } from './revise';
+import { amended, dosageOf, type Regimen } from './revise';
 import { latestRevision, plainTiming, revisionsOf } from './revisions';
 import type { Schedule } from './schedule';
+
+const amendedBy = (
+  schedule: Schedule,
+  change: Partial<Regimen>,
+  write: { updatedAt: string },
+  zone: Zone,
+) => amended(schedule, change, Date.parse(write.updatedAt), { zone, answers: () => [] });
 
 /** The schedule to store when `incoming` wins over `stored`: `incoming` itself if it needs nothing. */
 export function scheduleAfterWrite(
@@ -22,7 +29,7 @@ export function scheduleAfterWrite(
     everyHours: timing.times.length === 1 ? latest.everyHours : null,
     paused: history.archived ? incoming.archived : latest.paused,
   };
-  const { revisions } = amended(history, change, Date.parse(incoming.updatedAt), zone);
+  const { revisions } = amendedBy(history, change, incoming, zone);
   return revisions === incoming.revisions ? incoming : { ...incoming, revisions };
 }
 
@@ -48,12 +55,7 @@ export function schedulesAfterMedicineWrite(
         ...dosageOf(stored),
         ...revision,
       }));
-      const next = amended(
-        { ...schedule, revisions },
-        change,
-        Date.parse(incoming.updatedAt),
-        zone,
-      );
+      const next = amendedBy({ ...schedule, revisions }, change, incoming, zone);
       return next.revisions === revisions ? [] : [next];
     });
 }

@@ -1,15 +1,9 @@
-import { DAY, HOUR, toIso, type Instant, type Zone } from '../time';
+import { toIso, type Instant, type Zone } from '../time';
+import { handover, type PatientHistory } from './handover';
 import type { Medicine } from './medicine';
-import { firstIntervalDose, intervalStart } from './pattern';
-import { plannedDoses } from './planned-doses';
+import { intervalStart } from './pattern';
 import { latestRevision, revisionsOf, tidyTiming } from './revisions';
-import {
-  MAX_INTERVAL_HOURS,
-  type Dosage,
-  type Revision,
-  type Schedule,
-  type Timing,
-} from './schedule';
+import { type Dosage, type Revision, type Schedule, type Timing } from './schedule';
 import { assignSlots } from './slots';
 
 /** What a person decides about a revision; the rest is worked out. */
@@ -57,64 +51,13 @@ export function firstTimingFields(regimen: Regimen, now: Instant, zone: Zone) {
   return timingFields([], revision);
 }
 
-function lastDueAt(schedule: Schedule, now: Instant, zone: Zone): Instant {
-  const recent = plannedDoses(
-    schedule,
-    { from: now - MAX_INTERVAL_HOURS * HOUR, to: now + 1 },
-    zone,
-  );
-  return Math.max(...recent.map(({ dueAt }) => dueAt));
-}
-
-/** The number of the interval dose that one at `at` replaces, or else a number never used. */
-function continuedNumber(schedule: Schedule, at: Instant, now: Instant, zone: Zone): number {
-  const old = revisionsOf(schedule)
-    .filter(revision => revision.everyHours)
-    .at(-1);
-  if (!old?.everyHours) return 0;
-  const [first, gap] = [firstIntervalDose(old, zone), old.everyHours * HOUR];
-  const passed = Math.max(0, Math.floor((now - first.at) / gap) + 1);
-  const replacesNext = Math.abs(first.at + passed * gap - at) <= DAY;
-  return first.number + passed + (replacesNext ? 0 : 1);
-}
-
-/** A changed interval starts at least half a gap after the last dose, and goes on counting. */
-function restartedInterval(
-  schedule: Schedule,
-  next: Timing,
-  gap: number,
-  now: Instant,
-  zone: Zone,
-) {
-  const start = intervalStart(next, zone);
-  const earliest = Math.max(start, lastDueAt(schedule, now, zone) + gap / 2, now - gap / 2);
-  const at = start + Math.ceil((earliest - start) / gap) * gap;
-  return { at: toIso(at), number: continuedNumber(schedule, at, now, zone) };
-}
-
-const sameInterval = (a: Timing, b: Timing) =>
-  a.everyHours === b.everyHours &&
-  a.startDate === b.startDate &&
-  a.times[0]?.time === b.times[0]?.time;
-
-/** Slots keep edits between clock times from doubling a dose. Intervals have none, and need this. */
-function handover(schedule: Schedule, next: Timing, now: Instant, zone: Zone): Partial<Revision> {
-  const previous = latestRevision(schedule);
-  if (next.everyHours) {
-    return {
-      firstDose: sameInterval(previous, next)
-        ? previous.firstDose
-        : restartedInterval(schedule, next, next.everyHours * HOUR, now, zone),
-    };
-  }
-  if (!previous.everyHours) return previous.notBefore ? { notBefore: previous.notBefore } : {};
-  const gap = Math.min(previous.everyHours * HOUR, DAY / next.times.length);
-  const clearAt = lastDueAt(schedule, now, zone) + gap / 2;
-  return Number.isFinite(clearAt) ? { notBefore: toIso(clearAt) } : {};
-}
-
 /** The schedule with a change in force from `now`. A change that changes nothing adds no revision. */
-export function revised(schedule: Schedule, regimen: Regimen, now: Instant, zone: Zone): Schedule {
+export function revised(
+  schedule: Schedule,
+  regimen: Regimen,
+  now: Instant,
+  patient: PatientHistory,
+): Schedule {
   const [earlier, previous] = [revisionsOf(schedule), latestRevision(schedule)];
   if (JSON.stringify(tidyRegimen(regimen)) === JSON.stringify(tidyRegimen(previous))) {
     return { ...schedule, revisions: earlier };
@@ -122,7 +65,7 @@ export function revised(schedule: Schedule, regimen: Regimen, now: Instant, zone
   const from = Math.max(now, Date.parse(previous.from));
   const revision = {
     ...newRevision(regimen, earlier, from),
-    ...handover(schedule, regimen, from, zone),
+    ...handover(schedule, regimen, from, patient),
   };
   return { ...schedule, ...timingFields(earlier, revision) };
 }
@@ -132,5 +75,5 @@ export const amended = (
   schedule: Schedule,
   change: Partial<Regimen>,
   now: Instant,
-  zone: Zone,
-): Schedule => revised(schedule, { ...latestRevision(schedule), ...change }, now, zone);
+  patient: PatientHistory,
+): Schedule => revised(schedule, { ...latestRevision(schedule), ...change }, now, patient);

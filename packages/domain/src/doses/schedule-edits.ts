@@ -3,6 +3,7 @@ import type { Edit } from '../sync/entities';
 import { toIso, type Instant, type Zone } from '../time';
 import type { DoseSource } from './dose';
 import { nextDose } from './dose-lists';
+import type { PatientHistory } from './handover';
 import { amended, firstTimingFields, revised, type Regimen } from './revise';
 import { isPaused } from './revisions';
 import type { Schedule, Timing } from './schedule';
@@ -15,17 +16,17 @@ export function scheduleWith(
   subject: ScheduleSubject & { id?: string },
   regimen: Regimen,
   now: Instant,
-  zone: Zone,
+  patient: PatientHistory,
 ): Schedule {
   const { id = newId(), ...about } = subject;
   return existing
-    ? { ...revised(existing, { ...regimen, paused: isPaused(existing) }, now, zone), ...about }
-    : { id, updatedAt: toIso(now), ...about, ...firstTimingFields(regimen, now, zone) };
+    ? { ...revised(existing, { ...regimen, paused: isPaused(existing) }, now, patient), ...about }
+    : { id, updatedAt: toIso(now), ...about, ...firstTimingFields(regimen, now, patient.zone) };
 }
 
 /** The schedule stopped for good, with its history kept. */
 export const archivedSchedule = (schedule: Schedule, now: Instant, zone: Zone): Schedule => ({
-  ...amended(schedule, { paused: true }, now, zone),
+  ...amended(schedule, { paused: true }, now, { zone, answers: () => [] }),
   archived: true,
 });
 
@@ -42,7 +43,7 @@ export function saveTask(source: DoseSource, { timing, ...task }: TaskInput, now
   const existing = source.schedules.find(({ id }) => id === task.id);
   const readingType = task.subjectType === 'reading' ? task.readingType : null;
   return saving(
-    scheduleWith(existing, { ...task, readingType, medicineId: null }, timing, now, source.zone),
+    scheduleWith(existing, { ...task, readingType, medicineId: null }, timing, now, source),
   );
 }
 
@@ -55,7 +56,7 @@ export const setPaused = (
   schedule: Schedule,
   paused: boolean,
   now: Instant,
-): Edit[] => saving(amended(schedule, { paused }, now, source.zone));
+): Edit[] => saving(amended(schedule, { paused }, now, source));
 
 /** The reading and activity reminders that have not been deleted. */
 export const currentTasks = (schedules: readonly Schedule[]): Schedule[] =>
@@ -68,12 +69,6 @@ export function previewNextDue(
   now: Instant,
   existing?: Schedule,
 ): Instant | null {
-  const draft = scheduleWith(
-    existing,
-    { subjectType: 'medicine', title: '' },
-    timing,
-    now,
-    source.zone,
-  );
+  const draft = scheduleWith(existing, { subjectType: 'medicine', title: '' }, timing, now, source);
   return nextDose({ ...source, schedules: [draft] }, now)?.dueAt ?? null;
 }

@@ -112,7 +112,7 @@ export function refillSupply(
 ): Edit[] {
   const settledAt = now - SETTLED_AFTER;
   const settled = sinceLastCount(changes, medicineId).filter(
-    ({ at }) => Date.parse(at) < settledAt,
+    ({ at }) => Date.parse(at) <= settledAt,
   );
   const refill = stockEdit(medicineId, 'refill', amount, now);
   if (settled.length === 0) return [refill];

@@ -16,7 +16,11 @@ const MAX_FOLLOW_UPS = 14;
 const isOpen = (dose: Dose) => dose.status === 'pending' && !dose.optional;
 
 export function reminderAt(at: Instant, doses: Dose[]): DoseReminder {
-  const inTime = doses.filter(dose => !isMissedAt(dose.dueAt, at));
+  // One press must never take two doses of one medicine.
+  const newest = doses.filter(
+    dose => !doses.some(other => other.schedule === dose.schedule && other.dueAt > dose.dueAt),
+  );
+  const inTime = newest.filter(dose => !isMissedAt(dose.dueAt, at));
   const about = inTime.length > 0 ? inTime : doses;
   const laterKind = inTime.length > 0 ? 'again' : 'missed';
   return {

@@ -21,6 +21,12 @@ export function reminderHealth(reminders: Reminders): StoreApi<ReminderHealth> {
   return store;
 }
 
+export async function refreshReadiness(reminders: Reminders): Promise<ReminderReadiness> {
+  const readiness = await reminders.readiness();
+  reminderHealth(reminders).setState({ readiness });
+  return readiness;
+}
+
 /** What most stands in the way. Until something is scheduled, only a refusal is worth a mention. */
 export function worstProblem(
   { readiness, failed }: ReminderHealth,
