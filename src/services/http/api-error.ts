@@ -14,6 +14,10 @@ export class ApiError extends Error {
   }
 }
 
+/** For a 200 with the wrong content, which is how a hotel's sign-in page answers everything. */
+export const notFromServer = (): ApiError =>
+  new ApiError(0, { code: 'unreachable', message: 'The answer was not from the server' });
+
 const BAD_CONTENT = [400, 413, 415, 422];
 
 /** The server refused what was sent, and would refuse it again. */

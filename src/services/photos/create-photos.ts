@@ -1,28 +1,31 @@
 import { MINUTE, newId } from '@daykeel/domain';
 import type { AxiosInstance } from 'axios';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import type { Photo } from '../../platform/photo-picker';
 import type { KeyValueStore } from '../../platform/storage';
 import { isRefusedContent } from '../http/api-error';
-import { storedValue } from '../stored-value';
+import type { PatientRecords } from '../records/patient-records';
 import { fetchPhoto, photoPath, photoUriOf, toDataUri } from './fetch-photo';
+import { openPhotoShelf } from './photo-shelf';
 
-const PREFIX = 'photos/held/';
 const UPLOAD_TIMEOUT = MINUTE;
 
-const unsentPhotos = storedValue<string[]>('photos/unsent', []);
+interface PhotoParts {
+  api: AxiosInstance;
+  store: KeyValueStore;
+  records: PatientRecords;
+  patientId: string;
+  signal: AbortSignal;
+}
 
 /** The patient's own photos: kept in the encrypted store, and uploaded from their own queue. */
-export function createPhotos(
-  api: AxiosInstance,
-  store: KeyValueStore,
-  patientId: string,
-  signal: AbortSignal,
-) {
-  const unsent = unsentPhotos(store);
+export function createPhotos({ api, store, records, patientId, signal }: PhotoParts) {
+  const shelf = openPhotoShelf(store, uri =>
+    records.list('medicine').some(medicine => medicine.active && medicine.photoUri === uri),
+  );
 
   async function send(photoUri: string) {
-    const bytes = store.getBytes(PREFIX + photoUri);
+    const bytes = shelf.bytesOf(photoUri);
     if (!bytes) return;
     try {
       await api.put(photoPath(patientId, photoUri), new Uint8Array(bytes).buffer, {
@@ -31,44 +34,36 @@ export function createPhotos(
         signal,
       });
     } catch (error) {
-      // A photo that the server cannot read stays on this phone, and must not hold up the rest.
+      // A photo that the server cannot read must not hold up the rest.
       if (!isRefusedContent(error)) throw error;
     }
+  }
+
+  async function download(photoUri: string) {
+    const bytes = await fetchPhoto(api, patientId, photoUri);
+    if (bytes) shelf.keep(photoUri, bytes, false);
+    return bytes;
   }
 
   return {
     add(photo: Photo): string {
       const photoUri = photoUriOf(newId());
-      store.set(PREFIX + photoUri, toByteArray(photo.base64));
-      unsent.set([...unsent.getState(), photoUri]);
+      shelf.keep(photoUri, toByteArray(photo.base64), true);
       return photoUri;
     },
-
     async load(photoUri: string): Promise<string | null> {
-      const held = store.getBytes(PREFIX + photoUri);
-      if (held) return toDataUri(fromByteArray(held));
-      try {
-        const base64 = await fetchPhoto(api, patientId, photoUri);
-        if (base64) store.set(PREFIX + photoUri, toByteArray(base64));
-        return base64 && toDataUri(base64);
-      } catch {
-        return null;
-      }
+      const bytes = shelf.bytesOf(photoUri) ?? (await download(photoUri).catch(() => null));
+      return bytes && toDataUri(bytes);
     },
-
     async upload(): Promise<void> {
-      for (const photoUri of unsent.getState()) {
+      for (const photoUri of shelf.unsent()) {
         await send(photoUri);
-        unsent.set(unsent.getState().filter(other => other !== photoUri));
+        shelf.markSent(photoUri);
       }
     },
-
-    queueAll(): void {
-      const held = store.keys().filter(key => key.startsWith(PREFIX));
-      unsent.set(held.map(key => key.slice(PREFIX.length)));
-    },
-    unsent: () => unsent.getState().length,
-    subscribe: unsent.subscribe,
+    queueAll: shelf.markAllUnsent,
+    unsent: () => shelf.unsent().length,
+    subscribe: (listener: () => void) => shelf.subscribe(listener),
   };
 }
 export type PhotoQueue = ReturnType<typeof createPhotos>;

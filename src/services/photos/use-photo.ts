@@ -17,8 +17,9 @@ export function usePhoto(photoUri: string | null | undefined, patientId?: string
   const owner = patientId ?? userId;
 
   async function load(uri: string): Promise<string> {
-    const base64 = owner === userId ? null : await fetchPhoto(api, owner, uri);
-    const dataUri = base64 ? toDataUri(base64) : await photos.load(uri);
+    const dataUri = await (owner === userId
+      ? photos.load(uri)
+      : fetchPhoto(api, owner, uri).then(bytes => bytes && toDataUri(bytes)));
     if (!dataUri) throw new Error('The photo is not available');
     return dataUri;
   }

@@ -13,7 +13,7 @@ import { subjectOf } from './changes';
 import { fileChanges } from './file-changes';
 import type { ImportCounts, ImportedDraft, Imports } from './imports';
 import type { Ledger, OwnChange } from './ledger';
-import { isImported, isSample, toReading, type ImportedReading } from './sample';
+import { isImported, isRemoved, isSample, toReading, type ImportedReading } from './sample';
 import { bucketOf } from './sample-shelves';
 import { withdrawImports } from './withdraw-imports';
 
@@ -49,9 +49,9 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
       const packed = samples.candidates(bucket, group);
       return group.flatMap(reading => {
         const sample = packed.get(reading.externalId);
-        const shows = sample && sample.state !== 'withdrawn';
+        const shows = sample && !isRemoved(sample.state);
         const stored = shows ? toReading(sample, patientId, reading.id) : readings.find(reading.id);
-        if (stored ? measuresTheSame(stored, reading) : graves.has('reading', reading.id))
+        if (stored ? measuresTheSame(stored, reading) : graves.isFinal('reading', reading.id))
           return [];
         counts[stored ? 'updated' : 'added']++;
         return stored ? keepingNotes(reading, stored) : reading;

@@ -22,6 +22,8 @@ import { bucketOf, type Located } from './sample-shelves';
 import type { Shelves } from './shelves';
 
 export interface FilingRules {
+  /** Withdrawals come by the thousand, so only the phone that made one remembers it. */
+  madeHere?: boolean;
   /** The mark that saved samples get. */
   sampleState?: SampleState;
   /** Asked at the moment of writing. A change that is not wanted leaves the record as it is. */
@@ -49,7 +51,7 @@ function* findStraySamples(shelves: Shelves, records: (Reading | Tombstone)[]): 
   const deleted = records.filter(record => isTombstone(record) && isDerivedId(record.id));
   const sought = [...notInPlace, ...deleted]
     .map(record => record.id)
-    .filter(id => !readings.find(id) && !graves.has('reading', id));
+    .filter(id => !readings.find(id) && !graves.isFinal('reading', id));
   const types = deleted.length > 0 ? READING_TYPES : new Set(notInPlace.map(({ type }) => type));
   return yield* samples.locate(sought, types);
 }
@@ -94,7 +96,7 @@ function fileSamples(
   return kept;
 }
 
-function fileRows(shelves: Shelves, entity: Entity, changes: RecordChange[]) {
+function fileRows(shelves: Shelves, entity: Entity, changes: RecordChange[], madeHere = false) {
   const ids = new Set(changes.map(change => change.record.id));
   if (entity === 'occurrence') shelves.doses.replace(ids, living(recordsOf(entity, changes)));
   else if (entity === 'reading') {
@@ -103,8 +105,8 @@ function fileRows(shelves: Shelves, entity: Entity, changes: RecordChange[]) {
   } else shelves.lists.replace(entity, ids, living(recordsOf(entity, changes)));
 
   for (const { record } of changes) {
-    const forGood = isTombstone(record) && !record.withdrawn && entity !== 'safe_range';
-    if (forGood) shelves.graves.add(entity, record);
+    const remembered = isTombstone(record) && (madeHere || !record.withdrawn);
+    if (remembered && entity !== 'safe_range') shelves.graves.add(entity, record);
     else shelves.graves.remove(entity, record.id);
   }
 }
@@ -124,6 +126,6 @@ export function* fileChanges(
   const kept = fileSamples(shelves, recordsOf('reading', wanted), strays, rules);
   const filed = wanted.filter(change => !kept.has(change.record.id));
   for (const [entity, group] of groupBy(filed, change => change.entity)) {
-    fileRows(shelves, entity, group);
+    fileRows(shelves, entity, group, rules.madeHere);
   }
 }

@@ -1,28 +1,30 @@
 import type { Entity, Tombstone, WritableEntity } from '@daykeel/domain';
-import type { BucketStore } from './bucket-store';
+import { readJson, type BucketStore } from './bucket-store';
 
 const PREFIX = 'deleted/';
 
 /**
- * When each deleted record was deleted. It keeps an import from bringing a reading back, and
- * lets the phone repeat the deletion to a server that was restored from a backup.
+ * The tombstones of deleted records. They keep an import from bringing a reading back, and let
+ * the phone repeat a deletion to a server that was restored from a backup.
  */
 export function openGraves(store: BucketStore, keys: () => string[]) {
   const keyOf = (entity: Entity, id: string) => `${PREFIX}${entity}/${id}`;
-  const has = (entity: Entity, id: string) => store.getString(keyOf(entity, id)) !== undefined;
+  const read = (key: string) => readJson<Tombstone | null>(store, key, null);
   return {
-    has,
-    add: (entity: Entity, { id, updatedAt }: Tombstone) => store.set(keyOf(entity, id), updatedAt),
+    isFinal(entity: Entity, id: string): boolean {
+      const tombstone = read(keyOf(entity, id));
+      return tombstone !== null && !tombstone.withdrawn;
+    },
+    add(entity: Entity, tombstone: Tombstone): void {
+      store.set(keyOf(entity, tombstone.id), JSON.stringify(tombstone));
+    },
     remove(entity: Entity, id: string): void {
-      if (has(entity, id)) store.remove(keyOf(entity, id));
+      if (read(keyOf(entity, id))) store.remove(keyOf(entity, id));
     },
     all: () =>
-      keys()
-        .filter(key => key.startsWith(PREFIX))
-        .map(key => {
-          const [, entity, id = ''] = key.split('/');
-          const record: Tombstone = { id, updatedAt: store.getString(key) ?? '', deleted: true };
-          return { entity: entity as WritableEntity, record };
-        }),
+      keys().flatMap(key => {
+        const record = key.startsWith(PREFIX) && read(key);
+        return record ? { entity: key.split('/')[1] as WritableEntity, record } : [];
+      }),
   };
 }

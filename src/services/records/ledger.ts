@@ -26,10 +26,9 @@ export function openLedger(store: KeyValueStore, patientId: string, clock: Clock
   const versions = new Map<Entity, number>();
   const listeners = new Set<Listener>();
 
-  function replay() {
-    const newest = [...queue.latest.values()].map(item => item.change);
-    atOnce(fileChanges(shelves, newest));
-  }
+  const file = (changes: readonly OwnChange[]) =>
+    atOnce(fileChanges(shelves, changes, { madeHere: true }));
+  const replay = () => file([...queue.latest.values()].map(item => item.change));
   // The app may have died between queueing a change and filing it.
   replay();
 
@@ -37,7 +36,9 @@ export function openLedger(store: KeyValueStore, patientId: string, clock: Clock
     const changed = new Set(entities);
     if (changed.size === 0) return;
     for (const entity of changed) versions.set(entity, (versions.get(entity) ?? 0) + 1);
-    for (const listener of [...listeners]) listener(changed);
+    // A listener's failure surfaces as a rejection of its own: the save itself has succeeded.
+    const notify = async (listener: Listener) => listener(changed);
+    for (const listener of [...listeners]) void notify(listener);
   }
 
   return {
@@ -49,7 +50,7 @@ export function openLedger(store: KeyValueStore, patientId: string, clock: Clock
     /** The queue is written first. Once that write is made, the changes cannot be lost. */
     commit(changes: readonly OwnChange[]): void {
       queue.add(changes.map(toQueued));
-      atOnce(fileChanges(shelves, changes));
+      file(changes);
     },
     version: (entities: readonly Entity[]) =>
       entities.reduce((sum, entity) => sum + (versions.get(entity) ?? 0), 0),

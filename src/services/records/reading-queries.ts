@@ -6,7 +6,7 @@ import type {
   SampleDetail,
   Span,
 } from '@daykeel/domain';
-import { detailOf, toReading, type Sample } from './sample';
+import { detailOf, isRemoved, toReading, type Sample } from './sample';
 import { visitPoints } from './sample-codec';
 import type { Shelves } from './shelves';
 
@@ -14,7 +14,7 @@ const oldestFirst = (a: Reading, b: Reading) =>
   a.takenAt === b.takenAt ? (a.id < b.id ? -1 : 1) : a.takenAt < b.takenAt ? -1 : 1;
 
 const shows = (span: Span, time: Instant, state: Sample['state']) =>
-  state !== 'withdrawn' && time >= span.from && time < span.to;
+  !isRemoved(state) && time >= span.from && time < span.to;
 
 /** The last `limit` items of a run of days that comes latest day first. */
 function lastOf<T>(latestDays: Iterable<readonly T[]>, limit: number): T[] {

@@ -2,7 +2,14 @@ import { READING_TYPES, type Instant, type ReadingType, type Span } from '@dayke
 import type { Sliced } from '../slices';
 import { readJson, type BucketStore } from './bucket-store';
 import { ALL_TIME, dayOf, openDayList } from './day-list';
-import { externalIdOf, printOf, sampleIdOf, type ImportedReading, type Sample } from './sample';
+import {
+  externalIdOf,
+  isUnsent,
+  printOf,
+  sampleIdOf,
+  type ImportedReading,
+  type Sample,
+} from './sample';
 import { decodeSamples, encodeSamples, hasAnyPrint } from './sample-codec';
 
 const UNSENT_KEY = 'sample/unsent';
@@ -54,7 +61,7 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
 
   function write(bucket: SampleBucket, samples: Sample[]) {
     const [type = '', day] = bucket.split('/');
-    const waiting = samples.filter(sample => sample.state !== 'sent');
+    const waiting = samples.filter(isUnsent);
     samples.sort((a, b) => a.time - b.time || a.print - b.print);
     days.add(type, [Number(day)]);
     // Whenever the app dies, a bucket with unsent samples is on the list.

@@ -8,10 +8,14 @@ import {
 
 /**
  * Where a sample stands with the server. This mark is the imports' whole queue: `again` is to be
- * sent after a restore, and `withdrawn` is hidden until the server has heard of its removal.
+ * sent after a restore. A removed sample loses its value and is `withdrawn`, then `gone` once the
+ * server knows; it stays so that the removal can be repeated after a restore.
  */
-export const SAMPLE_STATES = ['sent', 'unsent', 'again', 'withdrawn'] as const;
+export const SAMPLE_STATES = ['sent', 'unsent', 'again', 'withdrawn', 'gone'] as const;
 export type SampleState = (typeof SAMPLE_STATES)[number];
+
+export const isUnsent = ({ state }: Sample): boolean => state !== 'sent' && state !== 'gone';
+export const isRemoved = (state: SampleState): boolean => state === 'withdrawn' || state === 'gone';
 
 /** An imported reading, reduced to what sets it apart from its neighbours. */
 export interface Sample {

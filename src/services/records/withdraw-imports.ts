@@ -6,6 +6,7 @@ import type { Ledger } from './ledger';
 import {
   externalIdOf,
   isImported,
+  isRemoved,
   printOf,
   sampleIdOf,
   shapeOf,
@@ -16,7 +17,7 @@ import type { SampleBucket } from './sample-shelves';
 
 function matches({ source, span = ALL_TIME, recordIds, externalId }: ImportFilter, sample: Sample) {
   const { state, time, uuid } = sample;
-  if (state === 'withdrawn' || time < span.from || time >= span.to) return false;
+  if (isRemoved(state) || time < span.from || time >= span.to) return false;
   if (recordIds && !recordIds.has(uuid)) return false;
   return shapeOf(sample).source === source && (!externalId || externalId(externalIdOf(sample)));
 }
@@ -40,7 +41,7 @@ export function* withdrawImports(
     const stored = samples.read(bucket);
     const leaving = new Set(stored.filter(sample => matches(filter, sample)));
     if (leaving.size === 0) return;
-    const mark = { state: 'withdrawn', stamp: Date.parse(stamps.next()) } as const;
+    const mark = { state: 'withdrawn', value: 0, stamp: Date.parse(stamps.next()) } as const;
     samples.write(
       bucket,
       stored.map(sample => (leaving.has(sample) ? { ...sample, ...mark } : sample)),

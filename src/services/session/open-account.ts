@@ -38,7 +38,7 @@ export function openAccount(
   const { id: userId, role } = profile.user();
   const ledger = openLedger(store, userId, clock);
   const records = createRecords(ledger, clock);
-  const photos = createPhotos(api, store, userId, signal);
+  const photos = createPhotos({ api, store, records, patientId: userId, signal });
   signal.addEventListener(
     'abort',
     ports.device.onForeground(front => front && profile.expire()),

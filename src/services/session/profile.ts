@@ -8,7 +8,7 @@ import {
 import type { AxiosInstance } from 'axios';
 import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/storage';
-import { isRefusedContent } from '../http/api-error';
+import { isRefusedContent, notFromServer } from '../http/api-error';
 import { storedValue } from '../stored-value';
 
 const REFRESH_EVERY = 5 * MINUTE;
@@ -35,7 +35,9 @@ export function openProfile(
   }
 
   function keep(answer: unknown) {
-    saved.set(userSchema.parse(answer));
+    const { data } = userSchema.safeParse(answer);
+    if (!data) throw notFromServer();
+    saved.set(data);
     refreshedAt = clock.now();
   }
 

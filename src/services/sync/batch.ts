@@ -1,6 +1,6 @@
 import { newId, type SentChange } from '@daykeel/domain';
 import type { Ledger } from '../records/ledger';
-import { toReading, type Sample } from '../records/sample';
+import { isUnsent, toReading, type Sample } from '../records/sample';
 import type { SampleBucket } from '../records/sample-shelves';
 import type { Sliced } from '../slices';
 
@@ -35,7 +35,7 @@ export function* nextBatch({ queue, shelves }: Ledger, limit: number): Sliced<Ba
     const room = limit - batch.changes.length;
     if (room === 0) break;
     const stored = shelves.samples.read(bucket);
-    const unsent = stored.filter(sample => sample.state !== 'sent');
+    const unsent = stored.filter(isUnsent);
     // The app died with the bucket still listed; writing it back takes it off the list.
     if (unsent.length === 0) shelves.samples.write(bucket, [...stored]);
     for (const sample of unsent.slice(0, room)) {

@@ -12,6 +12,8 @@ import { createScheduler, type SchedulerPorts } from './scheduler';
 import type { Sync, SyncStatus } from './sync';
 import { noteZone } from './zone-keeper';
 
+type Job = () => Promise<void>;
+
 interface SyncParts {
   ports: SchedulerPorts;
   api: AxiosInstance;
@@ -24,7 +26,7 @@ interface SyncParts {
   /** A doctor or caregiver has a profile to sync, but no records. */
   isPatient: boolean;
   isSignedIn(): boolean;
-  syncProfile(): Promise<void>;
+  syncProfile: Job;
 }
 
 export function createSync(parts: SyncParts): Sync {
@@ -33,7 +35,7 @@ export function createSync(parts: SyncParts): Sync {
   const progress = syncProgress(store);
   const exchange = createExchange({ ...parts, clock, onRestored: photos.queueAll });
   const waiting = () => [...ledger.queue.latest.values()];
-  let trouble: SyncStatus['trouble'] = null;
+  const troubles = new Map<Job, 'network' | 'storage'>();
 
   function unsentRecords() {
     const samples = [...ledger.shelves.samples.unsent.values()].reduce(
@@ -45,6 +47,7 @@ export function createSync(parts: SyncParts): Sync {
 
   function currentStatus(): SyncStatus {
     const { lastSyncAt, hasRecent, download } = progress.getState();
+    const known = [...troubles.values()];
     return {
       unsent: unsentRecords() + photos.unsent(),
       rejected: waiting().filter(item => item.refusal).length,
@@ -54,60 +57,76 @@ export function createSync(parts: SyncParts): Sync {
         download && isPatient
           ? download.received / (download.received + download.remaining || 1)
           : null,
-      trouble,
+      trouble: known.includes('storage') ? 'storage' : (known[0] ?? null),
     };
   }
   const status = createStore(currentStatus);
 
   function report() {
     const next = currentStatus();
-    if (!shallow(next, status.getState())) status.setState(next);
+    if (!signal.aborted && !shallow(next, status.getState())) status.setState(next);
   }
 
   function keepZone() {
+    if (progress.getState().hasRecent) noteZone(records, store, clock);
+  }
+
+  /** A flight is noticed offline too. If the disk is full, the next sync notes it and says so. */
+  function tryToKeepZone() {
     try {
-      if (progress.getState().hasRecent) noteZone(records, store, clock);
+      keepZone();
     } catch {
-      trouble = 'storage';
-      report();
+      recordsLane.soon();
     }
   }
 
   async function syncRecords() {
-    for (let more = true; more || unsentRecords() > 0;) {
-      more = await exchange.round();
-      trouble = null;
-      keepZone();
-      report();
+    try {
+      for (let more = isPatient; more; more ||= unsentRecords() > 0) {
+        more = await exchange.round();
+        troubles.delete(syncRecords);
+        keepZone();
+        report();
+      }
+    } finally {
+      if (!signal.aborted) exchange.announce();
     }
   }
 
-  async function attempt(): Promise<boolean> {
-    if (!parts.isSignedIn()) return true;
-    // Side by side, so that neither a slow photo nor a long download holds up the rest.
-    const jobs = [parts.syncProfile, ...(isPatient ? [syncRecords, photos.upload] : [])];
-    const outcomes = await Promise.allSettled(jobs.map(job => job()));
-    if (signal.aborted) return true;
-    const failure = outcomes.find(outcome => outcome.status === 'rejected');
-    trouble = failure ? (failure.reason instanceof ApiError ? 'network' : 'storage') : null;
-    exchange.announce();
-    report();
-    return !failure;
+  /** Each job has its own lane, so that a slow photo never holds up a dose. */
+  function laneFor(job: Job) {
+    async function attempt() {
+      try {
+        if (parts.isSignedIn()) await job();
+        troubles.delete(job);
+      } catch (error) {
+        troubles.set(job, error instanceof ApiError ? 'network' : 'storage');
+      }
+      report();
+      return !troubles.has(job);
+    }
+    return createScheduler(ports, attempt, signal);
   }
 
-  const stops = [clock.onJump(keepZone), ports.device.onForeground(keepZone)];
-  const scheduler = createScheduler(ports, attempt, signal);
+  const stops = [clock.onJump(tryToKeepZone), ports.device.onForeground(tryToKeepZone)];
+  const [recordsLane, photosLane] = [laneFor(syncRecords), laneFor(photos.upload)];
+  const lanes = [recordsLane, photosLane, laneFor(parts.syncProfile)];
+
   function onChange() {
     report();
-    if (status.getState().unsent > 0) scheduler.soon();
+    if (unsentRecords() > 0) recordsLane.soon();
+    if (photos.unsent() > 0) photosLane.soon();
   }
   stops.push(ledger.subscribe(onChange), photos.subscribe(onChange));
   signal.addEventListener('abort', () => stops.forEach(stop => stop()));
-  keepZone();
+  tryToKeepZone();
 
   return {
     status,
-    run: scheduler.run,
+    async run() {
+      tryToKeepZone();
+      await Promise.all(lanes.map(lane => lane.run()));
+    },
     waiting,
     retry(changeIds) {
       retryRefused(ledger, changeIds);

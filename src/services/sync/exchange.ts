@@ -10,7 +10,7 @@ import {
 import type { AxiosInstance } from 'axios';
 import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/storage';
-import { ApiError, isRefusedContent } from '../http/api-error';
+import { isRefusedContent, notFromServer } from '../http/api-error';
 import type { Ledger } from '../records/ledger';
 import { inSlices } from '../slices';
 import { storedValue } from '../stored-value';
@@ -44,8 +44,7 @@ function progressAfter(before: Progress, reply: SyncResponse, now: number): Prog
   return {
     cursor,
     lastSyncAt: now,
-    hasRecent:
-      before.hasRecent || !hasMore || ('backfilling' in reply && reply.backfilling === true),
+    hasRecent: before.hasRecent || !hasMore || reply.backfilling === true,
     download: before.download && hasMore ? { received, remaining } : null,
   };
 }
@@ -86,10 +85,7 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
       changes,
     };
     const { data } = await api.post<SyncResponse | undefined>('/sync', request, { signal });
-    // A hotel's sign-in page answers every request with 200.
-    if (typeof data?.cursor !== 'string') {
-      throw new ApiError(0, { code: 'unreachable', message: 'The answer was not from the server' });
-    }
+    if (typeof data?.cursor !== 'string') throw notFromServer();
     return data;
   }
 

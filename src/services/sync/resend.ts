@@ -7,8 +7,14 @@ import {
 import { subjectOf } from '../records/changes';
 import { ALL_TIME } from '../records/day-list';
 import { toQueued, type Ledger, type OwnChange } from '../records/ledger';
+import { isRemoved, isUnsent, type Sample } from '../records/sample';
 import { DOSE_SHELF, type Shelves } from '../records/shelves';
 import type { Sliced } from '../slices';
+
+function unsentAgain(sample: Sample): Sample {
+  if (isUnsent(sample)) return sample;
+  return { ...sample, state: isRemoved(sample.state) ? 'withdrawn' : 'again' };
+}
 
 function* heldRecords(shelves: Shelves): Generator<OwnChange[]> {
   for (const entity of Object.keys(recordSchemas) as WritableEntity[]) {
@@ -48,12 +54,7 @@ export function* queueEverything({ shelves, queue }: Ledger): Sliced {
 
   const { samples, lists } = shelves;
   for (const bucket of samples.all().reverse()) {
-    samples.write(
-      bucket,
-      samples
-        .read(bucket)
-        .map(sample => (sample.state === 'sent' ? { ...sample, state: 'again' } : sample)),
-    );
+    samples.write(bucket, samples.read(bucket).map(unsentAgain));
     yield;
   }
 

@@ -1,6 +1,6 @@
 import { SECOND, type Instant, type SentChange } from '@daykeel/domain';
 import type { Ledger } from '../records/ledger';
-import type { Sample } from '../records/sample';
+import { isUnsent, type Sample } from '../records/sample';
 
 /** Less than the lead at which the server clamps a stamp. */
 const TOLERATED_LEAD = 3 * SECOND;
@@ -23,7 +23,7 @@ export function restampFuture(ledger: Ledger, serverTime: Instant): void {
     });
     if (restamped) ledger.replay();
 
-    const isFuture = (sample: Sample) => sample.state !== 'sent' && sample.stamp > limit;
+    const isFuture = (sample: Sample) => isUnsent(sample) && sample.stamp > limit;
     for (const [bucket, { newest }] of [...shelves.samples.unsent]) {
       if (newest <= limit) continue;
       const stamp = Date.parse(stamps.next());

@@ -4,7 +4,7 @@ import { subjectOf } from '../records/changes';
 import { fileChanges, type FilingRules } from '../records/file-changes';
 import type { Ledger } from '../records/ledger';
 import type { Queued } from '../records/queue';
-import type { Sample } from '../records/sample';
+import { isRemoved, isUnsent, type Sample } from '../records/sample';
 import type { Sliced } from '../slices';
 import type { Batch } from './batch';
 
@@ -41,13 +41,18 @@ export function readReply(
     return result || serverCopy ? { change, refusal: { ...refusal, serverCopy } } : item;
   }
 
+  function settled(sample: Sample): Sample {
+    if (!isUnsent(sample) || !isAnswered(sample)) return sample;
+    return { ...sample, state: isRemoved(sample.state) ? 'gone' : 'sent' };
+  }
+
   // What is still unsent stays on top. If it loses later, the server's copy comes with that reply.
   const rules: FilingRules = {
     wants(change) {
       const waiting = queue.latest.get(subjectOf(change));
       return !waiting || outcomeOf(waiting) === null;
     },
-    keepsSample: sample => sample.state !== 'sent' && !isAnswered(sample),
+    keepsSample: sample => isUnsent(sample) && !isAnswered(sample),
   };
 
   return {
@@ -64,11 +69,7 @@ export function readReply(
       queue.revise(outcomeOf);
       queue.add(answered.flatMap(({ change }) => outcomeOf({ change }) ?? []));
       for (const bucket of groupBy(answered, sent => sent.bucket).keys()) {
-        const settled = shelves.samples.read(bucket).flatMap((sample): Sample[] => {
-          if (sample.state === 'sent' || !isAnswered(sample)) return [sample];
-          return sample.state === 'withdrawn' ? [] : [{ ...sample, state: 'sent' }];
-        });
-        shelves.samples.write(bucket, settled);
+        shelves.samples.write(bucket, shelves.samples.read(bucket).map(settled));
       }
     },
   };
