@@ -34,7 +34,7 @@ interface ValueAxisOptions {
 const MOST_INTERVALS = 5;
 const HEADROOM = 0.08;
 /** As a share of the axis; closer ticks would have their labels touch. */
-const LEAST_TICK_GAP = 0.12;
+const LEAST_TICK_GAP = 0.14;
 
 /** The least that an axis spans, so that a trifling change does not fill the chart. */
 const LEAST_EXTENT: Record<ReadingUnit, number> = {
@@ -52,11 +52,14 @@ const LEAST_EXTENT: Record<ReadingUnit, number> = {
   '°F': 4,
 };
 
-/** Every multiple of the smallest round step that gives few enough of them. */
-function roundValues(low: number, high: number, unit: ReadingUnit): number[] {
-  const leastStep = Math.max((high - low) / MOST_INTERVALS, 10 ** -decimalsOf(unit));
+/** The smallest round step that gives few enough ticks. */
+function roundStep(extent: number, unit: ReadingUnit): number {
+  const leastStep = Math.max(extent / MOST_INTERVALS, 10 ** -decimalsOf(unit));
   const power = 10 ** Math.floor(Math.log10(leastStep));
-  const step = power * ([1, 2, 3, 5].find(digit => digit * power >= leastStep) ?? 10);
+  return power * ([1, 2, 3, 5].find(digit => digit * power >= leastStep) ?? 10);
+}
+
+function multiplesBetween(low: number, high: number, step: number): number[] {
   const first = Math.ceil(low / step);
   return Array.from({ length: Math.floor(high / step) - first + 1 }, (_, i) => (first + i) * step);
 }
@@ -75,13 +78,19 @@ export function valueAxisOf(
   const ceiling = unit === '%' ? 100 + extent * HEADROOM : Infinity;
   const [low, high] = [Math.max(0, least - margin), Math.min(ceiling, most + margin)];
 
+  const step = roundStep(high - low, unit);
+  const gap = (high - low) * LEAST_TICK_GAP;
   const ticks: number[] = [];
-  for (const tick of [...pinned, ...roundValues(low, high, unit).map(stored)]) {
-    const isClear = (other: number) =>
-      Math.abs(shown(other) - shown(tick)) >= (high - low) * LEAST_TICK_GAP;
-    if (ticks.every(isClear)) ticks.push(tick);
+  for (const tick of [...pinned.map(shown), ...multiplesBetween(low, high, step)]) {
+    if (ticks.every(other => Math.abs(other - tick) >= gap)) ticks.push(tick);
   }
-  return { low: stored(low), high: stored(high), ticks: ticks.sort((a, b) => a - b) };
+  // A peak far above the last tick could not be read off.
+  if (most - Math.max(...ticks) > gap) ticks.push(Math.ceil(most / step) * step);
+  return {
+    low: stored(low),
+    high: stored(Math.max(high, ...ticks)),
+    ticks: ticks.sort((a, b) => a - b).map(stored),
+  };
 }
 
 const TICKED_DAYS_OF_MONTH: Partial<Record<PeriodLength, string[]>> = {

@@ -47,7 +47,9 @@ export function bandedType({ type, traces, ranges }: Chart): ReadingType | undef
 
 /** Whether there is a choice of line or bars: a night's timeline or one day's total has none. */
 export const hasBothStyles = (chart: Chart): boolean =>
-  chart.period.length === 'day' ? chart.type === 'steps' && chart.hours.length > 0 : hasDailyTotals(chart);
+  chart.period.length === 'day'
+    ? chart.type === 'steps' && chart.hours.length > 0
+    : hasDailyTotals(chart);
 
 function readingsContent(chart: Chart, zone: Zone): Content {
   const { axis, ranges, traces } = chart;
@@ -127,7 +129,12 @@ function contentOf(chart: Chart, style: PlotStyle, zone: Zone): Content {
 }
 
 /** For a chart that has figures. */
-export function plotOf(chart: Chart, units: UnitChoices, zone: Zone, style: PlotStyle = 'line'): Plot {
+export function plotOf(
+  chart: Chart,
+  units: UnitChoices,
+  zone: Zone,
+  style: PlotStyle = 'line',
+): Plot {
   const { bands = [], goal, values, ...content } = contentOf(chart, style, zone);
   const layers = stackLayers([content]);
   const ends = ({ low, high }: Band) => [low, high];
@@ -136,6 +143,7 @@ export function plotOf(chart: Chart, units: UnitChoices, zone: Zone, style: Plot
     ...[...layers.bars, ...bands].flatMap(ends),
     ...(goal === undefined ? [] : [goal]),
   ];
+  const fromZero = chart.type === 'steps' || layers.bars.some(bar => bar.kind === 'amount');
   const pinned = bands.length === 1 ? bands.flatMap(ends) : [];
   return {
     ...layers,
@@ -143,8 +151,6 @@ export function plotOf(chart: Chart, units: UnitChoices, zone: Zone, style: Plot
     goal,
     axis: chart.axis,
     timeTicks: timeTicksOf(chart.axis, chart.period.length, zone),
-    values:
-      values ??
-      valueAxisOf(drawn, unitOf(chart.type, units), { fromZero: hasDailyTotals(chart), pinned }),
+    values: values ?? valueAxisOf(drawn, unitOf(chart.type, units), { fromZero, pinned }),
   };
 }

@@ -49,6 +49,7 @@ export interface Layers {
 }
 
 const MOST_DOTS = 130;
+const MOST_DOTTED_DAYS = 7;
 /** How many flags fit side by side across a phone. */
 const MOST_FLAGS = 32;
 
@@ -94,7 +95,8 @@ function flaggedPeaks(segments: PlotPoint[][], band: Band, axis: Span): PlotDot[
     segment
       .map(point => dotOf(point, band))
       .filter((dot, index, dots) => {
-        const outdoes = (other?: PlotDot) => other?.shape !== dot.shape || excess(dot) >= excess(other);
+        const outdoes = (other?: PlotDot) =>
+          other?.shape !== dot.shape || excess(dot) >= excess(other);
         return isFlagDot(dot) && outdoes(dots[index - 1]) && outdoes(dots[index + 1]);
       }),
   );
@@ -113,11 +115,17 @@ function denseLayers(segments: PlotPoint[][], band: Band | undefined, axis: Span
     .map(point => dotOf(point, band))
     .filter(dot => !isFlagDot(dot));
   const line: PlotLine = { segments, weight: 'dense', limits: band };
-  return { lines: [line], dots: [...loneDots, ...(band ? flaggedPeaks(segments, band, axis) : [])] };
+  return {
+    lines: [line],
+    dots: [...loneDots, ...(band ? flaggedPeaks(segments, band, axis) : [])],
+  };
 }
 
 function spreadLayers({ days }: Trace, band: Band | undefined, zone: Zone): Layers {
   const averages = dailySegments(days, day => day.average, zone);
+  const dotted = averages.filter(
+    segment => days.length <= MOST_DOTTED_DAYS || segment.length === 1,
+  );
   const flagsAt = (end: 'low' | 'high') =>
     dailySegments(days, day => day[end], zone)
       .flat()
@@ -125,7 +133,7 @@ function spreadLayers({ days }: Trace, band: Band | undefined, zone: Zone): Laye
       .filter(dot => dot.shape === end);
   return {
     lines: [{ segments: averages, weight: 'main' }],
-    dots: [...averages.flat().map(point => dotOf(point)), ...flagsAt('low'), ...flagsAt('high')],
+    dots: [...dotted.flat().map(point => dotOf(point)), ...flagsAt('low'), ...flagsAt('high')],
     bars: days.map(({ date, low, high }) => ({
       ...spanOfDates(date, date, zone),
       low,

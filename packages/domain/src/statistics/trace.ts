@@ -1,4 +1,5 @@
 import {
+  flagOf,
   flagOfValue,
   type MealTag,
   type RangeLimits,
@@ -7,7 +8,7 @@ import {
   type ReadingType,
   type SampleDetail,
 } from '../readings';
-import { DAY, HOUR, MINUTE, type LocalDate, type Zone } from '../time';
+import { DAY, HOUR, localDateOf, MINUTE, type LocalDate, type Zone } from '../time';
 import { amountAt, figuresOf, type Figures, type TimedAmount } from './figures';
 import { spanOfPeriod, type Period } from './period';
 import { groupSamples, samplesByDate } from './samples';
@@ -98,6 +99,21 @@ const spreadsByDay = (series: ReadingSeries, zone: Zone): DaySpread[] =>
 const isDrawnByDay = (type: ReadingType, { length }: Period) =>
   length !== 'day' && !(type === 'glucose' && length === 'week');
 
+/** Over a month of sensor days, a finger-stick is drawn if it is flagged or the sensor was off. */
+function withoutRedundantSticks(traces: Trace[], limits: RangeLimits | undefined, zone: Zone) {
+  const sensorDays = new Set(traces.flatMap(trace => trace.days.map(day => day.date)));
+  const addsNews = (point: TracePoint) =>
+    sensorDays.size === 0 ||
+    flagOf(point, limits) !== 'normal' ||
+    !sensorDays.has(localDateOf(point.at, zone));
+  return traces.map(trace => ({
+    ...trace,
+    segments: trace.segments
+      .map(segment => segment.filter(addsNews))
+      .filter(({ length }) => length > 0),
+  }));
+}
+
 /** The traces of a period's samples: none, one or two. */
 export function tracesOf(
   series: ReadingSeries,
@@ -107,7 +123,7 @@ export function tracesOf(
 ): Trace[] {
   const { type } = series;
   const kinds = groupSamples(series, (_, detail) => isContinuous(type, detail));
-  return [...kinds].map(([continuous, samples]) => {
+  const traces = [...kinds].map(([continuous, samples]): Trace => {
     const { source } = samples.details[samples.details.length >> 1]!;
     const byDay = continuous && isDrawnByDay(type, period);
     const drawn = byDay
@@ -123,4 +139,5 @@ export function tracesOf(
       ...(continuous && limits && { spells: countSpells(samples, limits) }),
     };
   });
+  return type === 'glucose' ? withoutRedundantSticks(traces, limits, zone) : traces;
 }

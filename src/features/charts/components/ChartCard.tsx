@@ -51,6 +51,7 @@ export function ChartCard({ chart, figures }: { chart: Chart; figures: Figures }
   const [touchedName, setTouchedName] = useState<string>();
   const touched = touchedName ? stops.find(stop => nameOf(chart, stop) === touchedName) : undefined;
   const text = touched && describeStop(words, touched);
+  const flags = text && describeFlags(words, text.judged, chart.ranges);
   const nameAt = (place: { x: number; y?: number }) =>
     nameOf(chart, nearestStop(stops, layout.frame, place));
 
@@ -58,7 +59,9 @@ export function ChartCard({ chart, figures }: { chart: Chart; figures: Figures }
     <Panel gap="sm">
       <ChartHeadline chart={chart} figures={figures} />
       <PlotTouches
-        onTap={place => setTouchedName(before => (before === nameAt(place) ? undefined : nameAt(place)))}
+        onTap={place =>
+          setTouchedName(before => (before === nameAt(place) ? undefined : nameAt(place)))
+        }
         onDrag={x => setTouchedName(nameAt({ x }))}
       >
         <View testID="plot" collapsable={false} {...holder}>
@@ -73,13 +76,15 @@ export function ChartCard({ chart, figures }: { chart: Chart; figures: Figures }
             <PlotCursor
               stop={touched}
               layout={layout}
-              title={joinFacts([text.value, describeFlags(words, text.judged, chart.ranges)?.text])}
+              title={joinFacts([text.value, flags?.flagged && flags.text])}
               lines={text.extent ? [text.extent, text.when] : [text.when]}
             />
           )}
         </View>
       </PlotTouches>
-      {text?.about ? <StopDetail text={text} length={chart.period.length} /> : null}
+      {text?.about ? (
+        <StopDetail text={text} flag={flags?.text} length={chart.period.length} />
+      ) : null}
       <Legend entries={legendEntries(words, chart, plot)} ink={ink} />
     </Panel>
   );

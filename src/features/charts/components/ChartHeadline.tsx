@@ -21,11 +21,16 @@ function RangePills({ chart }: { chart: Chart }) {
     return allJudged && <Pill tone="good" icon={Check} label={words.t('flagged.none')} />;
   }
   return (
-    <Column gap="xs" align="flex-start" style={{ maxWidth: '100%' }}>
+    <Row
+      wrap
+      gap="xs"
+      align="flex-start"
+      style={{ maxWidth: '100%', flexDirection: counts.length > 2 ? 'row' : 'column' }}
+    >
       {counts.map(({ flag, text }) => (
         <FlagPill key={text} flag={flag} label={text} />
       ))}
-    </Column>
+    </Row>
   );
 }
 

@@ -1,14 +1,13 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
+import { StyleSheet, View } from 'react-native';
 import { useDateTimePrompt } from '../../../components/DateTimePrompt';
 import { Fetched } from '../../../components/Fetched';
 import { Row } from '../../../components/Layout';
+import { Pager } from '../../../components/Pager';
+import { Pill } from '../../../components/Pill';
 import { Placeholder } from '../../../components/Placeholder';
-import { RoundButton } from '../../../components/RoundButton';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { size, space } from '../../../theme';
@@ -26,45 +25,44 @@ function PeriodHeading({ choice }: { choice: PeriodChoice }) {
   const { length } = period;
 
   async function pickDate() {
-    const picked = await prompt.ask({ mode: 'date', title: t('period.pick'), value: date, max: today });
+    const picked = await prompt.ask({
+      mode: 'date',
+      title: t('period.pick'),
+      value: date,
+      max: today,
+    });
     if (picked) show({ length, date: picked });
   }
 
-  return (
-    <Row gap="xxs" style={styles.heading}>
-      <RoundButton
-        kind="plain"
-        directional
-        icon={ChevronLeft}
-        label={t(`period.previous.${length}`)}
-        onPress={() => turn(-1)}
-      />
-      <Row fill wrap justify="center" gap="xxs">
-        <Tappable style={styles.dates} accessibilityHint={t('period.pick')} onPress={pickDate}>
-          <Text variant="strong" centered aria-live="polite">
-            {periodText(words, period)}
-          </Text>
+  const title = (
+    <Row wrap justify="center" gap="xxs">
+      <Tappable style={styles.target} accessibilityHint={t('period.pick')} onPress={pickDate}>
+        <Text variant="strong" centered>
+          {periodText(words, period)}
+        </Text>
+      </Tappable>
+      {!isCurrent && (
+        <Tappable
+          style={styles.target}
+          aria-label={t('period.backToToday')}
+          onPress={() => show({ length })}
+        >
+          <Pill tone="action" icon={RotateCcw} label={t('common:today')} />
         </Tappable>
-        {!isCurrent && (
-          <ActionButton
-            kind="plain"
-            height="compact"
-            label={t('common:today')}
-            aria-label={t('period.backToToday')}
-            onPress={() => show({ length })}
-          />
-        )}
-      </Row>
-      <RoundButton
-        kind="plain"
-        directional
-        icon={ChevronRight}
-        label={t(`period.next.${length}`)}
-        disabled={isCurrent}
-        onPress={() => turn(1)}
+      )}
+    </Row>
+  );
+  return (
+    <View style={styles.heading}>
+      <Pager
+        title={title}
+        previousLabel={t(`period.previous.${length}`)}
+        nextLabel={t(`period.next.${length}`)}
+        atEnd={isCurrent}
+        onStep={turn}
       />
       {prompt.dialog}
-    </Row>
+    </View>
   );
 }
 
@@ -92,7 +90,7 @@ export function PeriodPager<T>({ choice, query, children }: PeriodPagerProps<T>)
 
 const styles = StyleSheet.create({
   heading: { marginVertical: -space.sm },
-  dates: {
+  target: {
     minHeight: size.touch,
     minWidth: size.touch,
     maxWidth: '100%',

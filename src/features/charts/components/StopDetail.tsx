@@ -8,14 +8,21 @@ import { Text } from '../../../components/Text';
 import { radius, size, space, themedStyles } from '../../../theme';
 import { useStopLink } from '../hooks/use-stop-link';
 import type { StopText } from '../words/stop-text';
+import { joinFacts } from '../words/use-chart-words';
 
-/** Where the touched value came from, its note, and the way to it. */
-export function StopDetail({ text, length }: { text: StopText; length: PeriodLength }) {
+interface StopDetailProps {
+  text: StopText;
+  flag?: string;
+  length: PeriodLength;
+}
+
+/** The touched value's flag, source and note, and the way to it. */
+export function StopDetail({ text, flag, length }: StopDetailProps) {
   const styles = useStyles();
   const link = useStopLink(length)(text);
   const facts = (
     <Column style={styles.facts}>
-      <Text variant="label">{text.about}</Text>
+      <Text variant="label">{joinFacts([flag, text.about])}</Text>
       {text.note ? (
         <Text variant="caption" color="quiet">
           {text.note}

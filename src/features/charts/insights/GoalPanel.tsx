@@ -1,5 +1,5 @@
 import { daysMeetingGoal, type ChartOf } from '@daykeel/domain';
-import Target from 'lucide-react-native/icons/target';
+import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { Glyph } from '../../../components/Glyph';
 import { ListRow } from '../../../components/ListRow';
@@ -19,7 +19,8 @@ function progressOf({ t, format }: ChartWords, chart: GoalChart) {
   if (!days[0]) return { share: 0, text: t(`goal.title.${type}`) };
   if (period.length === 'day') {
     const percent = Math.floor((100 * days[0].total) / goal.target);
-    const text = percent >= 100 ? t('goal.met') : t('goal.share', { percent: format.percent(percent) });
+    const text =
+      percent >= 100 ? t('goal.met') : t('goal.share', { percent: format.percent(percent) });
     return { share: percent / 100, text };
   }
   const met = daysMeetingGoal(chart);
@@ -42,7 +43,7 @@ export function GoalPanel({ chart }: { chart: GoalChart }) {
         <ListRow
           leading={
             <ProgressRing share={share} diameter={size.iconTile} color={color}>
-              <Glyph icon={Target} color={color} />
+              <Glyph icon={Flag} color={color} size={size.iconSmall} />
             </ProgressRing>
           }
           title={text}

@@ -17,9 +17,9 @@ function useLevelColors(): Record<GlucoseLevel, string> {
   const { danger, good, weight } = useLook().colors;
   return {
     veryLow: danger,
-    low: faded(danger, 0.55),
+    low: faded(danger, 0.62),
     inRange: faded(good, 0.85),
-    high: faded(weight, 0.55),
+    high: faded(weight, 0.62),
     veryHigh: weight,
   };
 }
@@ -31,7 +31,10 @@ export function SharesBar({ shares }: { shares: GlucoseShares }) {
       {shares.levels
         .filter(({ percent }) => percent > 0)
         .map(({ level, percent }) => (
-          <View key={level} style={[styles.part, { flex: percent, backgroundColor: colors[level] }]} />
+          <View
+            key={level}
+            style={[styles.part, { flex: percent, backgroundColor: colors[level] }]}
+          />
         ))}
     </Row>
   );

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useLook } from '../../../theme';
 
-export const OPACITIES = { band: 0.12, faintBar: 0.3 } as const;
+export const OPACITIES = { band: 0.11, faintBar: 0.35 } as const;
 export const GOAL_DASHES = [5, 4];
 const GRID_DASHES = [3, 4];
 
@@ -22,9 +22,16 @@ export function PlotBackdrop({ plot, frame, ink }: PlotBackdropProps) {
     plot.bars.flatMap(bar => (Boolean(bar.faint) === faint ? barPath(bar, frame) : [])).join('');
   return (
     <>
-      <Path d={plot.values.ticks.map(rule).join('')} stroke={colors.line} strokeDasharray={GRID_DASHES} />
+      <Path
+        d={plot.values.ticks.map(rule).join('')}
+        stroke={colors.line}
+        strokeDasharray={GRID_DASHES}
+      />
       {plot.values.ticks.length === 0 && (
-        <Path d={barPath({ ...plot.axis, ...plot.values, kind: 'block' }, frame)} fill={colors.field} />
+        <Path
+          d={barPath({ ...plot.axis, ...plot.values, kind: 'block' }, frame)}
+          fill={colors.field}
+        />
       )}
       {plot.bands.map(({ low, high }, index) => (
         <Rect

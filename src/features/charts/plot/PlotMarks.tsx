@@ -12,7 +12,7 @@ import { DOT_RADIUS, Marks } from './Marks';
 import { DOSE_ROW_HEIGHT } from './plot-layout';
 
 const DOT_SHAPES = ['hollow', 'solid', 'low', 'high'] as const;
-const LEAST_RADIUS = { solid: 2, hollow: 2.2, low: 2.8, high: 2.8, dose: 2.4 };
+const LEAST_RADIUS = { solid: 2, hollow: 2.2, low: 2.8, high: 2.8, dose: 2 };
 const CHANGE_DASHES = [2, 3];
 
 /** Marks shrink as they crowd. */
@@ -20,7 +20,7 @@ function radiusAmong(xs: number[]): number {
   const sorted = [...new Set(xs)].sort((a, b) => a - b);
   const pairWidths = sorted.slice(2).map((x, index) => x - sorted[index]!);
   const usual = pairWidths.sort((a, b) => a - b)[pairWidths.length >> 1] ?? Infinity;
-  return Math.min(DOT_RADIUS, usual / 7);
+  return Math.min(DOT_RADIUS, usual / 8);
 }
 
 export function DotMarks({ dots, frame, ink }: { dots: PlotDot[]; frame: PlotFrame; ink: string }) {

@@ -32,7 +32,7 @@ function traceEntries(words: ChartWords, chart: Chart, trace: Trace): LegendEntr
   }
   if (trace.days.length > 0) {
     return [
-      { swatch: 'solid', label: t('legend.dailyAverage') },
+      { swatch: 'line', label: t('legend.dailyAverage') },
       { swatch: { shade: OPACITIES.faintBar }, label: t('legend.dailySpread') },
     ];
   }
@@ -75,7 +75,10 @@ function rangeEntry({ t, measure }: ChartWords, chart: Chart): MaybeEntry {
   const limits = type && chart.ranges[type];
   if (!type || !limits) return undefined;
   const range = measure.range(type, limits);
-  return { swatch: 'range', label: t(type === 'pulse' ? 'legend.pulseRange' : 'legend.range', { range }) };
+  return {
+    swatch: 'range',
+    label: t(type === 'pulse' ? 'legend.pulseRange' : 'legend.range', { range }),
+  };
 }
 
 /** Names what this chart draws, and nothing that it does not. */
@@ -86,8 +89,11 @@ export function legendEntries(words: ChartWords, chart: Chart, plot: Plot): Lege
     ...chart.traces.flatMap(trace => traceEntries(words, chart, trace)),
     ...(hasDailyTotals(chart) ? totalEntries(words, chart, plot) : []),
     rangeEntry(words, chart),
-    ...DOSE_OUTCOMES.map(swatch => outcomes.has(swatch) && { swatch, label: t(`legend.${swatch}`) }),
+    ...DOSE_OUTCOMES.map(
+      swatch => outcomes.has(swatch) && { swatch, label: t(`legend.${swatch}`) },
+    ),
     chart.changes.length > 0 && { swatch: 'change', label: t('legend.change') },
   ];
-  return entries.filter(entry => !!entry);
+  const hasRings = plot.dots.some(dot => dot.shape === 'hollow') || chart.type === 'bp';
+  return entries.filter(entry => !!entry).filter(entry => entry.swatch !== 'hollow' || hasRings);
 }

@@ -63,7 +63,11 @@ function timeLabelsOf(plot: Plot, frame: PlotFrame, length: PeriodLength, room: 
   const spacing = (frame.right - frame.left) / plot.timeTicks.length;
   const choices = timeWriters(room, length).map(write => {
     const labels = plot.timeTicks.map(tick => ({ text: write(tick), place: frame.x(tick.at) }));
-    const needed = widestOf(labels.map(label => label.text), room) + space.sm;
+    const needed =
+      widestOf(
+        labels.map(label => label.text),
+        room,
+      ) + space.sm;
     return { labels, stride: Math.ceil(needed / spacing) };
   });
   const { labels, stride } = choices.find(choice => choice.stride === 1) ?? choices.at(-1)!;
@@ -80,7 +84,7 @@ export function layOutPlot(plot: Plot, shape: PlotShape, room: Room): PlotLayout
   );
   const frame = frameOf(plot, {
     left: Math.max(space.xxl, Math.ceil(widestOf(texts, room)) + space.xl),
-    right: width - space.lg,
+    right: width - (ticks.length > 0 ? space.lg : space.xxl),
     top: space.lg,
     bottom: space.lg + shape.plotHeight,
   });

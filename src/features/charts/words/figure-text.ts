@@ -38,7 +38,9 @@ export function spreadText({ t, measure }: ChartWords, type: ReadingType, figure
 }
 
 export const goalText = ({ t, measure }: ChartWords, { type, goal }: ChartOf<'sleep' | 'steps'>) =>
-  t(goal.chosen ? 'goal.chosen' : 'goal.default', { target: measure.full({ type, value1: goal.target }) });
+  t(goal.chosen ? 'goal.chosen' : 'goal.default', {
+    target: measure.full({ type, value1: goal.target }),
+  });
 
 const SIDES = ['high', 'low'] as const;
 
@@ -53,7 +55,11 @@ export function flagCounts({ t, format }: ChartWords, { figures, traces }: Chart
     const [spells, count] = [streamed?.spells?.[flag] ?? 0, single[flag]];
     const texts = [
       spells > 0 && t(`flagged.spells.${flag}`, { count: spells }),
-      count > 0 && t(`flagged.${flag}`, { count, number: format.number(count) }),
+      count > 0 &&
+        t(streamed ? `flagged.readings.${flag}` : `flagged.${flag}`, {
+          count,
+          number: format.number(count),
+        }),
     ];
     return texts.flatMap(text => (text ? { flag, text } : []));
   });
@@ -85,9 +91,14 @@ export function describeChange(words: ChartWords, { type, before, after, length 
   const amount =
     type === 'sleep'
       ? format.duration(Math.abs(value1))
-      : t('readings:valueWithUnit', { value: parts.map(sizeOf).join('/'), unit: measure.unit(type) });
+      : t('readings:valueWithUnit', {
+          value: parts.map(sizeOf).join('/'),
+          unit: measure.unit(type),
+        });
   const [up, down] =
-    type === 'sleep' || type === 'steps' ? (['more', 'less'] as const) : (['higher', 'lower'] as const);
+    type === 'sleep' || type === 'steps'
+      ? (['more', 'less'] as const)
+      : (['higher', 'lower'] as const);
   const text = t(`change.${rose ? up : down}.${length}`, { amount });
   return { direction: rose ? 'up' : 'down', text } as const;
 }
