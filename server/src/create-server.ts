@@ -34,7 +34,7 @@ export async function createServer(setup: ServerSetup): Promise<NestExpressAppli
   app.set('trust proxy', setup.settings.TRUST_PROXY);
   app.disable('etag');
   app.use(helmet(), forbidCaching);
-  app.use('/sync', compression({ level: 1, threshold: '8kb' }));
+  app.use('/sync', compression({ level: 1, threshold: '48kb' }));
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE;
   publishOpenApi(app);

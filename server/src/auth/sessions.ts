@@ -5,6 +5,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { LessThanOrEqual, MoreThan, Not, Repository, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
 import { Refusal } from '../common/refusal';
+import { prepared } from '../database/prepared';
 import { CleanUp } from '../jobs/clean-up';
 import type { Caller } from './caller';
 import { SessionEntity } from './session.entity';
@@ -16,6 +17,16 @@ export const signedOut = () => new Refusal(401, 'unauthorized', 'Sign in to cont
 export const accountDeleted = () => new Refusal(401, 'account_deleted', 'This account was deleted');
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest();
+
+const findCaller = prepared<Caller & { lastSeenAt: Date }>(
+  'find caller',
+  `SELECT u.id, role, display_name AS "displayName", email, language,
+          glucose_unit AS "glucoseUnit", weight_unit AS "weightUnit",
+          temperature_unit AS "temperatureUnit",
+          s.id AS "sessionId", last_seen_at AS "lastSeenAt"
+   FROM sessions s JOIN users u ON u.id = s.user_id
+   WHERE token_hash = $1 AND last_seen_at > $2`,
+);
 
 @Injectable()
 export class Sessions {
@@ -46,15 +57,7 @@ export class Sessions {
 
   async authenticate(token: string): Promise<Caller> {
     const tokenHash = hashOf(token);
-    const [found] = await this.sessions.query<(Caller & { lastSeenAt: Date })[]>(
-      `SELECT u.id, role, display_name AS "displayName", email, language,
-              glucose_unit AS "glucoseUnit", weight_unit AS "weightUnit",
-              temperature_unit AS "temperatureUnit",
-              s.id AS "sessionId", last_seen_at AS "lastSeenAt"
-       FROM sessions s JOIN users u ON u.id = s.user_id
-       WHERE token_hash = $1 AND last_seen_at > $2`,
-      [tokenHash, this.ago(IDLE_LIFE)],
-    );
+    const [found] = await findCaller(this.sessions.manager, [tokenHash, this.ago(IDLE_LIFE)]);
     if (!found) throw await this.refusalFor(tokenHash);
 
     const { lastSeenAt, ...caller } = found;

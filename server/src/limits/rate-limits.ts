@@ -5,6 +5,7 @@ import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock';
 import { keyedHash } from '../common/keyed-hash';
 import { Refusal } from '../common/refusal';
+import { prepared } from '../database/prepared';
 import { CleanUp } from '../jobs/clean-up';
 import { SETTINGS, type Settings } from '../settings';
 
@@ -19,6 +20,18 @@ export function tooManyRequests(retryAfterSeconds: number): Refusal {
   const refusal = new Refusal(429, 'rate_limited', 'Too many tries. Wait a while and try again');
   return Object.assign(refusal, { retryAfterSeconds });
 }
+
+/** A window that ends after $4 was opened before the clock was set back. */
+const RUNNING = 'old.expires_at > $2 AND old.expires_at <= $4';
+
+const countHit = prepared<{ hits: number; expiresAt: Date }>(
+  'count hit',
+  `INSERT INTO rate_limits AS old VALUES ($1, 1, $3)
+   ON CONFLICT (key) DO UPDATE SET
+     hits = CASE WHEN ${RUNNING} THEN old.hits + 1 ELSE 1 END,
+     expires_at = CASE WHEN ${RUNNING} THEN old.expires_at ELSE $3 END
+   RETURNING hits, expires_at AS "expiresAt"`,
+);
 
 /** Counts in PostgreSQL, so that a limit holds across all copies of the server. */
 @Injectable()
@@ -47,16 +60,12 @@ export class RateLimits implements ThrottlerStorage {
 
   async increment(key: string, ttl: number, limit: number) {
     const now = this.clock.now();
-    // A window that ends after $4 was opened before the clock was set back.
-    const running = 'old.expires_at > $2 AND old.expires_at <= $4';
-    const [{ hits, expiresAt }] = await this.database.query<[{ hits: number; expiresAt: Date }]>(
-      `INSERT INTO rate_limits AS old VALUES ($1, 1, $3)
-       ON CONFLICT (key) DO UPDATE SET
-         hits = CASE WHEN ${running} THEN old.hits + 1 ELSE 1 END,
-         expires_at = CASE WHEN ${running} THEN old.expires_at ELSE $3 END
-       RETURNING hits, expires_at AS "expiresAt"`,
-      [keyedHash(this.settings, key), new Date(now), new Date(now + ttl), new Date(now + 2 * ttl)],
-    );
+    const times = [now, now + ttl, now + 2 * ttl].map(instant => new Date(instant));
+    const [window] = await countHit(this.database.manager, [
+      keyedHash(this.settings, key),
+      ...times,
+    ]);
+    const { hits, expiresAt } = window!;
     const seconds = Math.ceil((expiresAt.getTime() - now) / SECOND);
     return {
       totalHits: hits,

@@ -1,5 +1,6 @@
 import type { Instant } from '@daykeel/domain';
 import type { EntityManager } from 'typeorm';
+import { prepared } from '../database/prepared';
 
 /**
  * A moment in a patient's history: how many changes there have been, and a random mark drawn for
@@ -18,6 +19,15 @@ export interface ChangeCounter extends Head {
   hasClamps: boolean;
 }
 
+const upsertCounter = prepared<ChangeCounter>(
+  'lock counter',
+  `INSERT INTO change_counters AS old (patient_id, first_zone, last_sync_at) VALUES ($1, $2, $3)
+   ON CONFLICT (patient_id) DO UPDATE
+     SET first_zone = coalesce(old.first_zone, $2), last_sync_at = coalesce($3, old.last_sync_at)
+   RETURNING patient_id AS "patientId", seq, mark, coalesce(first_zone, 'UTC') AS "firstZone",
+             device_zones AS "deviceZones", has_clamps AS "hasClamps"`,
+);
+
 /**
  * Takes the patient's row lock until the transaction ends. Changes therefore commit in the order of
  * their numbers, and a reader that has seen one number has seen all before it.
@@ -27,30 +37,12 @@ export async function lockCounter(
   patientId: string,
   sync?: { timeZone: string; at: Instant },
 ): Promise<ChangeCounter> {
-  const [counter] = await manager.query<[ChangeCounter]>(
-    `INSERT INTO change_counters AS old (patient_id, first_zone, last_sync_at) VALUES ($1, $2, $3)
-     ON CONFLICT (patient_id) DO UPDATE
-       SET first_zone = coalesce(old.first_zone, $2), last_sync_at = coalesce($3, old.last_sync_at)
-     RETURNING patient_id AS "patientId", seq, mark, coalesce(first_zone, 'UTC') AS "firstZone",
-               device_zones AS "deviceZones", has_clamps AS "hasClamps"`,
-    [patientId, sync?.timeZone, sync && new Date(sync.at)],
-  );
-  return counter;
-}
-
-export async function advanceCounter(
-  manager: EntityManager,
-  counter: ChangeCounter,
-  changes: number,
-  now: Instant,
-) {
-  const [[head]] = await manager.query<[[Head]]>(
-    `WITH passed AS (INSERT INTO past_marks VALUES ($1, $2, $3, $4))
-     UPDATE change_counters SET seq = seq + $5, mark = random() * 2e9 WHERE patient_id = $1
-     RETURNING seq, mark`,
-    [counter.patientId, counter.seq, counter.mark, new Date(now), changes],
-  );
-  Object.assign(counter, head);
+  const [counter] = await upsertCounter(manager, [
+    patientId,
+    sync?.timeZone,
+    sync && new Date(sync.at),
+  ]);
+  return counter!;
 }
 
 /** Whether the patient's history, as this database has it, ever went through that moment. */

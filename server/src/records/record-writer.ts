@@ -16,10 +16,11 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AccountDeletion } from '../account/account-deletion';
 import { Clock } from '../common/clock';
 import { CleanUp } from '../jobs/clean-up';
-import { advanceCounter, lockCounter, type ChangeCounter } from './change-counter';
+import { lockCounter, type ChangeCounter } from './change-counter';
+import { loadEntries } from './load-entries';
 import { repackDays } from './reading-days';
 import { RecordEvents } from './record-events';
-import { loadEntries, saveEntries } from './record-rows';
+import { saveEntries } from './save-entries';
 
 /** A device that is away for longer than this, while the records change, downloads them anew. */
 export const HISTORY_MEMORY = 90 * DAY;
@@ -118,11 +119,11 @@ export class RecordWriter {
     sender?: { device: string; sessionId: string },
   ) {
     if (written.length === 0) return;
-    const { patientId, seq } = counter;
+    const { patientId } = counter;
     const entities = new Set(written.map(({ entity }) => entity));
-    await saveEntries(manager, patientId, written, { afterSeq: seq, device: sender?.device });
+    const origin = { now: this.clock.now(), device: sender?.device };
+    Object.assign(counter, await saveEntries(manager, counter, written, origin));
     if (entities.has('reading')) await repackDays(manager, patientId, [...stored, ...written]);
-    await advanceCounter(manager, counter, written.length, this.clock.now());
     this.events.note(manager, { patientId, entities, sessionId: sender?.sessionId });
   }
 }

@@ -17,7 +17,7 @@ import type { Caller } from '../auth/caller';
 import { Clock } from '../common/clock';
 import { CleanUp } from '../jobs/clean-up';
 import { lockCounter, wentThrough, type ChangeCounter } from '../records/change-counter';
-import { loadEntries } from '../records/record-rows';
+import { loadEntries } from '../records/load-entries';
 import { RecordWriter } from '../records/record-writer';
 import { forgetOldClamps, loadClamps, saveClamps } from './clamps';
 import { readCursor, writeCursor, type Cursor } from './cursor';
@@ -51,22 +51,24 @@ export class SyncService {
     const cursor = request.cursor ? readCursor(request.cursor) : undefined;
     const changes = request.changes.map(change => checkChange(change, patientId, now));
 
-    const { counter, seqBefore, results, corrections } = await this.database.transaction(
+    const { before, after, results, corrections, storedAsSent } = await this.database.transaction(
       async manager => {
         const counter = await lockCounter(manager, patientId, { timeZone, at: now });
-        const seqBefore = counter.seq;
+        const before = { ...counter };
         const accepted = await this.accept(manager, counter, { changes, device, sessionId, now });
         await this.zones.note(manager, counter, device, timeZone);
-        return { counter, seqBefore, ...accepted };
+        return { before, after: counter, ...accepted };
       },
     );
 
     const { manager } = this.database;
-    const continues = cursor && (await wentThrough(manager, counter, cursor.head));
-    const position = continues
+    const continues = cursor && (await wentThrough(manager, before, cursor.head));
+    const { seen, download } = continues
       ? cursor
-      : { seen: seqBefore, download: await startDownload(manager, patientId, seqBefore, now) };
-    const { rows, next } = await pull(manager, counter, device, position);
+      : { seen: before.seq, download: await startDownload(manager, patientId, before.seq, now) };
+    const isCaughtUp = seen + storedAsSent === after.seq;
+    const position = { seen: isCaughtUp ? after.seq : seen, download };
+    const { rows, next } = await pull(manager, after, device, position);
     return {
       results,
       changes: eachOnce(corrections, rows),
@@ -88,9 +90,10 @@ export class SyncService {
     const earlierClamps = await loadClamps(manager, counter, device, changes);
     const { clamps, ...answer } = acceptChanges(ledger, changes, now, earlierClamps);
 
+    const written = ledger.written();
     await saveClamps(manager, counter, device, clamps);
-    await this.writer.save(manager, counter, { stored, written: ledger.written() }, batch);
-    return answer;
+    await this.writer.save(manager, counter, { stored, written }, batch);
+    return { ...answer, storedAsSent: written.filter(({ amended }) => !amended).length };
   }
 }
 
