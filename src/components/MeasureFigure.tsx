@@ -1,6 +1,5 @@
-import type { Measurement } from '@daykeel/domain';
-import { space, type TextVariant } from '../theme';
-import { Row } from './Layout';
+import { latinDigits, type Measurement } from '@daykeel/domain';
+import type { TextVariant } from '../theme';
 import { Text } from './Text';
 import { useMeasureText } from './use-measure-text';
 
@@ -9,20 +8,22 @@ interface MeasureFigureProps {
   variant?: TextVariant;
 }
 
-/** A value in bold, followed by its quiet unit. */
+/** A value with its numbers in bold and its units small and quiet. */
 export function MeasureFigure({ measurement, variant = 'strong' }: MeasureFigureProps) {
-  const text = useMeasureText();
-  const unit = text.unit(measurement.type);
+  const parts = useMeasureText().full(measurement).split(/( )/);
   return (
-    <Row wrap align="baseline" style={{ columnGap: space.xs, rowGap: 0 }}>
-      <Text variant={variant} weight="Bold">
-        {text.value(measurement)}
-      </Text>
-      {unit ? (
-        <Text variant="detail" color="quiet">
-          {unit}
-        </Text>
-      ) : null}
-    </Row>
+    <Text variant={variant} weight="Bold">
+      {parts.map((part, index) =>
+        /\d/.test(latinDigits(part)) ? (
+          <Text key={index} variant={variant} weight="Bold">
+            {part}
+          </Text>
+        ) : (
+          <Text key={index} variant="detail" color="quiet" style={{ lineHeight: undefined }}>
+            {part}
+          </Text>
+        ),
+      )}
+    </Text>
   );
 }

@@ -6,6 +6,7 @@ import {
   type SampleDetail,
 } from '@daykeel/domain';
 import { StyleSheet, View } from 'react-native';
+import { dotted } from '../i18n/medicine-text';
 import { radius, size, space, useLook } from '../theme';
 import { ReadingFlags } from './FlagPill';
 import { Column } from './Layout';
@@ -30,12 +31,12 @@ export function ReadingRow({ reading, ranges, when, named, onPress }: ReadingRow
   const text = useMeasureText();
   const limits = limitsFor(reading, ranges);
   const judged = flagOf(reading, limits) === 'normal' ? colors.good : colors.danger;
-  const facts = [
+  const facts = dotted(
     named && text.name(reading.type),
     when,
     reading.mealTag && text.mealTag(reading.mealTag),
     text.source(reading.source),
-  ];
+  );
   const flags = <ReadingFlags reading={reading} limits={limits} />;
   const content = (
     <>
@@ -43,7 +44,7 @@ export function ReadingRow({ reading, ranges, when, named, onPress }: ReadingRow
       <Column fill gap="xxs" align="flex-start">
         <MeasureFigure measurement={reading} />
         <Text variant="caption" color="quiet">
-          {facts.filter(Boolean).join(' · ')}
+          {facts}
         </Text>
         {reading.note ? (
           <Text variant="caption" numberOfLines={onPress && 2}>

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { AssistantController } from './assistant.controller';
+import { AssistantService } from './assistant.service';
 
-@Module({})
+@Module({ controllers: [AssistantController], providers: [AssistantService] })
 export class AssistantModule {}

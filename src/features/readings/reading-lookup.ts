@@ -1,5 +1,7 @@
 import {
+  comesWithPulse,
   localDateOf,
+  READING_TYPES,
   shiftDays,
   sleepByDay,
   spanOfDates,
@@ -29,14 +31,15 @@ const readingsAt = (records: PatientRecords, type: ReadingType, instant: Instant
 export const findReading = (records: PatientRecords, { type, takenAt, id }: ReadingAddress) =>
   readingsAt(records, type, takenAt).find(reading => (id ? reading.id === id : reading.externalId));
 
-/** The pulse that was entered together with a blood pressure. */
+/** The pulse that was entered together with a blood pressure or an oxygen level. */
 export function pulseTakenWith(records: PatientRecords, reading: Reading): Reading | undefined {
-  if (reading.type !== 'bp') return undefined;
-  const pulses = readingsAt(records, 'pulse', Date.parse(reading.takenAt));
-  const pressures = readingsAt(records, 'bp', Date.parse(reading.takenAt));
-  // Two pressures dated to the same minute leave it open whose pulse is whose.
-  const [pulse] = pulses.length === 1 && pressures.length === 1 ? pulses : [];
-  return pulse?.source === reading.source ? pulse : undefined;
+  if (!comesWithPulse(reading.type)) return undefined;
+  const alongside = (type: ReadingType) => readingsAt(records, type, Date.parse(reading.takenAt));
+  const [pulse, ...otherPulses] = alongside('pulse');
+  // Two readings dated to the same minute leave it open whose pulse is whose.
+  const owners = READING_TYPES.filter(comesWithPulse).flatMap(alongside);
+  const certain = owners.length === 1 && otherPulses.length === 0;
+  return certain && pulse?.source === reading.source ? pulse : undefined;
 }
 
 /** A type's newest reading. For steps and sleep it carries that day's total, overlaps removed. */

@@ -1,1 +1,3 @@
-export {};
+export * from './chat';
+export * from './record-answers';
+export * from './urgent/urgency';

@@ -51,7 +51,7 @@ export type EnteredReading = Pick<
   'type' | 'value1' | 'value2' | 'unit' | 'takenAt' | 'note' | 'mealTag' | 'spanMinutes'
 >;
 
-/** The reading and, after a blood pressure, the pulse that was typed with it. */
+/** The reading, and any pulse that was typed with it. */
 export type EnteredReadings = [EnteredReading, ...EnteredReading[]];
 
 export interface EntryContext {

@@ -63,7 +63,7 @@ function inStoredUnit(reading: Reading): Reading {
 /** Checks the values in the unit that they came in, and yields them in the stored unit. */
 export const readingSchema = sentReadingSchema.superRefine(checkValues).overwrite(inStoredUnit);
 
-const CLOCK_LEEWAY = 5 * MINUTE;
+export const CLOCK_LEEWAY = 5 * MINUTE;
 
 /** Whether a reading's time is further ahead of `now` than two clocks commonly differ. */
 export const isTakenInFuture = (takenAt: string, now: Instant): boolean =>

@@ -13,16 +13,18 @@ export interface NumberField {
   optional?: boolean;
 }
 
+/** Pressure monitors and oximeters show a pulse as well. */
+export const comesWithPulse = (type: ReadingType): boolean => type === 'bp' || type === 'spo2';
+
 /** The numbers that are typed for a reading, in the order that a device shows them. */
 export function numberFieldsOf(type: ReadingType, units: UnitChoices): NumberField[] {
   const unit = unitOf(type, units);
-  const first: NumberField = { name: 'value1', quantity: firstQuantityOf(type), unit };
-  if (type !== 'bp') return [first];
-  return [
-    first,
-    { name: 'value2', quantity: 'diastolic', unit },
-    { name: 'pulse', quantity: 'pulse', unit: STORED_UNITS.pulse, optional: true },
-  ];
+  const fields: NumberField[] = [{ name: 'value1', quantity: firstQuantityOf(type), unit }];
+  if (type === 'bp') fields.push({ name: 'value2', quantity: 'diastolic', unit });
+  if (comesWithPulse(type)) {
+    fields.push({ name: 'pulse', quantity: 'pulse', unit: STORED_UNITS.pulse, optional: true });
+  }
+  return fields;
 }
 
 /** Whether a whole-number field holds a valid value that one more digit could only spoil. */

@@ -54,13 +54,15 @@ const OTHER_UNITS: Partial<Record<ReadingType, ReadingUnit>> = {
   sleep: 'h',
 };
 
+/** The units that a type can be measured in, the stored one first. */
+export const unitsOf = (type: ReadingType): ReadingUnit[] =>
+  [STORED_UNITS[type], OTHER_UNITS[type]].filter(unit => unit !== undefined);
+
 /** The unit that `text` names, if this type can be measured in it. */
 export function readUnit(type: ReadingType, text: string): ReadingUnit | undefined {
   if (text === STORED_UNITS[type]) return STORED_UNITS[type];
   const plain = text.toLowerCase().replace(/\s/g, '');
-  return [STORED_UNITS[type], OTHER_UNITS[type]].find(
-    unit => unit && UNITS[unit].spellings.test(plain),
-  );
+  return unitsOf(type).find(unit => UNITS[unit].spellings.test(plain));
 }
 
 /** The unit that a person reads and types this measure in. Sleep is in hours. */

@@ -64,6 +64,8 @@ export function BigNumberField({
         onChangeText={typed => {
           const deleted = input.value.startsWith(typed);
           input.onChange(typed);
+          // A new diastolic number can settle what was wrong with the systolic one.
+          if (form.getFieldState('value1').invalid) void form.trigger('value1');
           if (!deleted && isFullyTyped(typed, field)) onFilled?.();
         }}
         onSubmitEditing={onFilled}

@@ -7,6 +7,7 @@ import { MEASURES } from '../../../components/measures';
 import { TappablePanel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
 import { useMeasureText } from '../../../components/use-measure-text';
+import { dotted } from '../../../i18n/medicine-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { useStack } from '../../../navigation/screen-types';
 import { usePatientZone } from '../../../services/records/use-records';
@@ -41,7 +42,7 @@ export function LatestTile({ reading }: { reading: Reading }) {
       <Column>
         <MeasureFigure measurement={reading} variant="heading" />
         <Text variant="caption" color="quiet">
-          {[text.name(type), when].join(' · ')}
+          {dotted(text.name(type), when)}
         </Text>
       </Column>
     </TappablePanel>

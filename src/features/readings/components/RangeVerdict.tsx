@@ -11,8 +11,6 @@ export function RangeVerdict({ reading, pulse }: { reading: Measurement; pulse?:
   const { t } = useTranslation('readings');
   const ranges = useRanges();
   const limits = limitsFor(reading, ranges);
-  if (!limits) return null;
-
   const [first, second] = partFlags(reading, limits);
   const parts = [
     [reading.type === 'bp' ? 'systolic' : 'whole', first],
@@ -26,6 +24,7 @@ export function RangeVerdict({ reading, pulse }: { reading: Measurement; pulse?:
       <FlagPill key={part} flag={flag} label={t(`verdict.${part}.${flag}`)} />
     ),
   );
+  if (!limits && pills.length === 0) return null;
   return (
     <Column gap="xs" align="center" aria-live="polite" style={{ alignSelf: 'stretch' }}>
       {pills.length > 0 ? pills : <Pill tone="good" icon={Check} label={t('verdict.normal')} />}

@@ -16,6 +16,7 @@ import { Pill } from '../../../components/Pill';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useMeasureText } from '../../../components/use-measure-text';
+import { dotted } from '../../../i18n/medicine-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { space, useLook } from '../../../theme';
 
@@ -63,7 +64,7 @@ export function SampleBundle({ series, ranges, zone, open, onPress }: SampleBund
       <Column fill gap="xxs" align="flex-start">
         <Text variant="strong">{figure}</Text>
         <Text variant="caption" color="quiet">
-          {[text.name(type), t('history.samples', counted(values.length))].join(' · ')}
+          {dotted(text.name(type), t('history.samples', counted(values.length)))}
         </Text>
         {flagged > 0 && <Pill tone="danger" label={t('history.outOfRange', counted(flagged))} />}
       </Column>

@@ -3,13 +3,14 @@ import {
   entryOf,
   lastInstantShowing,
   readingEntrySchema,
+  unitOf,
   type EnteredReadings,
   type EntryContext,
   type ReadingEntry,
   type ReadingType,
 } from '@daykeel/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useFormat } from '../../../i18n/WordingProvider';
 
@@ -47,6 +48,11 @@ export function useReadingForm(context: EntryContext, initial?: Partial<ReadingE
   useLayoutEffect(() => {
     if (type !== shownType.current) switchTo(type);
   }, [type]);
+
+  const unit = unitOf(type, context.units);
+  useEffect(() => {
+    if (form.getFieldState('value1').invalid) void form.trigger('value1');
+  }, [form, unit]);
 
   return { form, unsaved: isDirty || Object.values(drafts).some(Boolean) };
 }

@@ -1,4 +1,4 @@
-import type { ReadingType } from '@daykeel/domain';
+import { isScannedType } from '@daykeel/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -8,8 +8,6 @@ import { useMeasureText } from '../../../components/use-measure-text';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { ReadingEditor } from '../components/ReadingEditor';
 import { RecentReadings } from '../components/RecentReadings';
-
-const SCANNED: ReadingType[] = ['bp', 'pulse', 'glucose', 'weight', 'spo2', 'temperature'];
 
 export function LogReadingScreen({ navigation, route }: ScreenProps<'LogReading'>) {
   const { t } = useTranslation('readings');
@@ -31,7 +29,7 @@ export function LogReadingScreen({ navigation, route }: ScreenProps<'LogReading'
         />
       }
       below={
-        SCANNED.includes(type) && (
+        isScannedType(type) && (
           <ActionButton
             label={t('log.scan')}
             icon={ScanLine}

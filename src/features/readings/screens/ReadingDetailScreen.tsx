@@ -7,6 +7,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { Grid } from '../../../components/Grid';
 import { Page } from '../../../components/Page';
 import { useAttempt, useSnack } from '../../../components/Snackbar';
+import { StoredPhoto } from '../../../components/StoredPhoto';
 import { useMeasureText } from '../../../components/use-measure-text';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
@@ -65,6 +66,14 @@ export function ReadingDetailScreen({ navigation, route }: ScreenProps<'ReadingD
     >
       <ReadingHeadline reading={reading} />
       <ReadingFacts reading={reading} />
+      {reading.photoUri ? (
+        <StoredPhoto
+          photoUri={reading.photoUri}
+          label={t('detail.photo')}
+          resizeMode="contain"
+          style={{ width: '100%', aspectRatio: 1 }}
+        />
+      ) : null}
     </Page>
   );
 }

@@ -1,0 +1,79 @@
+import type { Message } from './message';
+import type { Meaning } from './vocabulary';
+
+const ANYWHERE = Infinity;
+
+/** What is meant when all of these signs lie within so many words of the first. */
+type Combination = [means: Meaning, reach: number, first: Meaning, ...others: Meaning[]];
+
+/** In order: a later line may build on an earlier one. */
+const COMBINATIONS: Combination[] = [
+  ['heartAttack', 7, 'chest', 'pain'],
+  ['heartAttack', 7, 'chest', 'tight'],
+  ['heartAttack', 14, 'armOrJaw', 'pain', 'sweat'],
+
+  ['stroke', 6, 'face', 'droop'],
+  ['stroke', 6, 'mouth', 'droop'],
+  ['stroke', 6, 'oneSide', 'droop'],
+  ['stroke', 6, 'oneSide', 'weak'],
+  ['stroke', 5, 'weak', 'sudden'],
+  ['stroke', 4, 'face', 'weak'],
+  ['stroke', 7, 'sightOrBalance', 'sudden'],
+
+  ['allergy', 6, 'mouth', 'swelling'],
+  ['allergy', 5, 'face', 'swelling'],
+  ['allergy', 4, 'throat', 'swelling'],
+  ['allergy', 4, 'throat', 'tight'],
+  ['allergy', ANYWHERE, 'allergen', 'wheeze'],
+  ['allergy', 14, 'allergen', 'vomit'],
+
+  ['bleeding', 6, 'blood', 'profuse'],
+  ['bleeding', 2, 'blood', 'severe'],
+  ['bleeding', 4, 'blood', 'vomit'],
+
+  ['severePain', 5, 'pain', 'unbearable'],
+  ['severePain', 8, 'pain', 'severe', 'sudden'],
+  ['severePain', 5, 'pain', 'severe', 'headOrBelly'],
+
+  ['stiffNeck', 5, 'neck', 'stiff'],
+  ['feverWithStiffNeck', ANYWHERE, 'stiffNeck', 'fever'],
+
+  ['lowSugar', 5, 'glucose', 'low'],
+  ['severeLowSugar', 5, 'glucose', 'veryLow'],
+  ['severeLowSugar', 2, 'lowSugar', 'severe'],
+  ['severeLowSugar', ANYWHERE, 'lowSugar', 'drowsy'],
+  ['severeLowSugar', ANYWHERE, 'lowSugar', 'confused'],
+
+  ['highSugar', 5, 'glucose', 'high'],
+  ['ketoacidosis', 4, 'ketones', 'high'],
+  ['ketoacidosis', ANYWHERE, 'ketones', 'vomit'],
+  ['ketoacidosis', ANYWHERE, 'ketones', 'nausea'],
+  ['ketoacidosis', ANYWHERE, 'diabetes', 'thirst', 'nausea'],
+  ['ketoacidosis', ANYWHERE, 'diabetes', 'thirst', 'vomit'],
+  ['ketoacidosis', ANYWHERE, 'highSugar', 'thirst', 'nausea'],
+  ['ketoacidosis', ANYWHERE, 'highSugar', 'vomit'],
+  ['ketoacidosis', ANYWHERE, 'highSugar', 'fastBreath'],
+  ['ketoacidosis', ANYWHERE, 'highSugar', 'drowsy'],
+
+  ['confusion', 3, 'confused', 'seems'],
+  ['confusion', 6, 'confused', 'sudden'],
+  ['confusion', ANYWHERE, 'confused', 'drowsy'],
+  ['confusion', ANYWHERE, 'confused', 'fever'],
+  ['confusion', ANYWHERE, 'confused', 'sweat'],
+
+  ['overdose', 7, 'tooMuch', 'took', 'medicine'],
+];
+
+export const COMBINED_SIGNS = new Set(COMBINATIONS.flatMap(([, , ...signs]) => signs));
+
+/** Adds to the message what its signs mean together. */
+export function combineSigns(message: Message): void {
+  for (const [means, reach, first, ...others] of COMBINATIONS) {
+    if (others.some(other => message.all(other).length === 0)) continue;
+    for (const stretch of message.all(first)) {
+      const together =
+        reach === ANYWHERE || others.every(other => message.near(other, stretch, reach));
+      if (together) message.add(means, stretch);
+    }
+  }
+}

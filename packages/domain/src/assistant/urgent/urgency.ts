@@ -1,0 +1,42 @@
+import type { UnitChoices } from '../../account';
+import { DEFAULT_RANGES, flagOf, urgentValueOf, type UrgentValue } from '../../readings';
+import { COMBINED_SIGNS, combineSigns } from './combinations';
+import { denialTest, topicTest } from './denials';
+import { readMessage } from './message';
+import { typedValues } from './typed-values';
+import { EMERGENCIES, type Emergency } from './vocabulary';
+import { numberIn } from './words';
+
+export type Urgency = Emergency | UrgentValue;
+
+/** A larger number before "tablets" is their strength: "metformin 500 tablets". */
+const isTooManyPills = (count: number) => count >= 8 && count <= 100;
+
+/**
+ * The emergency that a message describes, in any of the app's languages and about anyone; null if
+ * it describes none. It errs towards finding one.
+ */
+export function urgencyOf(text: string, glucoseUnit: UnitChoices['glucoseUnit']): Urgency | null {
+  const message = readMessage(text);
+  const values = typedValues(message, glucoseUnit);
+
+  const [isDenied, isTopic] = [denialTest(message), topicTest(message)];
+  for (const meaning of [...EMERGENCIES, ...COMBINED_SIGNS]) {
+    for (const denied of message.all(meaning).filter(isDenied)) message.forget(meaning, denied);
+  }
+  for (const name of message.all('named').filter(isTopic)) message.forget('named', name);
+
+  for (const value of values.filter(({ type }) => type === 'glucose')) {
+    const flag = flagOf(value, DEFAULT_RANGES.glucose);
+    if (flag !== 'normal') message.add(`${flag}Sugar`, value);
+  }
+  for (const { start } of message.all('pills')) {
+    const count = message.seek('number', start - 1, -1, 3);
+    if (count && isTooManyPills(numberIn(message.words[count.start])))
+      message.add('tooMuch', count);
+  }
+  combineSigns(message);
+
+  const described = EMERGENCIES.find(emergency => message.all(emergency).length > 0);
+  return described ?? values.map(urgentValueOf).find(Boolean) ?? null;
+}

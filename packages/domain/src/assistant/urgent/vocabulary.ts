@@ -1,0 +1,87 @@
+/** In the order of precedence, where a message describes several. */
+export const EMERGENCIES = [
+  'suicidal',
+  'overdose',
+  'heartAttack',
+  'stroke',
+  'allergy',
+  'severeLowSugar',
+  'ketoacidosis',
+  'breathing',
+  'bleeding',
+  'seizure',
+  'fainting',
+  'feverWithStiffNeck',
+  'confusion',
+  'severePain',
+  /** An emergency by its name, such as "stroke", which people also just ask about. */
+  'named',
+] as const;
+export type Emergency = (typeof EMERGENCIES)[number];
+
+type BodyPart =
+  'chest' | 'armOrJaw' | 'face' | 'mouth' | 'throat' | 'neck' | 'headOrBelly' | 'oneSide';
+
+type Complaint =
+  | 'pain'
+  | 'tight'
+  | 'sweat'
+  | 'droop'
+  | 'weak'
+  | 'sightOrBalance'
+  | 'swelling'
+  | 'allergen'
+  | 'wheeze'
+  | 'blood'
+  | 'vomit'
+  | 'nausea'
+  | 'thirst'
+  | 'diabetes'
+  | 'fever'
+  | 'stiff'
+  | 'confused'
+  | 'drowsy'
+  | 'fastBreath'
+  | 'ketones'
+  | 'lowSugar'
+  | 'highSugar';
+
+type Quality =
+  'sudden' | 'severe' | 'unbearable' | 'profuse' | 'seems' | 'low' | 'veryLow' | 'high';
+
+type Intake = 'took' | 'tooMuch' | 'medicine' | 'pills';
+
+/** Means little alone, and an emergency in the right company. */
+export type Sign = BodyPart | Complaint | Quality | Intake;
+
+/** Says what the next number measures. */
+export type Measure = 'glucose' | 'pressure' | 'diastolic' | 'oxygen' | 'otherMeasure';
+
+export interface Grammar {
+  /** Everyday phrases whose words would otherwise count: "confused about", "20 minutes". */
+  harmless: string;
+  /** Denies what follows: "no", "prevent". */
+  denial: string;
+  /** Denies what came before, or puts it in the distant past. */
+  deniedAfter: string;
+  /** Turns a denial round: "never had pain like this". */
+  unprecedented: string;
+  /** May stand between a denial and what it denies. */
+  filler: string;
+  or: string;
+  /** Starts a new thought, which ends a denied list. */
+  newClause: string;
+  /** Before or after an emergency's name, shows that it is only being talked about. */
+  topic: string;
+  topicAfter: string;
+  /** Before an emergency's name, shows that it is happening after all. */
+  happening: string;
+  /** Joins the two numbers of a blood pressure. */
+  over: string;
+  /** Leads to another value of the same measure: "120, now 45". */
+  then: string;
+}
+
+/** One language's words, as lists of phrases in the notation of `phraseFinder`. */
+export type Vocabulary = Record<Emergency | Sign | Measure, string> & Grammar;
+export type Meaning = keyof Vocabulary | 'number' | 'stiffNeck';
