@@ -5,6 +5,7 @@ import { DEVICE_TYPES, doubtfulFields, readUnit, type DeviceType } from '@daykee
 import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { median, p95 } from '../bench/support/timing';
 import { createPhotoReader } from '../server/src/scan/photo-reader';
 import type { ScanOutcome } from '../server/src/scan/scan-outcome';
 
@@ -113,10 +114,9 @@ function report(trials: Trial[]) {
       ...kinds.map(kind => [kind, tally(trials.filter(({ label }) => label.kind === kind))]),
     ]),
   );
-  const times = trials.map(({ milliseconds }) => Math.round(milliseconds)).sort((a, b) => a - b);
-  const percentile = (share: number) => times[Math.ceil(times.length * share) - 1];
+  const times = trials.map(({ milliseconds }) => Math.round(milliseconds));
   console.log(`Answers in another unit than the label's: ${trials.filter(hasOtherUnit).length}`);
-  console.log(`Time for one photo: median ${percentile(0.5)} ms, p95 ${percentile(0.95)} ms`);
+  console.log(`Time for one photo: median ${median(times)} ms, p95 ${p95(times)} ms`);
 }
 
 async function main() {

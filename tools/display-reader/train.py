@@ -53,8 +53,8 @@ def work(rank: int, options: argparse.Namespace, meeting_point: str) -> None:
                                          world_size=options.workers)
     network = Detector().to(memory_format=torch.channels_last)
     average = copy.deepcopy(network)
-    filters = [p for p in network.parameters() if p.ndim == 4 and p is not network.head.weight]
-    others = [p for p in network.parameters() if p.ndim < 4 or p is network.head.weight]
+    filters = network.inner_filters()
+    others = [weight for weight in network.parameters() if weight not in set(filters)]
     muon, adam = Muon(filters, FILTER_RATE), torch.optim.Adam(others, OTHER_RATE, (0.9, 0.99))
     parts = {'network': network, 'average': average, 'muon': muon, 'adam': adam}
     done = 0

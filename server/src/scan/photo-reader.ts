@@ -12,8 +12,9 @@ export interface PhotoReader {
 const MOST_WAITING = 32;
 const GIVE_UP_AFTER = 60 * SECOND;
 
-const startProcess = () =>
+const startProcess = (execArgv: string[]) =>
   fork(join(__dirname, `reader-process${extname(__filename)}`), {
+    execArgv,
     serialization: 'advanced',
     // Without this, ONNX Runtime reports its use to Microsoft.
     env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
@@ -37,7 +38,7 @@ async function answerOf(reader: ChildProcess, request: ScanRequest): Promise<Sca
  * Reads photos one at a time in a process of its own, since ONNX Runtime blocks the thread that
  * calls it. The process starts with the first photo, and again if one has made it crash.
  */
-export function createPhotoReader(): PhotoReader {
+export function createPhotoReader(nodeOptions = process.execArgv): PhotoReader {
   let reader: ChildProcess | undefined;
   let queue: Promise<unknown> = Promise.resolve();
   let waiting = 0;
@@ -47,7 +48,7 @@ export function createPhotoReader(): PhotoReader {
       if (waiting >= MOST_WAITING) return 'reader_busy';
       waiting += 1;
       const outcome = queue.then(() => {
-        if (!reader?.connected) reader = startProcess();
+        if (!reader?.connected) reader = startProcess(nodeOptions);
         return answerOf(reader, { image, hints });
       });
       const leave = () => (waiting -= 1);

@@ -6,6 +6,7 @@ import { Roles } from '../auth/caller';
 import { Upload } from '../common/params';
 import { Refusal } from '../common/refusal';
 import { ServerPorts } from '../ports';
+import { imageProblem } from './image-problem';
 import type { ScanFailure } from './scan-outcome';
 
 const MAX_BYTES = 10 * 2 ** 20;
@@ -29,7 +30,8 @@ export class ScanController {
   @Roles('patient')
   @Throttle({ default: { limit: 600, ttl: MINUTE } })
   async scan(@Upload(MAX_BYTES) image: Buffer, @Query() hints: ScanHintsDto): Promise<ScanResult> {
-    const outcome = await this.ports.photoReader.read(image, hints);
+    const outcome =
+      (await imageProblem(image)) ?? (await this.ports.photoReader.read(image, hints));
     if (typeof outcome !== 'string') return outcome;
     const [status, message] = REFUSALS[outcome];
     throw new Refusal(status, outcome, message);

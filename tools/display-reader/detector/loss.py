@@ -6,7 +6,7 @@ from torch.nn import functional
 from . import channels, targets
 
 # A missed decimal point changes a reading tenfold, so it costs the most.
-FLAG_COSTS = [2.5, 1, 1, 0.7]
+FLAG_COSTS = [4, 1.2, 1.2, 0.7]
 
 
 def _centre_loss(output: Tensor, target: Tensor) -> Tensor:
@@ -42,6 +42,6 @@ def losses(maps: Tensor, target: Tensor) -> dict[str, Tensor]:
         'offset': 0.3 * mean(distance(channels.OFFSET).sum(1)),
         'height': 1.5 * mean(distance(channels.LOG_HEIGHT)),
         'axis': 0.7 * mean(distance(channels.AXIS).sum(1) * is_character),
-        'heading': 0.7 * mean(functional.softplus(-agreement) * is_character),
+        'heading': 1.0 * mean(functional.softplus(-agreement) * is_character),
         'flags': 0.6 * mean(flags @ torch.tensor(FLAG_COSTS) * is_character),
     }

@@ -43,9 +43,13 @@ class Detector(nn.Module):
         self.digits = nn.Sequential(_layer(32, 64, 2), Residual(64))
         self.context = nn.Sequential(_layer(64, 96, 2), Residual(96), Residual(96),
                                      _layer(96, 64, size=1))
-        self.merge = nn.Sequential(Residual(64), _layer(64, 32, size=1))
+        self.merge = Residual(64)
+        self.narrow = _layer(64, 32, size=1)
         self.refine = _layer(32, 48)
         self.head = nn.Conv2d(48, channels.COUNT, 1)
+        # Each coarse cell also speaks directly for its four fine ones.
+        self.coarse_head = nn.Conv2d(64, 4 * channels.COUNT, 1, bias=False)
+        nn.init.zeros_(self.coarse_head.weight)
         nn.init.zeros_(self.head.bias)
         nn.init.constant_(self.head.bias[channels.CENTRE], -4)
 
@@ -53,4 +57,9 @@ class Detector(nn.Module):
         strokes = self.strokes(_evenly_lit(image))
         digits = self.digits(strokes)
         merged = self.merge(digits + _doubled(self.context(digits)))
-        return self.head(self.refine(strokes + _doubled(merged)))
+        fine = self.refine(strokes + _doubled(self.narrow(merged)))
+        return self.head(fine) + functional.pixel_shuffle(self.coarse_head(merged), 2)
+
+    def inner_filters(self) -> list[Tensor]:
+        return [weight for name, weight in self.named_parameters()
+                if weight.ndim == 4 and 'head' not in name]

@@ -29,6 +29,13 @@ def _symbol_index(label: Label, angle: float) -> int:
     return UNKNOWN_SYMBOL
 
 
+def _importance(label: Label) -> float:
+    """Clocks are many and matter little. Units and decimal points are few and matter most."""
+    if label.aside:
+        return 0.3
+    return 1.8 if label.point_after or label.symbol in ('mg/dL', 'mmol/L', 'kg', 'lb') else 1
+
+
 def targets_of(scene: Scene) -> Pixels:
     maps = np.zeros((CELLS, CELLS, IGNORED + 1), np.float32)
     for label, angle in scene.labels:
@@ -40,7 +47,7 @@ def targets_of(scene: Scene) -> Pixels:
         distance = (COLUMNS - x) ** 2 + (ROWS - y) ** 2
         spread = max(0.55, 0.11 * label.height / channels.STRIDE)
         nearness = np.exp((distance.min() - distance) / (2 * spread ** 2))
-        too_small = label.height < (5 if is_mark else 8.5)
+        too_small = label.height < (5.5 if is_mark else 9)
         if too_small or margin < 0.3 * label.height or (is_mark and abs(angle) > 0.5):
             maps[distance < (1 + 2 * spread) ** 2, IGNORED] = 1
             continue
@@ -53,6 +60,6 @@ def targets_of(scene: Scene) -> Pixels:
             label.point_after, label.has_previous, label.has_next, label.aside,
             _symbol_index(label, angle),
         ]
-        maps[own, WEIGHT] = nearness[own] / nearness[own].sum() * (0.5 if label.aside else 1)
+        maps[own, WEIGHT] = nearness[own] / nearness[own].sum() * _importance(label)
         maps[own, IS_CHARACTER] = not is_mark
     return maps

@@ -36,22 +36,25 @@ def _grown(box: Box, by: float) -> Box:
     return (box[0] - by, box[1] - by, box[2] + by, box[3] + by)
 
 
-def _draw_window(chance: Chance, device: Device, ground: float) -> None:
+def _draw_window(chance: Chance, device: Device, ground: float, ink: float) -> None:
     radius = chance.uniform(0, 12)
     for width in sorted((chance.scale(1, 30) for _ in range(chance.randint(0, 3))), reverse=True):
         rounded_box(device.image, _grown(device.window, width), radius + width, chance.random())
+    if chance.odds(0.35):
+        # An edge as thick and as dark as a segment, which could turn a 1 into a 7.
+        rounded_box(device.image, _grown(device.window, chance.uniform(2, 8)), radius + 4, ink)
     rounded_box(device.image, device.window, radius, ground)
 
 
-def _shade_window(chance: Chance, device: Device) -> None:
-    """The shadow that the bezel throws on a sunken display."""
+def _shade_window(chance: Chance, device: Device, tone: float) -> None:
+    """The shadow that the bezel throws on a sunken display, or light that leaks at its edge."""
     left, top, right, bottom = (round(edge) for edge in device.window)
     shade = blank(bottom - top, right - left, 1)
-    insets = [round(chance.choice([0, chance.scale(2, 20)])) for _ in range(4)]
+    insets = [round(chance.choice([0, chance.scale(2, 16)])) for _ in range(4)]
     shade[insets[0]:shade.shape[0] - insets[1], insets[2]:shade.shape[1] - insets[3]] = 0
     softness = chance.randint(1, 10)
-    stamp(device.image, cv2.blur(shade, (softness, softness)) * chance.uniform(0.15, 0.65),
-          left, top, 0)
+    stamp(device.image, cv2.blur(shade, (softness, softness)) * chance.uniform(0.15, 0.7),
+          left, top, tone)
 
 
 def _light_screen(device: Device, screen: Screen, x: float, y: float, tone: float,
@@ -79,7 +82,7 @@ def _decorate_case(device: Device, screen: Screen, type_case: TypeCase, tone: fl
     gap, on_left = chance.uniform(3, 20), chance.odds(0.55)
     for caption, y in screen.captions:
         device.print(caption, left - gap - caption.width if on_left else right + gap, y, tone)
-    if chance.odds(0.3):
+    if chance.odds(0.35):
         bar = level_bar(chance, (bottom - top) * chance.uniform(0.5, 1))
         device.print(bar, right + gap if on_left else left - gap - bar.width, top, chance.random())
     brand = screen.word(CASE_WORDS, chance.uniform(9, 26))
@@ -103,7 +106,8 @@ def _decorate_case(device: Device, screen: Screen, type_case: TypeCase, tone: fl
 def any_device(chance: Chance, type_case: TypeCase) -> Device:
     screen = any_screen(chance, type_case)
     left, top, right, bottom = screen.bounds()
-    pads = [chance.scale(2.5, 30) for _ in range(4)]
+    pads = [chance.scale(1.2, 28) for _ in range(4)]
+    pads[0] += 1.5 + screen.indent
     rim_x, rim_y = chance.randint(15, 90), chance.randint(15, 90)
     window = (rim_x, rim_y, rim_x + pads[0] + right - left + pads[2],
               rim_y + pads[1] + bottom - top + pads[3])
@@ -118,13 +122,13 @@ def any_device(chance: Chance, type_case: TypeCase) -> Device:
     device = Device(blank(height, width, case), blank(height, width), window, [])
     rounded_box(device.outline, (1, 1, width - 2, height - 2), min(rim_x, rim_y) * 1.2, 1)
     if not glowing or chance.odds(0.7) or abs(case - ground) > 0.1:
-        _draw_window(chance, device, ground)
+        _draw_window(chance, device, ground, ink)
     x, y = rim_x + pads[0] - left, rim_y + pads[1] - top
     screen.captions = [(caption, y + caption_y) for caption, caption_y in screen.captions]
     _decorate_case(device, screen, type_case,
                    chance.uniform(0, 0.35) if case > 0.5 else chance.uniform(0.65, 1))
     if chance.odds(0.97):
         _light_screen(device, screen, x, y, ink, glowing)
-    if not glowing and chance.odds(0.6):
-        _shade_window(chance, device)
+    if chance.odds(0.2 if glowing else 0.6):
+        _shade_window(chance, device, ink if glowing else 0)
     return device

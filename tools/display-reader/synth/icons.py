@@ -59,12 +59,15 @@ def icon(chance: Chance, height: float) -> Piece:
 
 
 def level_bar(chance: Chance, height: float) -> Piece:
-    mask = blank(height, chance.uniform(3, 15))
-    cells = chance.randint(3, 14)
-    pitch, fill = height / cells, chance.uniform(0.4, 0.92)
+    mask = blank(height, chance.scale(3, 15))
+    cells = max(3, round(height / chance.uniform(5, 30)))
+    pitch, fill = height / cells, chance.triangular(0.4, 0.97, 0.88)
     weakest = chance.choice([1, 1, 0.3])
     for cell in range(chance.choice([0, chance.randrange(cells - 2)]), cells):
         mask[round(cell * pitch):round((cell + fill) * pitch)] = chance.uniform(weakest, 1)
+    if chance.odds(0.25):
+        mask = np.pad(mask, ((4, 4), (4, 4)))
+        mask[::chance.randint(10, 50)] = 1
     return Piece(mask)
 
 

@@ -1,7 +1,7 @@
 """How each kind of device arranges its display."""
 from .chance import Chance
 from .icons import heart, level_bar, pulse_wave
-from .pieces import Piece, number
+from .pieces import Piece, fraction, number
 from .screen import SIDES, Placed, Screen
 from .shapes import blank
 from .typefaces import TypeCase
@@ -11,9 +11,11 @@ from .wording import DIASTOLIC_WORDS, SYSTOLIC_WORDS
 def _add_level_bar(screen: Screen) -> None:
     chance = screen.chance
     left, top, right, bottom = screen.bounds()
-    bar = level_bar(chance, (bottom - top) * chance.uniform(0.4, 1))
-    gap = chance.uniform(3, 16)
-    screen.put(bar, left - gap - bar.width if chance.odds(0.6) else right + gap,
+    bar = level_bar(chance, (bottom - top) * chance.uniform(0.3, 1))
+    if chance.odds(0.15):
+        bar = Piece(blank(chance.uniform(8, 30), chance.uniform(4, 9), 1))
+    gap = chance.uniform(3, 26)
+    screen.put(bar, left - gap - bar.width if chance.odds(0.55) else right + gap,
                chance.uniform(top, bottom - bar.height))
 
 
@@ -26,16 +28,17 @@ def _add_monitor_pulse(screen: Screen, diastolic: Placed, gap: float) -> Placed:
     piece = screen.value(text, 1 if chance.odds(0.15) else chance.uniform(0.36, 0.85))
     shift = chance.choices([0, chance.uniform(-25, 18), chance.uniform(-75, -40)], [6, 3, 1])[0]
     pulse = screen.put(piece, shift - piece.width, diastolic.bottom + gap * chance.scale(0.8, 1.8))
-    if chance.odds(0.5):
-        height = min(30, piece.height * chance.uniform(0.45, 1))
-        side = 'right' if shift < -30 else 'left'
-        if chance.odds(0.5):
-            screen.beside(pulse, side, screen.clock(height), chance.uniform(8, 36))
+    if chance.odds(0.6):
+        height = min(32, piece.height * chance.uniform(0.45, 1.02))
+        side = 'right' if shift < -20 else 'left'
+        if chance.odds(0.55):
+            when = chance.choice([screen.clock, screen.date])(height)
+            screen.beside(pulse, side, when, chance.scale(6, 36))
         else:
             index = screen.aside(screen.any_digits(chance.choice(['#', '##', '0#'])), height)
             memory = screen.beside(pulse, side, index, chance.uniform(18, 50))
             screen.beside(memory, chance.choice(['left', 'above']),
-                          screen.word(['M', 'M', 'MEM', 'No.'], chance.uniform(7, 13)))
+                          screen.word(['M', 'M', 'MEM', 'No.', 'AVG'], chance.uniform(7, 13)))
     return pulse
 
 
@@ -66,7 +69,7 @@ def pressure_monitor(screen: Screen) -> None:
         left, _, right, _ = screen.bounds()
         for row in chance.sample([systolic, diastolic], chance.randint(1, 2)):
             screen.put(Piece(blank(chance.uniform(1, 4), right - left, 1)), left, row.bottom + 3)
-    if chance.odds(0.45):
+    if chance.odds(0.55):
         _add_level_bar(screen)
     if chance.odds(0.4):
         screen.add_clock_line()
@@ -75,11 +78,14 @@ def pressure_monitor(screen: Screen) -> None:
 
 def glucose_meter(screen: Screen) -> None:
     chance = screen.chance
-    molar = chance.odds(0.5)
-    text = f'{chance.scale(2, 33):.1f}' if molar else str(round(chance.scale(40, 600)))
+    molar = chance.odds(0.55)
+    text = f'{chance.scale(2, 26):.1f}' if molar else str(round(chance.scale(35, 450)))
     value = screen.put(screen.value(text, last_size=0.7 if molar and chance.odds(0.1) else 1), 0, 0)
-    screen.beside(value, chance.choice(['below', 'below', 'right', 'above']),
-                  screen.mark('mmol/L' if molar else 'mg/dL', chance.uniform(7, 16)))
+    unit, height = 'mmol/L' if molar else 'mg/dL', chance.uniform(8, 17)
+    if chance.odds(0.1):
+        screen.beside(value, 'right', fraction(unit, screen.font, height).meaning(unit))
+    else:
+        screen.beside(value, chance.choice(['below', *SIDES[1:]]), screen.mark(unit, height))
     if chance.odds(0.8):
         screen.add_clock_line()
     screen.scatter_symbols(chance.randint(0, 8))
@@ -104,7 +110,7 @@ def thermometer(screen: Screen) -> None:
     text = f'{degrees:.{2 if chance.odds(0.08) else 1}f}'
     last_size = chance.uniform(0.55, 0.85) if chance.odds(0.25) else 1
     value = screen.put(screen.value(text, last_size=last_size), 0, 0)
-    height = chance.uniform(12, 30)
+    height = chance.uniform(12, 36)
     if chance.odds(0.3):
         ring = screen.put(screen.word(['°'], height), value.right + 3, 0)
         letter = number(chance.choice('CF'), screen.face).sized(height).meaning('degrees')
@@ -141,8 +147,8 @@ def oximeter(screen: Screen) -> None:
 
 
 # Each layout with its share of the scenes and how often it uses segments.
-LAYOUTS = [(pressure_monitor, 42, 0.88), (glucose_meter, 20, 0.6), (scale, 14, 0.8),
-           (thermometer, 11, 0.88), (oximeter, 13, 0.45)]
+LAYOUTS = [(pressure_monitor, 40, 0.88), (glucose_meter, 23, 0.65), (scale, 14, 0.8),
+           (thermometer, 11, 0.88), (oximeter, 12, 0.45)]
 
 
 def any_screen(chance: Chance, type_case: TypeCase) -> Screen:

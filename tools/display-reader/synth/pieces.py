@@ -40,6 +40,16 @@ def word(text: str, font: Path, height: float) -> Piece:
     return Piece(printed(text, font, 28)).sized(height)
 
 
+def fraction(text: str, font: Path, height: float) -> Piece:
+    """A unit such as mg/dL, written on two lines."""
+    above, below = (word(part, font, height) for part in text.split('/'))
+    mask = blank(2 * height + 5, max(above.width, below.width))
+    stamp(mask, above.mask, 0, 0, 1)
+    stamp(mask, below.mask, (mask.shape[1] - below.width) / 2, height + 5, 1)
+    mask[round(height + 2)] = 1
+    return Piece(mask)
+
+
 def _separator(mask: Pixels, character: str, x: float, face: Typeface) -> float:
     """Draws a point, colon, slash or short dash (~) before x, and returns the room it took."""
     room = face.point_room if character == '.' else face.dot + (4 if character == ':' else 12)

@@ -36,11 +36,11 @@ def _shift(x: float, y: float) -> Matrix:
 def _viewpoint(chance: Chance, device: Device, angle: float, zoom: float) -> Matrix:
     left, top, right, bottom = device.window
     aim = _shift(-chance.triangular(left, right), -chance.triangular(top, bottom))
-    tilt = np.array([[math.exp(chance.gauss(0, 0.15)), chance.gauss(0, 0.14), 0], [0, 1, 0],
+    tilt = np.array([[math.exp(chance.gauss(0, 0.17)), chance.gauss(0, 0.18), 0], [0, 1, 0],
                      [chance.uniform(-9e-4, 9e-4), chance.uniform(-9e-4, 9e-4), 1]])
     cos, sin = zoom * math.cos(angle), zoom * math.sin(angle)
     turn = np.array([[cos, -sin, 0], [sin, cos, 0], [0, 0, 1]])
-    stray = 110 if chance.odds(0.1) else 12
+    stray = 110 if chance.odds(0.06) else 12
     place = _shift(*(SCENE_SIZE / 2 + chance.uniform(-stray, stray) for _ in range(2)))
     return place @ turn @ tilt @ aim
 
@@ -55,14 +55,14 @@ def _seen(label: Label, view: Matrix) -> tuple[Label, float]:
 
 def _scene_of(chance: Chance, device: Device) -> Scene:
     """Most scenes are nearly level, as the reader's close-ups are. The rest teach it to search."""
-    pose = chance.choices(['level', 'upside down', 'any'], [62, 11, 27])[0]
+    pose = chance.choices(['level', 'upside down', 'any'], [63, 14, 23])[0]
     if pose == 'any':
         angle = chance.choice([chance.uniform(-math.pi, math.pi), chance.uniform(-math.pi, math.pi),
                                chance.choice([-1, 1]) * chance.gauss(math.pi / 2, 0.1)])
         digit_height = chance.scale(12, 44)
     else:
         angle = chance.gauss(0 if pose == 'level' else math.pi, 0.09)
-        digit_height = chance.triangular(15, 50, 30)
+        digit_height = chance.triangular(17, 54, 30)
     view = _viewpoint(chance, device, angle, digit_height / GLYPH_HEIGHT)
     size = (SCENE_SIZE, SCENE_SIZE)
     doubled = cv2.warpPerspective(device.image, np.diag([2.0, 2, 1]) @ view,

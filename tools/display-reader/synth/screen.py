@@ -40,18 +40,24 @@ class Screen:
         self.font = any_font(chance)
         self.state = chance.choices(['reading', 'message', 'test'], [88, 10, 2])[0]
         self.placed: list[Placed] = []
+        # Empty room on the left, where a longer number would begin.
+        self.indent = 0.0
         # Captions printed on the case, each with the height at which it stands.
         self.captions: list[tuple[Piece, float]] = []
 
     def value(self, text: str, size: float = 1, last_size: float = 1) -> Piece:
         if self.state == 'message':
             text = self.any_digits(self.chance.choice(MESSAGES))
-        elif self.state == 'test' or self.chance.odds(0.2):
+        elif self.state == 'test' or self.chance.odds(0.12):
             filler = '8' if self.state == 'test' else '#'
             text = self.any_digits(''.join(filler if c.isdigit() else c for c in text))
-        if len(text) == 2 and self.chance.odds(0.3):
-            text = f' {text}'
-        return number(text, self.face, last_size=last_size).sized(GLYPH_HEIGHT * size)
+        if len(text.replace('.', '')) == 2:
+            if self.chance.odds(0.3):
+                text = f' {text}'
+            if self.chance.odds(0.35):
+                self.indent = self.chance.uniform(5, 34)
+        stretch = self.chance.uniform(0.75, 1.15) if size < 0.8 else 1
+        return number(text, self.face, last_size=last_size).sized(GLYPH_HEIGHT * size, stretch)
 
     def any_digits(self, pattern: str) -> str:
         return ''.join(str(self.chance.randrange(10)) if c == '#' else c for c in pattern)
@@ -104,8 +110,11 @@ class Screen:
 
     def scatter_symbols(self, count: int) -> None:
         left, top, right, bottom = self.bounds()
+        if self.chance.odds(0.35):
+            top, right, bottom = top - 12, right + 20, bottom + 12
+        left -= self.chance.choice([0, 25])
         for _ in range(count):
             piece = (icon(self.chance, self.chance.uniform(10, 26)) if self.chance.odds(0.65)
                      else self.word(SCREEN_WORDS, self.chance.uniform(6, 13)))
-            self.put(piece, self.chance.uniform(left - 22, right + 14 - piece.width),
-                     self.chance.uniform(top - 12, bottom + 12 - piece.height))
+            self.put(piece, self.chance.uniform(left, right - piece.width),
+                     self.chance.uniform(top, bottom - piece.height))

@@ -40,10 +40,10 @@ def _at_glyph_height(mask: Pixels, stretch: float) -> Pixels:
 
 
 def segment_typeface(chance: Chance) -> Typeface:
-    spacing = chance.triangular(1.5, 15, 5)
-    dot = chance.uniform(3.5, 8)
+    spacing = chance.triangular(1, 15, 4)
+    dot = chance.triangular(2.8, 8.5, 4.5)
     return Typeface(segment_glyphs(chance), spacing, chance.choice([0, chance.uniform(0, 0.18)]),
-                    dot, max(0, dot + 1 - spacing) + chance.choice([0, 0, chance.uniform(0, 7)]))
+                    dot, max(0, dot - 1 - spacing) + chance.choice([0, 0, chance.uniform(0, 7)]))
 
 
 def font_typeface(chance: Chance) -> Typeface:

@@ -1,8 +1,5 @@
 import sharp from 'sharp';
-import type { ImageProblem } from '../scan-outcome';
 
-const FORMATS = ['jpeg', 'png', 'webp'];
-const MAX_PIXELS = 50_000_000;
 const WORKING_SIDE = 1600;
 const SMALLEST_SIDE = 8;
 
@@ -40,21 +37,16 @@ function withHalves(grey: Grey): Picture {
   return { ...grey, half: withHalves({ pixels, width, height }) };
 }
 
-async function decoded(image: Uint8Array): Promise<Grey | ImageProblem> {
-  const { format, width, height } = await sharp(image, { limitInputPixels: false }).metadata();
-  if (!FORMATS.includes(format)) return 'not_an_image';
-  if (width * height > MAX_PIXELS) return 'too_many_pixels';
+/** Undefined if the file is damaged. */
+export const pictureOf = (image: Uint8Array): Promise<Picture | undefined> =>
   // Many phones write JPEGs that decode whole but with warnings.
-  const { data, info } = await sharp(image, { autoOrient: true, failOn: 'truncated' })
+  sharp(image, { autoOrient: true, failOn: 'error' })
     .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .greyscale()
     .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
-}
-
-export async function pictureOf(image: Uint8Array): Promise<Picture | ImageProblem> {
-  const grey = await decoded(image).catch(() => 'not_an_image' as const);
-  return typeof grey === 'string' ? grey : withHalves(grey);
-}
+    .toBuffer({ resolveWithObject: true })
+    .then(
+      ({ data, info }) => withHalves({ pixels: data, width: info.width, height: info.height }),
+      () => undefined,
+    );

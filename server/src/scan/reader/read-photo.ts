@@ -42,7 +42,7 @@ export async function readPhoto(
   hints: ScanHints,
 ): Promise<ScanOutcome> {
   const picture = await pictureOf(image);
-  if (typeof picture === 'string') return picture;
+  if (!picture) return 'not_an_image';
 
   for (const rough of await searchPhoto(detect, picture)) {
     const [pose] = prominentPoses(await detect(picture, closeUp(rough, PLAIN_LENS)));
