@@ -1,23 +1,15 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { Client } from 'pg';
 import { createDatabase } from '../../dev/server/database';
 import { localEnvironment } from '../../dev/server/environment';
+import { freePort } from '../../dev/server/free-port';
 import { startMailbox } from '../../dev/server/mailbox';
 import { signUp } from '../support/api';
 
 const SERVER_MAIN = join(__dirname, '../../server/src/main.ts');
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 async function runSql(url: string, statements: string[]) {
   const client = new Client(url);

@@ -48,3 +48,33 @@ export function sizeOf({ stores }: PhoneMemory): number {
   const entries = [...stores.values()].flatMap(store => [...store.values]);
   return entries.reduce((sum, [key, value]) => sum + key.length + Buffer.byteLength(value), 0);
 }
+
+/** The memory as JSON. */
+export const toSnapshot = ({ stores, secrets }: PhoneMemory) => ({
+  secrets: Object.fromEntries(secrets),
+  stores: [...stores].map(([name, { key, values }]) => ({
+    name,
+    key,
+    values: Object.fromEntries(
+      [...values].map(([at, value]) => [
+        at,
+        typeof value === 'string' ? value : { base64: Buffer.from(value).toString('base64') },
+      ]),
+    ),
+  })),
+});
+
+export function fromSnapshot({ stores, secrets }: ReturnType<typeof toSnapshot>): PhoneMemory {
+  const memory = { ...emptyMemory(), secrets: new Map(Object.entries(secrets)) };
+  for (const { name, key, values } of stores) {
+    const entries = Object.entries(values).map(
+      ([at, value]) =>
+        [
+          at,
+          typeof value === 'string' ? value : new Uint8Array(Buffer.from(value.base64, 'base64')),
+        ] as const,
+    );
+    memory.stores.set(name, { key, values: new Map(entries) });
+  }
+  return memory;
+}

@@ -44,7 +44,7 @@ export function UnsentChangesScreen() {
       ownScroll
       footer={
         <ActionButton
-          label={t(refused.length > 0 ? 'common:retry' : 'syncNow')}
+          label={online ? t(refused.length > 0 ? 'common:retry' : 'syncNow') : t('offline')}
           busy={busy}
           disabled={!online}
           onPress={() => void sendNow()}
