@@ -17,7 +17,7 @@ import { isImported, isRemoved, isSample, toReading, type ImportedReading } from
 import { bucketOf } from './sample-shelves';
 import { withdrawImports } from './withdraw-imports';
 
-const CHUNK = 500;
+const CHUNK = 250;
 const MEASURED = ['takenAt', 'value1', 'value2', 'spanMinutes', 'sensor', 'beyondLimit'] as const;
 
 const measuresTheSame = (a: Reading, b: Reading) =>

@@ -92,7 +92,7 @@ function fileSamples(
     if (!kept.has(id) && isSample(reading))
       replaced.get(bucket)?.push(toSample(reading, sampleState));
   }
-  for (const [bucket, content] of replaced) samples.write(bucket, content);
+  samples.writeAll(replaced);
   return kept;
 }
 

@@ -52,24 +52,34 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
     return remember(bucket, bytes ? decodeSamples(bytes) : []);
   }
 
-  function noteUnsent(bucket: SampleBucket, waiting: Sample[]) {
-    const newest = waiting.reduce((stamp, sample) => Math.max(stamp, sample.stamp), 0);
-    if (waiting.length > 0) unsent.set(bucket, { count: waiting.length, newest });
-    else if (!unsent.delete(bucket)) return;
-    store.set(UNSENT_KEY, JSON.stringify([...unsent]));
-  }
+  const saveUnsent = () => store.set(UNSENT_KEY, JSON.stringify([...unsent]));
 
-  function write(bucket: SampleBucket, samples: Sample[]) {
-    const [type = '', day] = bucket.split('/');
-    const waiting = samples.filter(isUnsent);
-    samples.sort((a, b) => a.time - b.time || a.print - b.print);
-    days.add(type, [Number(day)]);
-    // Whenever the app dies, a bucket with unsent samples is on the list.
-    if (waiting.length > 0) noteUnsent(bucket, waiting);
-    if (samples.length > 0) store.set(`sample/${bucket}`, encodeSamples(samples));
-    else store.remove(`sample/${bucket}`);
-    if (waiting.length === 0) noteUnsent(bucket, waiting);
-    remember(bucket, samples);
+  /** Buckets join the unsent list before they are written and leave it after, in case the app dies. */
+  function writeAll(contents: ReadonlyMap<SampleBucket, Sample[]>) {
+    const allSent: SampleBucket[] = [];
+    for (const [bucket, samples] of contents) {
+      const waiting = samples.filter(isUnsent);
+      const newest = waiting.reduce((stamp, sample) => Math.max(stamp, sample.stamp), 0);
+      if (waiting.length > 0) unsent.set(bucket, { count: waiting.length, newest });
+      else allSent.push(bucket);
+    }
+    if (allSent.length < contents.size) saveUnsent();
+
+    const places = [...contents.keys()].map(bucket => bucket.split('/'));
+    for (const [type, ofType] of groupBy(places, ([name = '']) => name)) {
+      days.add(
+        type,
+        ofType.map(([, day]) => Number(day)),
+      );
+    }
+    for (const [bucket, samples] of contents) {
+      samples.sort((a, b) => a.time - b.time || a.print - b.print);
+      if (samples.length > 0) store.set(`sample/${bucket}`, encodeSamples(samples));
+      else store.remove(`sample/${bucket}`);
+      remember(bucket, samples);
+    }
+    const delisted = allSent.filter(bucket => unsent.delete(bucket));
+    if (delisted.length > 0) saveUnsent();
   }
 
   /** The bucket's samples that may have one of the ids, by external id. */
@@ -105,7 +115,8 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
 
   return {
     read,
-    write,
+    writeAll,
+    write: (bucket: SampleBucket, samples: Sample[]) => writeAll(new Map([[bucket, samples]])),
     bytesOf,
     candidates,
     locate,
