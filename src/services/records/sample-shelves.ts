@@ -1,4 +1,5 @@
 import { READING_TYPES, type Instant, type ReadingType, type Span } from '@daykeel/domain';
+import { groupBy } from '../collections';
 import type { Sliced } from '../slices';
 import { readJson, type BucketStore } from './bucket-store';
 import { ALL_TIME, dayOf, openDayList } from './day-list';
