@@ -27,7 +27,7 @@ test('a doctor reviews the flagged patients with one tap each, and a new flag br
   await expect(doctor.text('Reviewed')).toHaveCount(2);
 
   await phones['Tomás Rivera'].store([aReading(at('06:30'), { value1: 230 })]);
-  await expect(doctor.button(/mg\/dL/).first()).toContainText('2 highs, highest 230 mg/dL');
+  await expect(doctor.button(/Tomás/)).toContainText('2 highs, highest 230 mg/dL');
   await expect(doctor.text('Reviewed')).toHaveCount(1);
   await doctor.field('Search patients').fill('rivera tomas');
   await expect(doctor.button(/mg\/dL/)).toHaveText([/Tomás Rivera/]);

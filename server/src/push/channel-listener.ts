@@ -1,4 +1,5 @@
 import { SECOND } from '@daykeel/domain';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { Client } from 'pg';
 
 interface ChannelHandlers {

@@ -1,6 +1,6 @@
 import {
+  CLOCK_LEEWAY,
   effectiveRanges,
-  MINUTE,
   READING_TYPES,
   triageDigestOf,
   triageSpan,
@@ -21,16 +21,17 @@ export class DigestBuilder {
   /** Makes each patient's digest from their records, in the order asked for. */
   async build(patientIds: string[], now: Instant): Promise<TriageDigest[]> {
     const span = triageSpan(now);
+    const taken = { from: span.from, to: now + CLOCK_LEEWAY + 1 };
     const [doses, activity, setRanges] = await Promise.all([
       this.records.doseSources(patientIds, span),
-      this.records.lastActivity(patientIds, now + 5 * MINUTE),
+      this.records.lastActivity(patientIds, taken.to),
       this.records.listed('safe_range', patientIds),
     ]);
     const rangesOf = (id: string) => effectiveRanges(setRanges.get(id)!);
     const seriesByType = await Promise.all(
       READING_TYPES.flatMap(type => {
         const judged = patientIds.filter(id => rangesOf(id)[type]);
-        return judged.length > 0 ? [this.readings.series(judged, type, span)] : [];
+        return judged.length > 0 ? [this.readings.series(judged, type, taken)] : [];
       }),
     );
     return patientIds.map(id =>

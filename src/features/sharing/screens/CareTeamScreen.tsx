@@ -12,6 +12,7 @@ import { useStack } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
 import { InboxRow } from '../../notes/components/NoteRow';
 import { NotesBell } from '../../notes/components/NotesBell';
+import { NotificationsOffBanner } from '../../notes/components/NotificationsOffBanner';
 import { useInbox } from '../../notes/hooks/use-inbox';
 import { MemberCard } from '../components/MemberCard';
 import { SafeRangeList } from '../components/SafeRangeList';
@@ -36,6 +37,7 @@ export function CareTeamScreen() {
         </>
       }
     >
+      {Boolean(links.data?.length) && <NotificationsOffBanner />}
       {notes.length > 0 && (
         <>
           <SectionTitle

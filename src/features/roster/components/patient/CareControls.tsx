@@ -9,6 +9,7 @@ import { SectionTitle } from '../../../../components/SectionTitle';
 import { useSnack } from '../../../../components/Snackbar';
 import { useOwnTime } from '../../../../components/use-own-time';
 import { useStack } from '../../../../navigation/screen-types';
+import { NotificationsOffBanner } from '../../../notes/components/NotificationsOffBanner';
 import { SentRow } from '../../../notes/components/SentRow';
 import { useSentNotes } from '../../../notes/hooks/use-sent-notes';
 import { DoseAlertsSwitch } from '../../../sharing/components/DoseAlertsSwitch';
@@ -38,6 +39,7 @@ export function CareControls({ overview: { link, ranges } }: { overview: Patient
           disabled={!link.doseAlertsAllowed}
         />
       )}
+      {link.doseAlertsWanted && link.doseAlertsAllowed && <NotificationsOffBanner />}
       {notes.length > 0 && (
         <>
           <SectionTitle title={t('latestNotes')} />
