@@ -10,8 +10,8 @@ import { Logger } from 'nestjs-pino';
 import { cleanupOpenApiDoc } from 'nestjs-zod';
 import { version } from '../package.json';
 import { AppModule, type ServerSetup } from './app.module';
+import { MAX_JSON_BYTES, refuseSprawlingJson } from './common/json-bounds';
 
-const MAX_JSON_BYTES = 4 * 1024 * 1024;
 const DRAIN_TIME = 20 * SECOND;
 
 /** Longer than proxies keep an idle connection, so that they never reuse one as it closes. */
@@ -36,6 +36,7 @@ export async function createServer(setup: ServerSetup): Promise<NestExpressAppli
   app.use(helmet(), forbidCaching);
   app.use('/sync', compression({ level: 1, threshold: '48kb' }));
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
+  app.use(refuseSprawlingJson);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE;
   publishOpenApi(app);
   return app;

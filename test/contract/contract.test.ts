@@ -1,12 +1,27 @@
 import { describe } from 'node:test';
+import { fakePhotoReader } from '../fakes/photo-reader';
+import { useMemoryServer } from '../memory-server/memory-server';
 import { useTestServer } from '../support/server';
+import { accountContract } from './account';
+import { careContract } from './care';
 import { historyContract } from './history';
 import { importsContract } from './imports';
+import { lookUpsContract } from './look-ups';
 import { syncContract } from './sync';
 
-const contracts = [syncContract, importsContract, historyContract];
+const servers = {
+  'the real server': () => useTestServer({ ports: { photoReader: fakePhotoReader } }),
+  'the in-memory server': useMemoryServer,
+};
 
-describe('the real server', () => {
-  const server = useTestServer();
-  for (const contract of contracts) contract(server);
-});
+for (const [name, useServer] of Object.entries(servers)) {
+  describe(name, () => {
+    const server = useServer();
+    accountContract(server);
+    syncContract(server);
+    importsContract(server);
+    historyContract(server);
+    careContract(server);
+    lookUpsContract(server);
+  });
+}

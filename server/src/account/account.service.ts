@@ -9,7 +9,8 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 import type { Caller } from '../auth/caller';
 import { Passwords } from '../auth/passwords';
-import { accountDeleted, Sessions } from '../auth/sessions';
+import { accountDeleted } from '../auth/refusals';
+import { Sessions } from '../auth/sessions';
 import { invalidField } from '../common/refusal';
 import { toUser, UserEntity } from './user.entity';
 

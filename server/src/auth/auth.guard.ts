@@ -1,7 +1,8 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { IS_PUBLIC, type CallerRequest } from './caller';
-import { Sessions, signedOut } from './sessions';
+import { signedOut } from './refusals';
+import { Sessions } from './sessions';
 
 @Injectable()
 export class AuthGuard implements CanActivate {

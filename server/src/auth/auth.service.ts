@@ -1,5 +1,4 @@
 import {
-  accountProblems,
   DEFAULT_UNITS,
   newId,
   type CodeSignIn,
@@ -13,8 +12,8 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 import { toUser, UserEntity } from '../account/user.entity';
 import { Clock } from '../common/clock';
-import { Refusal } from '../common/refusal';
 import { Passwords } from './passwords';
+import { profileRequired, wrongLogin } from './refusals';
 import { Sessions } from './sessions';
 import { SignInCodes } from './sign-in-codes';
 
@@ -53,9 +52,7 @@ export class AuthService {
   async signInByPassword({ email, password, deviceName }: PasswordSignIn): Promise<SignInGrant> {
     const user = await this.users.findOneBy({ email });
     const matches = await this.passwords.check(email, user?.passwordHash ?? null, password);
-    if (!user || !matches) {
-      throw new Refusal(401, 'invalid_credentials', accountProblems.wrongLogin);
-    }
+    if (!user || !matches) throw wrongLogin();
     const token = await this.sessions.start(this.users.manager, {
       userId: user.id,
       deviceName: deviceName || null,
@@ -65,9 +62,7 @@ export class AuthService {
   }
 
   private async newUser(email: string, profile?: SignUpProfile): Promise<UserEntity> {
-    if (!profile) {
-      throw new Refusal(422, 'profile_required', 'A new account needs a role, name and language');
-    }
+    if (!profile) throw profileRequired();
     const { password, ...choices } = profile;
     return {
       id: newId(),

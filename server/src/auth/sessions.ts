@@ -4,17 +4,15 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { LessThanOrEqual, MoreThan, Not, Repository, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
-import { Refusal } from '../common/refusal';
+import type { Refusal } from '../common/refusal';
 import { prepared } from '../database/prepared';
 import { CleanUp } from '../jobs/clean-up';
 import type { Caller } from './caller';
+import { accountDeleted, signedOut } from './refusals';
 import { SessionEntity } from './session.entity';
 
 const IDLE_LIFE = 90 * DAY;
 const LAST_SEEN_PRECISION = 10 * MINUTE;
-
-export const signedOut = () => new Refusal(401, 'unauthorized', 'Sign in to continue');
-export const accountDeleted = () => new Refusal(401, 'account_deleted', 'This account was deleted');
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest();
 

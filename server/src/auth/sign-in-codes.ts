@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import {
-  accountProblems,
   DAY,
   MINUTE,
   SIGN_IN_CODE_MINUTES,
@@ -18,15 +17,13 @@ import { CleanUp } from '../jobs/clean-up';
 import { RateLimits, type Allowance } from '../limits/rate-limits';
 import { Mailer } from '../mail/mailer';
 import { SETTINGS, type Settings } from '../settings';
+import { wrongCode } from './refusals';
 import { SignInCodeEntity } from './sign-in-code.entity';
 
 const CODES_PER_ADDRESS: Allowance[] = [
   { name: 'codes', limit: 5, ttl: 10 * MINUTE },
   { name: 'daily codes', limit: 20, ttl: DAY },
 ];
-
-const wrongCode = () =>
-  new Refusal(410, 'code_invalid', accountProblems.wrongCode, { code: accountProblems.wrongCode });
 
 @Injectable()
 export class SignInCodes {

@@ -10,7 +10,7 @@ import {
 import type { Response } from 'express';
 import { ZodValidationException } from 'nestjs-zod';
 import { z, ZodError } from 'zod';
-import { isConnectionFailure } from '../database/failures';
+import { isMissingReference, isPassingFailure } from '../database/failures';
 import { notFound, Refusal } from './refusal';
 
 /** What Express's body parsers throw for a body that is too large, cut short or undecodable. */
@@ -21,7 +21,7 @@ function ofStatus(status: number, message?: string): Refusal {
   return new Refusal(status, name.toLowerCase().replaceAll(' ', '_'), message ?? name);
 }
 
-function refusalFor(error: unknown): Refusal | undefined {
+export function refusalFor(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error instanceof ZodValidationException) return refusalFor(error.getZodError());
   if (error instanceof ZodError) {
@@ -31,6 +31,8 @@ function refusalFor(error: unknown): Refusal | undefined {
   if (error instanceof HttpException) {
     return error.getStatus() === 404 ? notFound() : ofStatus(error.getStatus(), error.message);
   }
+  // What the request refers to was deleted while it ran.
+  if (isMissingReference(error)) return notFound();
   const bodyError = bodyErrorSchema.safeParse(error).data;
   return bodyError && ofStatus(bodyError.status);
 }
@@ -51,7 +53,7 @@ export class ErrorFilter implements ExceptionFilter {
 
   private unexpected(error: unknown): Refusal {
     this.logger.error({ err: error, msg: 'The request failed' });
-    return isConnectionFailure(error)
+    return isPassingFailure(error)
       ? new Refusal(503, 'unavailable', 'The database is not answering. Try again shortly')
       : new Refusal(500, 'internal', 'Something went wrong on the server');
   }

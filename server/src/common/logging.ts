@@ -1,4 +1,5 @@
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { ServerResponse } from 'node:http';
+import type { Request } from 'express';
 import { LoggerModule } from 'nestjs-pino';
 import type { Settings } from '../settings';
 
@@ -25,7 +26,7 @@ export const loggingModule = (settings: Settings) =>
       level: settings.LOG_LEVEL,
       wrapSerializers: false,
       serializers: {
-        req: ({ method, url }: IncomingMessage) => ({ method, path: url?.split('?')[0] }),
+        req: ({ method, originalUrl }: Request) => ({ method, path: originalUrl.split('?')[0] }),
         res: ({ statusCode }: ServerResponse) => ({ status: statusCode }),
         err: describeError,
       },

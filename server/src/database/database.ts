@@ -1,9 +1,21 @@
 import { SECOND } from '@daykeel/domain';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { Client, type ClientConfig } from 'pg';
 import { DataSource, type DataSourceOptions } from 'typeorm';
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
 import { withSchemaLock } from './schema-lock';
+
+/**
+ * A connection that is cut as it leaves the pool reports that before TypeORM listens, which would
+ * end the process. Its next query fails anyway, and that failure is the one that gets logged.
+ */
+class SurvivingClient extends Client {
+  constructor(config?: ClientConfig) {
+    super(config);
+    this.on('error', () => undefined);
+  }
+}
 
 const optionsFor = (url: string, poolSize?: number): DataSourceOptions => ({
   type: 'postgres',
@@ -14,8 +26,11 @@ const optionsFor = (url: string, poolSize?: number): DataSourceOptions => ({
   connectTimeoutMS: 10 * SECOND,
   installExtensions: false,
   parseInt8: true,
-  // Compiling a query that looks up thousands of patients takes longer than running it.
-  extra: { options: '-c jit=off' },
+  extra: {
+    Client: SurvivingClient,
+    // Compiling a query that looks up thousands of patients takes longer than running it.
+    options: '-c jit=off',
+  },
 });
 
 async function openMigrated(options: DataSourceOptions): Promise<DataSource> {

@@ -1,5 +1,7 @@
 import type { Instant } from '@daykeel/domain';
 import type { EntityManager } from 'typeorm';
+import { accountDeleted } from '../auth/refusals';
+import { notFound } from '../common/refusal';
 import { prepared } from '../database/prepared';
 
 /**
@@ -19,9 +21,11 @@ export interface ChangeCounter extends Head {
   hasClamps: boolean;
 }
 
+/** Locks the user's row first, as deleting the account does, so that the two cannot deadlock. */
 const upsertCounter = prepared<ChangeCounter>(
   'lock counter',
-  `INSERT INTO change_counters AS old (patient_id, first_zone, last_sync_at) VALUES ($1, $2, $3)
+  `INSERT INTO change_counters AS old (patient_id, first_zone, last_sync_at)
+   SELECT id, $2, $3 FROM users WHERE id = $1 FOR KEY SHARE
    ON CONFLICT (patient_id) DO UPDATE
      SET first_zone = coalesce(old.first_zone, $2), last_sync_at = coalesce($3, old.last_sync_at)
    RETURNING patient_id AS "patientId", seq, mark, coalesce(first_zone, 'UTC') AS "firstZone",
@@ -42,7 +46,8 @@ export async function lockCounter(
     sync?.timeZone,
     sync && new Date(sync.at),
   ]);
-  return counter!;
+  if (!counter) throw sync ? accountDeleted() : notFound();
+  return counter;
 }
 
 /** Whether the patient's history, as this database has it, ever went through that moment. */

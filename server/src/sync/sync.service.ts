@@ -3,11 +3,10 @@ import {
   checkChange,
   createLedger,
   derivedId,
-  recordKey,
   toIso,
+  withoutRepeats,
   type CheckedChange,
   type Instant,
-  type RecordChange,
   type SyncEnvelope,
   type SyncResponse,
 } from '@daykeel/domain';
@@ -22,7 +21,7 @@ import { RecordWriter } from '../records/record-writer';
 import { forgetOldClamps, loadClamps, saveClamps } from './clamps';
 import { readCursor, writeCursor, type Cursor } from './cursor';
 import { DeviceZones } from './device-zones';
-import { isPastRecentDays, startDownload, type SentRow } from './first-download';
+import { isPastRecentDays, startDownload } from './first-download';
 import { pull } from './pull';
 
 interface Batch {
@@ -69,9 +68,10 @@ export class SyncService {
     const isCaughtUp = seen + storedAsSent === after.seq;
     const position = { seen: isCaughtUp ? after.seq : seen, download };
     const { rows, next } = await pull(manager, after, device, position);
+    const pulled = rows.map(({ entity, body }) => ({ entity, record: JSON.parse(body) }));
     return {
       results,
-      changes: eachOnce(corrections, rows),
+      changes: withoutRepeats([...corrections, ...pulled]),
       serverTime: toIso(now),
       ...progressOf(next),
       ...(cursor && !continues && { resend: true }),
@@ -95,14 +95,6 @@ export class SyncService {
     await this.writer.save(manager, counter, { stored, written }, batch);
     return { ...answer, storedAsSent: written.filter(({ amended }) => !amended).length };
   }
-}
-
-function eachOnce(corrections: RecordChange[], rows: SentRow[]): RecordChange[] {
-  const pulled = rows.map(({ entity, body }) => ({ entity, record: JSON.parse(body) }));
-  const keyed = [...corrections, ...pulled].map(
-    change => [recordKey(change.entity, change.record.id), change] as const,
-  );
-  return [...new Map(keyed).values()];
 }
 
 function progressOf(cursor: Cursor) {

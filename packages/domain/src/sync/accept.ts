@@ -4,7 +4,14 @@ import { isTakenInFuture } from '../readings';
 import { SECOND, toIso, type Instant } from '../time';
 import { recordSchemas, type RecordChange, type WritableEntity } from './entities';
 import { errorOfIssues } from './issues';
-import { identified, restamped, stampAfter, type Ledger, type LedgerEntry } from './ledger';
+import {
+  identified,
+  recordKey,
+  restamped,
+  stampAfter,
+  type Ledger,
+  type LedgerEntry,
+} from './ledger';
 import type { Version } from './precedence';
 import type { ChangeResult, UncheckedChange } from './protocol';
 
@@ -103,3 +110,7 @@ export function acceptChanges(
     .flatMap(storedCopy);
   return { results, corrections, clamps };
 }
+
+export const withoutRepeats = (changes: readonly RecordChange[]): RecordChange[] => [
+  ...new Map(changes.map(change => [recordKey(change.entity, change.record.id), change])).values(),
+];

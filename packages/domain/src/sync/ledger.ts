@@ -26,6 +26,8 @@ export const RECORD_LIMITS: Partial<Record<Entity, number>> = {
   zone_change: 2000,
 };
 
+const MAX_REVISIONS_IN_ALL = 10_000;
+
 const UUID_VERSION_AT = 14;
 
 export const recordKey = (entity: string, id: string) => `${entity}/${id}`;
@@ -124,11 +126,14 @@ export function createLedger(stored: Iterable<LedgerEntry>, fallbackZone: string
     }
   }
 
+  const revisionCount = () =>
+    all('schedule').reduce((sum, { revisions }) => sum + (revisions?.length ?? 0), 0);
+
   function isFull({ entity, record }: LedgerEntry) {
     const limit = RECORD_LIMITS[entity];
-    return (
-      limit && !('deleted' in record) && !one(entity, record.id) && all(entity).length >= limit
-    );
+    if (!limit || 'deleted' in record) return false;
+    if (entity !== 'zone_change' && revisionCount() >= MAX_REVISIONS_IN_ALL) return true;
+    return !one(entity, record.id) && all(entity).length >= limit;
   }
 
   /** The entry as the successor of `rival`: under its id and, if it overrules it, with a later stamp. */

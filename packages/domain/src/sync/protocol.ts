@@ -32,7 +32,7 @@ export const syncEnvelopeSchema = z.object({
   deviceId: requiredTextSchema(200),
   timeZone: zoneNameSchema,
   cursor: z.string().max(400).nullish(),
-  changes: z.array(z.unknown()).max(MAX_SYNC_CHANGES).pipe(z.array(uncheckedChangeSchema)),
+  changes: z.array(uncheckedChangeSchema).max(MAX_SYNC_CHANGES),
 });
 export type SyncEnvelope = z.infer<typeof syncEnvelopeSchema>;
 
