@@ -1,5 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../components/ActionButton';
+import { ConfirmSheet } from '../components/ConfirmSheet';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { useServices } from '../services/services-context';
@@ -7,8 +11,19 @@ import { useServices } from '../services/services-context';
 export function UnreadableStore() {
   const { t } = useTranslation();
   const { session } = useServices();
+  const erase = useMutation({ mutationFn: session.signOut });
+  const [asking, setAsking] = useState(false);
   return (
-    <Page>
+    <Page
+      footer={
+        <ActionButton
+          kind="plain"
+          tone="quiet"
+          label={t('unreadable.stillLocked')}
+          onPress={() => setAsking(true)}
+        />
+      }
+    >
       <EmptyState
         icon={LockKeyhole}
         color="caution"
@@ -16,6 +31,17 @@ export function UnreadableStore() {
         message={t('unreadable.message')}
         action={{ label: t('retry'), onPress: () => void session.ready() }}
       />
+      {asking && (
+        <ConfirmSheet
+          danger
+          title={t('unreadable.stillLocked')}
+          message={t('unreadable.eraseMessage')}
+          confirmLabel={t('unreadable.erase')}
+          busy={erase.isPending}
+          onConfirm={() => erase.mutate()}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Page>
   );
 }

@@ -35,17 +35,15 @@ export function followLinks({ device, reminders }: Ports): () => void {
   let waiting: string | null = null;
 
   function openWaiting() {
-    const reachable = navigationRoot.isReady()
-      ? navigationRoot.getRootState()?.routeNames
-      : undefined;
-    if (waiting === null || !reachable?.includes('Home')) return;
+    if (waiting === null || !navigationRoot.isReady()) return;
+    const reachable: string[] = navigationRoot.getRootState()?.routeNames ?? [];
     const state = getStateFromPath<ReactNavigation.RootParamList>(
       waiting.slice(SCHEME.length),
       PATHS,
     );
-    waiting = null;
     const action =
       state && reachable.includes(state.routes[0]?.name ?? '') && getActionFromState(state, PATHS);
+    if (action || reachable.includes('Home')) waiting = null;
     if (action) navigationRoot.dispatch(action);
   }
 

@@ -1,4 +1,4 @@
-/** An upright JPEG without EXIF data. */
+/** A small JPEG. Scaling drops its EXIF data, and the server strips whatever is left. */
 export interface Photo {
   base64: string;
 }

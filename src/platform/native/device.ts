@@ -1,0 +1,34 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { AccessibilityInfo, AppState, Dimensions, Linking, Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
+import type { Device } from '../device';
+
+const remover = (watch: { remove(): void }) => () => watch.remove();
+
+function modelName(): string {
+  if (Platform.OS === 'android') return Platform.constants.Model;
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export const device: Device = {
+  os: Platform.OS === 'ios' ? 'ios' : 'android',
+  name: modelName(),
+  locale: () => ({
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    country: getCountry(),
+    uses24HourClock: uses24HourClock(),
+  }),
+  textScale: () => Dimensions.get('window').fontScale,
+  onTextScale: listener => remover(Dimensions.addEventListener('change', listener)),
+  isForeground: () => AppState.currentState === 'active',
+  onForeground: listener =>
+    remover(AppState.addEventListener('change', state => listener(state === 'active'))),
+  announce: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+  copyText: text => Clipboard.setString(text),
+  openSettings: () => Linking.openSettings(),
+  openUrl: url => Linking.openURL(url),
+  launchLink: () => Linking.getInitialURL(),
+  onLink: listener => remover(Linking.addEventListener('url', ({ url }) => listener(url))),
+  hideSplash: () => void BootSplash.hide({ fade: true }),
+};
