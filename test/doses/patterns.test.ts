@@ -51,6 +51,14 @@ test('after 20:00 in New York, 08:00 in Berlin stays and warns of a dose 6 hours
   );
 });
 
+test('a time that a flight east jumps over is due on landing, but never two of one medicine', () => {
+  const patient = newPatient('2027-01-04 19:00', NEW_YORK);
+  patient.add(at('06:00', '08:00', '14:00'));
+  patient.goTo('2027-01-05 02:30');
+  patient.landIn(BERLIN);
+  assert.deepEqual(patient.day(), ['08:35 optional', '08:35 pending', '14:00 pending']);
+});
+
 test('a medicine on home time keeps the home clock abroad', () => {
   const patient = newPatient();
   patient.add({ ...at('20:00'), homeZone: BERLIN });

@@ -13,13 +13,13 @@ import { dice } from '../../dev/demo/dice';
 import { targetOf } from '../../src/platform/native/notifee/notifications';
 import { at, newPatient } from '../doses/patient';
 import { newPhone } from './phone';
-import { FLIGHTS, isUnopened, lacksExactAlarms, MEDICINES } from './year';
+import { FLIGHTS, isUnopened, lacksExactAlarms, MEDICINES, savesBattery } from './year';
 
 /**
  * Lives through a year and checks every notification against the doses. Whatever is not one reminder
  * on time is counted under the platform limit in force then, or as unexplained.
  */
-export async function simulateYear(os: 'android' | 'ios', seed: number, batterySaving: boolean) {
+export async function simulateYear(os: 'android' | 'ios', seed: number) {
   const { between } = dice('reminders', seed);
   const random = () => between(0, 1);
   const phone = newPhone(os, newPatient('2027-01-01 03:00'));
@@ -28,12 +28,20 @@ export async function simulateYear(os: 'android' | 'ios', seed: number, batteryS
   const start = now();
   const counts: Record<string, number> = {};
   const count = (what: string) => void (counts[what] = (counts[what] ?? 0) + 1);
-  const [reminded, snoozed, swallowed] = [new Set<string>(), new Set<string>(), [] as string[]];
+  /** The limit that was in force at each dose's first reminder. */
+  const reminded = new Map<string, string>();
+  const [snoozed, offered] = [new Set<string>(), new Map()];
+  const swallowed: string[] = [];
   const openDoses = (from: number, to: number) =>
     dosesIn(patient.source(), { from, to }, now()).filter(
       dose => dose.status === 'pending' && !dose.optional,
     );
   let askedToReopen = false;
+  patient.records.subscribe(changed => {
+    if (!changed.has('zone_change')) return;
+    const landing = dosesIn(patient.source(), { from: now(), to: now() + HOUR }, now());
+    for (const dose of landing) if (dose.optional) offered.set(dose.key, dose);
+  });
 
   function limitInForce(moment: number) {
     const state = system.state.getState();
@@ -57,8 +65,9 @@ export async function simulateYear(os: 'android' | 'ios', seed: number, batteryS
     const doses = dosesOfTarget(patient.source(), target, now(), namedZone(patient.time.zone));
     const keys = doses.filter(dose => !dose.answer).map(({ key }) => key);
     if (keys.length === 0) count(`needless: ${limit}`);
-    if (keys.some(key => reminded.has(key) && !snoozed.delete(key))) count(`doubled: ${limit}`);
-    keys.forEach(key => reminded.add(key));
+    const again = keys.find(key => reminded.has(key) && !snoozed.delete(key));
+    if (again) count(`doubled: ${limit === 'unexplained' ? reminded.get(again) : limit}`);
+    keys.forEach(key => reminded.set(key, limit));
     return keys;
   }
 
@@ -102,13 +111,13 @@ export async function simulateYear(os: 'android' | 'ios', seed: number, batteryS
     patient.edit(id, at('08:00', timeOfMinute(17 * 60 + 30 * Math.floor(random() * 11))));
   }
 
-  system.state.setState({ batteryOptimized: batterySaving });
   await open(() =>
     Object.entries(MEDICINES).forEach(([name, timing]) => patient.add(timing, { name })),
   );
 
   for (let day = 0; day < 365; day++) {
     const attentive = !isUnopened(day);
+    system.state.setState({ batteryOptimized: os === 'android' && savesBattery(day) });
     await liveUntil(
       start + day * DAY + (4 + Math.floor(random() * 15)) * HOUR + 17 * MINUTE,
       attentive,
@@ -130,5 +139,6 @@ export async function simulateYear(os: 'android' | 'ios', seed: number, batteryS
   }
 
   const doses = dosesIn(patient.source(), { from: start, to: now() + DAY }, now());
-  return { counts, doses, swallowed };
+  counts['optional after a flight east'] = offered.size;
+  return { counts, doses: [...doses, ...offered.values()], swallowed };
 }

@@ -31,3 +31,6 @@ export const isUnopened = (day: number) => day >= 295 && day < 325;
 
 /** Two weeks without Android's permission for exact alarms. */
 export const lacksExactAlarms = (day: number) => day >= 200 && day < 214;
+
+/** Android's battery saving is on for the last five of the unopened days. */
+export const savesBattery = (day: number) => day >= 320 && day < 327;

@@ -20,7 +20,9 @@ export const TODAY_LINK = 'daykeel://today';
 /** Within this, a time of day alone cannot be misread. */
 const RECENT = 18 * HOUR;
 
-export interface NoticeContext {
+type Words = Pick<TimedNotice, 'title' | 'body'>;
+
+interface NoticeContext {
   wording: Wording;
   source: DoseSource;
   now: Instant;
@@ -89,13 +91,9 @@ export function createNoticeWriter({ wording, source, now, deviceZone, showNames
     ];
   }
 
-  function doseNotice(reminder: DoseReminder) {
-    const { kind, doses, varies, repeat, target } = reminder;
-    const dueAt = Math.max(...doses.map(dose => dose.dueAt));
-    const time = format.timeAt(dueAt, deviceZone);
-    if (kind === 'missed')
-      return { title: t('missedTitle', { time }), body: t('missedBody'), link: 'daykeel://missed' };
-
+  function wordsOf(reminder: DoseReminder, time: string): Words {
+    const { kind, doses, varies } = reminder;
+    if (kind === 'missed') return { title: t('missedTitle', { time }), body: t('missedBody') };
     const describe = showNames ? namedLines : namelessLines;
     const lines = [
       t(kind === 'due' ? 'dueAt' : 'stillOpen', { time }),
@@ -104,6 +102,29 @@ export function createNoticeWriter({ wording, source, now, deviceZone, showNames
     return {
       title: showNames && !varies ? namesOf(leadingDoses(doses)) : namelessTitle(reminder),
       body: lines.filter(Boolean).join('\n'),
+    };
+  }
+
+  // Translating costs more than planning, and most days say the same.
+  const written = new Map<string, Words>();
+
+  function doseNotice(reminder: DoseReminder) {
+    const { kind, doses, varies, repeat, target } = reminder;
+    const dueAt = Math.max(...doses.map(dose => dose.dueAt));
+    const time = format.timeAt(dueAt, deviceZone);
+    const facts = doses.map(dose => [
+      dose.schedule.id,
+      dose.amount,
+      dose.unit,
+      dose.strength,
+      lastTakenWarning(source, dose, now),
+    ]);
+    const gist = [kind, time, varies, facts].join();
+    const words = written.get(gist) ?? wordsOf(reminder, time);
+    written.set(gist, words);
+    if (kind === 'missed') return { ...words, link: 'daykeel://missed' };
+    return {
+      ...words,
       link: linkFor(reminder),
       buttons: buttonsFor(reminder),
       expiresAt: dueAt + MISSED_AFTER,

@@ -1,5 +1,6 @@
 import type { ReminderEvent } from '../../platform/reminders';
 import type { Services } from '../../services/services';
+import type { SessionState } from '../../services/session/session';
 import { keepReminders, type ReminderKeeper } from './keeper';
 import { TODAY_LINK } from './notices';
 
@@ -40,8 +41,7 @@ export function startReminders(services: Services): void {
   }
 
   /** Reminders come first, since the network may use up the time that the system allows. */
-  async function catchUp() {
-    const { account } = await session.ready();
+  async function catchUp({ account }: SessionState) {
     await keeper?.run();
     await account?.sync.run();
     await keeper?.settled();
@@ -57,11 +57,10 @@ export function startReminders(services: Services): void {
       return opened.stop();
     };
   });
-  background.onWake(catchUp);
+  background.onWake(() => session.ready().then(catchUp));
   reminders.onEvent(async event => {
-    await session.ready();
-    if (event.kind === 'button') await save(event);
-    await catchUp();
+    const state = await session.ready();
+    await Promise.all([event.kind === 'button' && save(event), catchUp(state)]);
   });
 
   // A sign-out that was cut short may have left reminders behind.

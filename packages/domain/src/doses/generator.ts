@@ -1,8 +1,9 @@
 import { DAY, localDayOf, type Instant, type Span, type Zone } from '../time';
+import { rememberedDate } from './clock-time';
 import { doseKey, isMissedAt, type Dose, type DoseSource } from './dose';
 import type { Medicine } from './medicine';
 import { isAnswer, type Occurrence } from './occurrence';
-import { rememberedDate, type PlannedDose } from './pattern';
+import type { PlannedDose } from './pattern';
 import { plannedDoses, positionAt, widen } from './planned-doses';
 import { revisionAt } from './revisions';
 import type { Schedule } from './schedule';

@@ -1,5 +1,4 @@
 import {
-  dateOfDayNumber,
   DAY,
   dayNumber,
   HOUR,
@@ -7,10 +6,10 @@ import {
   localDayOf,
   namedZone,
   type Instant,
-  type LocalDate,
   type Span,
   type Zone,
 } from '../time';
+import { clockTimeOn, rememberedDate } from './clock-time';
 import { clockPosition } from './dose';
 import { lastDateOf } from './revisions';
 import type { Revision, Timing } from './schedule';
@@ -24,16 +23,7 @@ export interface PlannedDose {
   optional: boolean;
 }
 
-const dates = new Map<number, LocalDate>();
-
-/** Writing a date costs more than the rest of a dose, and every patient has the same few. */
-export function rememberedDate(day: number): LocalDate {
-  let date = dates.get(day);
-  if (!date) dates.set(day, (date = dateOfDayNumber(day)));
-  return date;
-}
-
-export const clockOf = (timing: Timing, patientZone: Zone): Zone =>
+const clockOf = (timing: Timing, patientZone: Zone): Zone =>
   timing.homeZone ? namedZone(timing.homeZone) : patientZone;
 
 function isMonthDay(day: number, monthDays: readonly number[]): boolean {
@@ -84,9 +74,14 @@ export function patternDoses(revision: Revision, span: Span, patientZone: Zone):
   const hasDoses = dayFilter(revision);
   const notBefore = revision.notBefore ? Date.parse(revision.notBefore) : -Infinity;
   const doses: PlannedDose[] = [];
-  const add = (position: string, dueAt: Instant, day: number, ownAmount?: number | null) => {
+  const add = (
+    position: string,
+    { dueAt, optional }: Pick<PlannedDose, 'dueAt' | 'optional'>,
+    day: number,
+    ownAmount?: number | null,
+  ) => {
     const amount = taperAmount(revision, day) ?? ownAmount ?? revision.amount;
-    if (dueAt >= notBefore) doses.push({ position, dueAt, amount, revision, optional: false });
+    if (dueAt >= notBefore) doses.push({ position, dueAt, amount, revision, optional });
   };
 
   if (revision.everyHours) {
@@ -95,7 +90,8 @@ export function patternDoses(revision: Revision, span: Span, patientZone: Zone):
     for (let count = skipped; first.at + count * gap < span.to; count++) {
       const dueAt = first.at + count * gap;
       const day = localDayOf(dueAt, zone);
-      if (hasDoses(day)) add(`#${first.number + count}`, dueAt, day, revision.times[0]?.amount);
+      if (hasDoses(day))
+        add(`#${first.number + count}`, { dueAt, optional: false }, day, revision.times[0]?.amount);
     }
     return doses;
   }
@@ -104,9 +100,10 @@ export function patternDoses(revision: Revision, span: Span, patientZone: Zone):
   for (let day = localDayOf(span.from, zone); day <= lastDay; day++) {
     if (!hasDoses(day)) continue;
     const date = rememberedDate(day);
-    for (const { time, slot, amount } of revision.times) {
-      add(clockPosition(date, slot), instantOf(date, time, zone), day, amount);
-    }
+    revision.times.forEach(({ time, slot, amount }, index, times) => {
+      const nextTime = times[(index + 1) % times.length]?.time ?? time;
+      add(clockPosition(date, slot), clockTimeOn(day, time, nextTime, zone), day, amount);
+    });
   }
   return doses;
 }

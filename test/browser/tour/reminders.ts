@@ -1,0 +1,35 @@
+import { press } from '../support/press';
+import type { Stop } from '../support/stop';
+
+export const stops: Stop[] = [
+  { name: 'settings', as: 'patient', go: press('Settings', 'Reminders') },
+  {
+    name: 'names',
+    as: 'patient',
+    async go(phone) {
+      await press('Settings', 'Reminders')(phone);
+      await phone.page.getByRole('switch', { name: /^Show medicine names/ }).click();
+    },
+  },
+  {
+    name: 'follow-ups',
+    as: 'freshPatient',
+    go: press('Settings', 'Reminders', /^Remind me again/),
+  },
+  { name: 'check', as: 'patient', go: press('Settings', 'Reminders', /^Reminder check/) },
+  {
+    name: 'check-problems',
+    as: 'freshPatient',
+    async go(phone) {
+      await phone.page.evaluate(
+        () =>
+          void daykeel.phone.standIns.reminders.system.state.setState({
+            exactAlarms: false,
+            batteryOptimized: true,
+          }),
+      );
+      await phone.flip({ notificationsAllowed: false });
+      await phone.button(/^Notifications are off/).click();
+    },
+  },
+];
