@@ -6,7 +6,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 const ROOT = join(__dirname, '../..');
 
-export const FROM_SOURCE = ['-r', '@swc-node/register', 'server/src/main.ts'];
+export const LOAD_TYPESCRIPT = ['-r', '@swc-node/register'];
+
+const FROM_SOURCE = [...LOAD_TYPESCRIPT, 'server/src/main.ts'];
 export const FROM_BUILD = ['server/dist/main.js'];
 
 export async function freePort(): Promise<number> {

@@ -1,11 +1,13 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { createServer, stopServer } from '../../server/src/create-server';
 import { productionPorts, type ServerPorts } from '../../server/src/ports';
+import { createPhotoReader } from '../../server/src/scan/photo-reader';
 import { readSettings, type Settings } from '../../server/src/settings';
 import { createDatabase, type DevDatabase } from './database';
 import { localEnvironment } from './environment';
 import { startMailbox, type Mailbox } from './mailbox';
 import { createMovableClock, type MovableClock } from './movable-clock';
+import { LOAD_TYPESCRIPT } from './server-process';
 
 const LOOPBACK_PAGE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 const DRAIN_TIME = 1000;
@@ -42,7 +44,8 @@ export async function startLocalServer(options: LocalServerOptions = {}): Promis
   }
 
   try {
-    const ports = { ...productionPorts(settings), clock, ...options.ports };
+    const photoReader = createPhotoReader(LOAD_TYPESCRIPT);
+    const ports = { ...productionPorts(settings), clock, photoReader, ...options.ports };
     app = await createServer({ settings, ports });
     app.enableCors({ origin: LOOPBACK_PAGE, exposedHeaders: '*', maxAge: 3600 });
     await app.listen(settings.PORT, settings.HOST);
