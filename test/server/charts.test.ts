@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { MINUTE } from '@daykeel/domain';
+import { linkedPair } from '../support/care-team';
 import { aMedicine, aReading, aSchedule, aTakenDose } from '../support/changes';
 import { chartOf, on, stream, type Sample } from '../support/chart-facts';
 import { useTestServer } from '../support/server';
@@ -12,11 +13,9 @@ const NOW = on('01-07 21:00');
 beforeEach(() => server.clock.set(NOW));
 
 async function linkedPatient(changes) {
-  const [patient, doctor] = [await server.signUp(), await server.signUp({ role: 'doctor' })];
+  const { patient, member: doctor, linkId } = await linkedPair(server);
   await syncDevice(patient, 'Europe/Berlin').store(changes);
-  const { code } = (await patient.post('/links/code')).body;
-  const link = (await doctor.post('/links/redeem', { code })).body;
-  return { patient, doctor, link, read: path => doctor.get(`/patients/${patient.id}/${path}`) };
+  return { patient, doctor, linkId, read: path => doctor.get(`/patients/${patient.id}/${path}`) };
 }
 
 test("a month of 5-minute glucose is the phone's own chart, in under 30 KB", async () => {
@@ -117,7 +116,7 @@ test('a year of anything but weight, or a malformed period, is refused', async (
 });
 
 test('unlinking ends access to charts and reports at once', async () => {
-  const { read, patient, link } = await linkedPatient([]);
+  const { read, patient, linkId } = await linkedPatient([]);
   const paths = [
     'chart?type=bp&length=day&first=2027-01-07',
     'report?length=day&first=2027-01-07',
@@ -125,6 +124,6 @@ test('unlinking ends access to charts and reports at once', async () => {
   ];
   const statuses = () => Promise.all(paths.map(async path => (await read(path)).status));
   assert.deepEqual(await statuses(), [200, 200, 200]);
-  await patient.delete(`/links/${link.id}`);
+  await patient.delete(`/links/${linkId}`);
   assert.deepEqual(await statuses(), [404, 404, 404]);
 });

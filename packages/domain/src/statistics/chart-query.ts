@@ -42,6 +42,10 @@ export const lengthsOfChart = (type: ChartType): readonly PeriodLength[] =>
 export const offeredCharts = (latest: LatestTimes): ChartType[] =>
   CHART_TYPES.filter(type => (type !== 'spo2' && type !== 'temperature') || type in latest);
 
+/** The chart to open on: the first that has anything to show. */
+export const firstMeasuredChart = (latest: LatestTimes): ChartType =>
+  CHART_TYPES.find(chart => typesOnChart(chart).some(type => type in latest)) ?? CHART_TYPES[0];
+
 /** A period as the API takes it. A week starts on `first`; a month or year is the one holding it. */
 export const periodQuerySchema = (lengths: readonly PeriodLength[]) =>
   z.object({ length: z.enum(lengths), first: dateSchema });

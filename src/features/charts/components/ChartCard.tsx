@@ -11,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { MEASURES } from '../../../components/measures';
 import { Panel } from '../../../components/Panel';
+import { dotted } from '../../../i18n/medicine-text';
 import { useLook } from '../../../theme';
 import { usePlotStyle } from '../hooks/use-plot-style';
 import { PlotTouches } from '../plot/gestures';
@@ -23,7 +24,7 @@ import { usePlotLayout } from '../plot/use-plot-layout';
 import { spokenSummary } from '../words/figure-text';
 import { describeFlags } from '../words/flag-text';
 import { describeStop } from '../words/stop-text';
-import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { useChartWords } from '../words/use-chart-words';
 import { ChartHeadline } from './ChartHeadline';
 import { StopDetail } from './StopDetail';
 
@@ -76,7 +77,7 @@ export function ChartCard({ chart, figures }: { chart: Chart; figures: Figures }
             <PlotCursor
               stop={touched}
               layout={layout}
-              title={joinFacts([text.value, flags?.flagged && flags.text])}
+              title={dotted(text.value, flags?.flagged && flags.text)}
               lines={text.extent ? [text.extent, text.when] : [text.when]}
             />
           )}

@@ -6,6 +6,7 @@ import { MeasureFigure } from '../../../components/MeasureFigure';
 import { Pill } from '../../../components/Pill';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Text } from '../../../components/Text';
+import { useIsCramped } from '../hooks/use-is-cramped';
 import { usePlotStyle } from '../hooks/use-plot-style';
 import { averageText, flagCounts } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
@@ -14,6 +15,7 @@ const STYLES = ['line', 'bars'] as const;
 
 function RangePills({ chart }: { chart: Chart }) {
   const words = useChartWords();
+  const cramped = useIsCramped();
   const counts = flagCounts(words, chart);
   const types = chart.traces.length > 0 ? chart.traces.map(trace => trace.type) : [chart.type];
   if (counts.length === 0) {
@@ -25,7 +27,7 @@ function RangePills({ chart }: { chart: Chart }) {
       wrap
       gap="xs"
       align="flex-start"
-      style={{ maxWidth: '100%', flexDirection: counts.length > 2 ? 'row' : 'column' }}
+      style={{ maxWidth: '100%', flexDirection: cramped || counts.length > 2 ? 'row' : 'column' }}
     >
       {counts.map(({ flag, text }) => (
         <FlagPill key={text} flag={flag} label={text} />

@@ -1,5 +1,6 @@
 import {
   chartTypeOf,
+  firstMeasuredChart,
   lengthsOfChart,
   localDateOf,
   offeredCharts,
@@ -54,10 +55,10 @@ function ChartChips({ latest, ...choice }: ChartChipsProps) {
 /** All of one patient's charts. It belongs directly in a scrolling `Page`. */
 export function ChartsView({ source, opening }: ChartsViewProps) {
   const { t } = useTranslation('charts');
-  const [type, setType] = useState<ChartType>('bp');
+  const latest = useQuery(source.latest()).data ?? {};
+  const [type = firstMeasuredChart(latest), setType] = useState<ChartType>();
   const choice = usePeriodChoice(lengthsOfChart(type), source.zone);
   const { length } = choice.period;
-  const latest = useQuery(source.latest()).data ?? {};
 
   const [opened, setOpened] = useState<Opening>();
   if (opening && opening !== opened) {
@@ -84,7 +85,11 @@ export function ChartsView({ source, opening }: ChartsViewProps) {
             {chart.figures ? (
               <ChartCard chart={chart} figures={chart.figures} />
             ) : (
-              <EmptyChart chart={chart} lastDate={lastDate} onShow={date => choice.show({ length, date })} />
+              <EmptyChart
+                chart={chart}
+                lastDate={lastDate}
+                onShow={date => choice.show({ length, date })}
+              />
             )}
             <ChartInsights chart={chart} />
             <ChartLinks chart={chart} everMeasured={lastDate !== null} />

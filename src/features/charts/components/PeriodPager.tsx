@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateTimePrompt } from '../../../components/DateTimePrompt';
 import { Fetched } from '../../../components/Fetched';
+import { GlyphTile } from '../../../components/Glyph';
 import { Row } from '../../../components/Layout';
 import { Pager } from '../../../components/Pager';
 import { Pill } from '../../../components/Pill';
@@ -11,6 +12,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { size, space } from '../../../theme';
+import { useIsCramped } from '../hooks/use-is-cramped';
 import type { PeriodChoice } from '../hooks/use-period-choice';
 import { SwipeToTurn } from '../plot/gestures';
 import { PLOT_HEIGHTS } from '../plot/plot-layout';
@@ -20,6 +22,7 @@ import { useChartWords } from '../words/use-chart-words';
 function PeriodHeading({ choice }: { choice: PeriodChoice }) {
   const words = useChartWords();
   const { t } = words;
+  const cramped = useIsCramped();
   const prompt = useDateTimePrompt();
   const { period, date, today, isCurrent, show, turn } = choice;
   const { length } = period;
@@ -35,8 +38,13 @@ function PeriodHeading({ choice }: { choice: PeriodChoice }) {
   }
 
   const title = (
-    <Row wrap justify="center" gap="xxs">
-      <Tappable style={styles.target} accessibilityHint={t('period.pick')} onPress={pickDate}>
+    <Row justify="center" gap="xxs">
+      <Tappable
+        testID={`period:${period.first}`}
+        style={styles.target}
+        accessibilityHint={t('period.pick')}
+        onPress={pickDate}
+      >
         <Text variant="strong" centered>
           {periodText(words, period)}
         </Text>
@@ -47,7 +55,11 @@ function PeriodHeading({ choice }: { choice: PeriodChoice }) {
           aria-label={t('period.backToToday')}
           onPress={() => show({ length })}
         >
-          <Pill tone="action" icon={RotateCcw} label={t('common:today')} />
+          {cramped ? (
+            <GlyphTile icon={RotateCcw} size={space.xxl} />
+          ) : (
+            <Pill tone="action" icon={RotateCcw} label={t('common:today')} />
+          )}
         </Tappable>
       )}
     </Row>
@@ -93,7 +105,8 @@ const styles = StyleSheet.create({
   target: {
     minHeight: size.touch,
     minWidth: size.touch,
-    maxWidth: '100%',
+    flexShrink: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
   },

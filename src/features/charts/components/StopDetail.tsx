@@ -5,10 +5,10 @@ import { Glyph } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { dotted } from '../../../i18n/medicine-text';
 import { radius, size, space, themedStyles } from '../../../theme';
 import { useStopLink } from '../hooks/use-stop-link';
 import type { StopText } from '../words/stop-text';
-import { joinFacts } from '../words/use-chart-words';
 
 interface StopDetailProps {
   text: StopText;
@@ -22,7 +22,7 @@ export function StopDetail({ text, flag, length }: StopDetailProps) {
   const link = useStopLink(length)(text);
   const facts = (
     <Column style={styles.facts}>
-      <Text variant="label">{joinFacts([flag, text.about])}</Text>
+      <Text variant="label">{dotted(flag, text.about)}</Text>
       {text.note ? (
         <Text variant="caption" color="quiet">
           {text.note}

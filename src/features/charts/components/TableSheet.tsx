@@ -8,13 +8,14 @@ import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Sheet } from '../../../components/Sheet';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { dotted } from '../../../i18n/medicine-text';
 import { size, space, themedStyles } from '../../../theme';
 import { useStopLink } from '../hooks/use-stop-link';
 import { chartName } from '../words/figure-text';
 import { describeFlags } from '../words/flag-text';
 import { periodText } from '../words/period-text';
 import { describeStop, type StopText } from '../words/stop-text';
-import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { useChartWords } from '../words/use-chart-words';
 
 const ROWS_AT_A_TIME = 50;
 const SUBJECTS = ['values', 'doses'] as const;
@@ -36,7 +37,7 @@ function TableRow({ text, ranges, onPress }: TableRowProps) {
         </Text>
         {text.about ? (
           <Text variant="caption" color="quiet">
-            {joinFacts([text.about, text.note])}
+            {dotted(text.about, text.note)}
           </Text>
         ) : null}
       </Column>
@@ -46,7 +47,7 @@ function TableRow({ text, ranges, onPress }: TableRowProps) {
         </Text>
         {text.extent || flags ? (
           <Text variant="caption" color={flags?.flagged ? 'danger' : 'quiet'}>
-            {joinFacts([text.extent, flags?.text])}
+            {dotted(text.extent, flags?.text)}
           </Text>
         ) : null}
       </Column>
@@ -72,7 +73,7 @@ export function TableSheet({ chart, onClose }: { chart: Chart; onClose(): void }
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const doses = medicineStops({ ...chart, changes: [] });
   const stops = subject === 'doses' ? doses : valueStops(chart, zone, 'bars');
-  const title = joinFacts([chartName(words, chart.type), periodText(words, chart.period)]);
+  const title = dotted(chartName(words, chart.type), periodText(words, chart.period));
   const thinned = chart.traces.some(
     ({ segments, figures }) =>
       segments.length > 0 && segments.flat().length < figures.average.count,

@@ -1,8 +1,9 @@
 import type { ChartOf, LocalDate } from '@daykeel/domain';
 import { MonthGrid, type DayMark } from '../../../components/MonthGrid';
 import { Panel } from '../../../components/Panel';
+import { dotted } from '../../../i18n/medicine-text';
 import { useChartContext } from '../hooks/chart-context';
-import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { useChartWords } from '../words/use-chart-words';
 import { GoalPanel } from './GoalPanel';
 import { Captioned } from './parts';
 import { TasksPanel } from './TasksPanel';
@@ -19,7 +20,7 @@ function StepsCalendar({ chart: { days, goal, period } }: { chart: ChartOf<'step
       share: total / goal.target,
       color: met ? 'good' : 'activity',
       tint: met ? 'goodTint' : undefined,
-      label: joinFacts([measure.full({ type: 'steps', value1: total }), met && t('goal.met')]),
+      label: dotted(measure.full({ type: 'steps', value1: total }), met && t('goal.met')),
     };
   }
 

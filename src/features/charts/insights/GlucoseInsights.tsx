@@ -2,8 +2,9 @@ import type { ChartOf } from '@daykeel/domain';
 import { Fragment } from 'react';
 import { MeasureFigure } from '../../../components/MeasureFigure';
 import { Panel, Rule } from '../../../components/Panel';
+import { dotted } from '../../../i18n/medicine-text';
 import { readingsCountText, spreadText } from '../words/figure-text';
-import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { useChartWords } from '../words/use-chart-words';
 import { Captioned } from './parts';
 import { SharesPanel } from './SharesPanel';
 
@@ -21,7 +22,10 @@ export function GlucoseInsights({ chart }: { chart: ChartOf<'glucose'> }) {
               <Rule />
               <Captioned
                 title={words.measure.mealTag(meal.tag)}
-                detail={joinFacts([readingsCountText(words, meal.average.count), spreadText(words, type, meal)])}
+                detail={dotted(
+                  readingsCountText(words, meal.average.count),
+                  spreadText(words, type, meal),
+                )}
               >
                 <MeasureFigure measurement={{ type, ...meal.average }} />
               </Captioned>

@@ -2,8 +2,9 @@ import { localDateOf, type MedicineChange } from '@daykeel/domain';
 import { Fragment } from 'react';
 import { Panel, Rule } from '../../../components/Panel';
 import { useMedicineText } from '../../../components/use-medicine-text';
+import { dotted } from '../../../i18n/medicine-text';
 import { medicineChangeText } from '../words/stop-text';
-import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { useChartWords } from '../words/use-chart-words';
 import { Captioned } from './parts';
 
 export function MedicineChanges({ changes }: { changes: MedicineChange[] }) {
@@ -19,10 +20,10 @@ export function MedicineChanges({ changes }: { changes: MedicineChange[] }) {
           <Rule />
           <Captioned
             title={medicineChangeText(words, change)}
-            detail={joinFacts([
+            detail={dotted(
               format.day(localDateOf(change.at, zone), today),
               change.kind !== 'stopped' && dosage(change),
-            ])}
+            )}
           />
         </Fragment>
       ))}

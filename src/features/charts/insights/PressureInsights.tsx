@@ -4,9 +4,10 @@ import { MeasureFigure } from '../../../components/MeasureFigure';
 import { Meter } from '../../../components/Meter';
 import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
+import { dotted } from '../../../i18n/medicine-text';
 import { readingsCountText } from '../words/figure-text';
 import { datesText } from '../words/period-text';
-import { joinFacts, useChartWords } from '../words/use-chart-words';
+import { useChartWords } from '../words/use-chart-words';
 import { Captioned, FigureTile, NO_FIGURE } from './parts';
 
 const PARTS_OF_DAY = ['morning', 'evening'] as const;
@@ -39,7 +40,11 @@ export function HomeAverage({ home }: Pick<ChartOf<'bp'>, 'home'>) {
   const basis = average ? readingsCountText(words, average.count) : progress;
   return (
     <Panel gap="sm">
-      <Captioned heading title={t('pressure.home.title')} detail={joinFacts([datesText(words, home), basis])} />
+      <Captioned
+        heading
+        title={t('pressure.home.title')}
+        detail={dotted(datesText(words, home), basis)}
+      />
       {average ? (
         <MeasureFigure variant="heading" measurement={{ type: 'bp', ...average }} />
       ) : (

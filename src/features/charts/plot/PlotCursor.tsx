@@ -56,7 +56,7 @@ export function PlotCursor({ stop, layout, title, lines }: PlotCursorProps) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  stage: { position: 'absolute', top: -space.md, pointerEvents: 'none' },
+  stage: { position: 'absolute', top: -space.xs, pointerEvents: 'none' },
   bubble: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,

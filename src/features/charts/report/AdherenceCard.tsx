@@ -5,11 +5,11 @@ import { Meter } from '../../../components/Meter';
 import { Panel, Rule } from '../../../components/Panel';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Text } from '../../../components/Text';
+import { dotted } from '../../../i18n/medicine-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { size, space, useLook } from '../../../theme';
 import { ChangeLine } from '../insights/ChangeLine';
 import { Captioned, NO_FIGURE } from '../insights/parts';
-import { joinFacts } from '../words/use-chart-words';
 
 function directionOf(before: number, after: number) {
   if (after === before) return 'level';
@@ -24,10 +24,13 @@ export function AdherenceCard({ report }: { report: PeriodReport }) {
   const before = report.previousAdherence.percent;
   const Heading = largeText ? Column : Row;
 
-  const percentText = ({ percent }: Adherence) => (percent === null ? NO_FIGURE : format.percent(percent));
+  const percentText = ({ percent }: Adherence) =>
+    percent === null ? NO_FIGURE : format.percent(percent);
   const countsText = (counts: Adherence) =>
-    joinFacts(
-      DOSE_OUTCOMES.map(outcome => counts[outcome] > 0 && t(`adherence.${outcome}`, { count: counts[outcome] })),
+    dotted(
+      ...DOSE_OUTCOMES.map(
+        outcome => counts[outcome] > 0 && t(`adherence.${outcome}`, { count: counts[outcome] }),
+      ),
     ) || t('adherence.noneDue');
 
   return (
@@ -56,7 +59,7 @@ export function AdherenceCard({ report }: { report: PeriodReport }) {
       {medicines.length > 0 && <Rule />}
       {medicines.map(medicine => (
         <Column key={medicine.id} gap="sm">
-          <Captioned title={medicine.name} detail={joinFacts([medicine.strength, countsText(medicine)])}>
+          <Captioned title={medicine.name} detail={dotted(medicine.strength, countsText(medicine))}>
             <Text variant="strong" tabular>
               {percentText(medicine)}
             </Text>

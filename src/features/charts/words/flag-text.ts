@@ -1,5 +1,6 @@
 import { partFlags, type Measurement, type RangeTable } from '@daykeel/domain';
-import { joinFacts, type ChartWords } from './use-chart-words';
+import { dotted } from '../../../i18n/medicine-text';
+import type { ChartWords } from './use-chart-words';
 
 /** "In range", "High", or "Systolic high · Diastolic low"; nothing where no range applies. */
 export function describeFlags({ t }: ChartWords, judged: Measurement[], ranges: RangeTable) {
@@ -12,5 +13,5 @@ export function describeFlags({ t }: ChartWords, judged: Measurement[], ranges: 
     return [first, second].flatMap(flag => (flag === 'normal' ? [] : t(`readings:flags.${flag}`)));
   });
   const flagged = labels.length > 0;
-  return { flagged, text: flagged ? joinFacts([...new Set(labels)]) : t('readings:flags.normal') };
+  return { flagged, text: flagged ? dotted(...new Set(labels)) : t('readings:flags.normal') };
 }

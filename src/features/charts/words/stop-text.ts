@@ -12,8 +12,9 @@ import {
   type MedicineChange,
   type Span,
 } from '@daykeel/domain';
+import { dotted } from '../../../i18n/medicine-text';
 import type { OwnActions } from '../source/chart-source';
-import { joinFacts, type ChartWords } from './use-chart-words';
+import type { ChartWords } from './use-chart-words';
 
 export interface StopText {
   value: string;
@@ -49,7 +50,7 @@ function describeDoses(words: ChartWords, mark: DoseMark): StopText {
     outcome => mark[outcome] > 0 && t(`doses.count.${outcome}`, { count: mark[outcome] }),
   );
   return {
-    value: joinFacts(counts),
+    value: dotted(...counts),
     about: mark.names && t(`doses.names.${outcomeOf(mark)}`, { names: format.list(mark.names) }),
     judged: [],
     ...(hours === 0
@@ -66,11 +67,11 @@ export function describeStop(words: ChartWords, stop: ChartStop): StopText {
       return {
         value: measure.full({ type, ...point }),
         when: momentText(words, point.at),
-        about: joinFacts([
+        about: dotted(
           type === 'pulse' && measure.name(type),
           point.mealTag && measure.mealTag(point.mealTag),
           measure.source(source),
-        ]),
+        ),
         note: point.note,
         judged: [{ type, ...point }],
         leadsTo: { reading: { type, takenAt: point.at, id: point.id } },
@@ -84,7 +85,7 @@ export function describeStop(words: ChartWords, stop: ChartStop): StopText {
         value: measure.full({ type, value1: day.average }),
         when: format.day(day.date, today),
         extent: t('spread', { low, high }),
-        about: joinFacts([t('legend.dailyAverage'), measure.source(source)]),
+        about: dotted(t('legend.dailyAverage'), measure.source(source)),
         judged: ends,
         leadsTo: { day: day.date },
       };
@@ -96,10 +97,13 @@ export function describeStop(words: ChartWords, stop: ChartStop): StopText {
         value: measure.full({ type, value1: day.total }),
         when: format.day(day.date, today),
         extent: night && clockSpanText(words, night),
-        about: joinFacts(day.sources.map(measure.source)),
+        about: dotted(...day.sources.map(measure.source)),
         note: day.only?.note,
         judged: [{ type, value1: day.total }],
-        leadsTo: { day: day.date, reading: day.only && { type, takenAt: day.only.at, id: day.only.id } },
+        leadsTo: {
+          day: day.date,
+          reading: day.only && { type, takenAt: day.only.at, id: day.only.id },
+        },
       };
     }
     case 'hour': {
@@ -108,7 +112,7 @@ export function describeStop(words: ChartWords, stop: ChartStop): StopText {
         value: steps(stop.hour.total),
         when: clockSpanText(words, stop.hour),
         extent: t('activity.soFar', { steps: steps(stop.hour.soFar) }),
-        about: joinFacts(stop.sources.map(measure.source)),
+        about: dotted(...stop.sources.map(measure.source)),
         judged: [],
       };
     }
@@ -117,7 +121,7 @@ export function describeStop(words: ChartWords, stop: ChartStop): StopText {
       return {
         value: format.duration(record.minutes),
         when: clockSpanText(words, record),
-        about: joinFacts([t(nap ? 'sleep.nap' : 'sleep.night'), measure.source(record.source)]),
+        about: dotted(t(nap ? 'sleep.nap' : 'sleep.night'), measure.source(record.source)),
         note: record.note,
         judged: [],
         leadsTo: { reading: { type: 'sleep', takenAt: record.to, id: record.id } },

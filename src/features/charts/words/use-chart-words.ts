@@ -11,6 +11,3 @@ export function useChartWords() {
   return { t, format: useFormat(), measure: useMeasureText(), units: useUser(), zone, today };
 }
 export type ChartWords = ReturnType<typeof useChartWords>;
-
-export const joinFacts = (facts: (string | false | null | undefined)[]): string =>
-  facts.filter(Boolean).join(' · ');
