@@ -12,5 +12,5 @@ export default defineConfig({
   // The domain package is TypeScript source, so it is bundled. Other packages stay where they are.
   external: id => packages.some(name => id === name || id.startsWith(`${name}/`)),
   // Nest, TypeORM's migrations and the OpenAPI document all go by class names.
-  output: { dir: 'dist', format: 'cjs', cleanDir: true, keepNames: true },
+  output: { dir: 'dist', format: 'cjs', cleanDir: true, keepNames: true, sourcemap: true },
 });

@@ -12,6 +12,15 @@ test('the database that DATABASE_URL names is never the one that is used', async
   assert.notEqual(own.name, named.name);
 });
 
+test('when the login is refused, one plain message says what to do', async () => {
+  const { url, drop } = await createDatabase();
+  await drop();
+  process.env.DATABASE_URL = Object.assign(new URL(url), { username: 'no_such_user' }).href;
+  await assert.rejects(createDatabase(), {
+    stack: /^PostgreSQL at .* refused the login .*DATABASE_URL.*$/,
+  });
+});
+
 test('when no PostgreSQL answers, one plain message says what to do', async () => {
   process.env.DATABASE_URL = `postgres://me:hunter2@127.0.0.1:${await freePort()}`;
   await assert.rejects(createDatabase(), {

@@ -84,14 +84,18 @@ export class ReadingQueries {
 
   /** The ids of the readings that one import or connection brought. */
   async importedIds(manager: EntityManager, patientId: string, filter: ImportFilter) {
-    const { externalIdPrefix = '', ...fields } = filter;
+    const { source, importId, externalIdPrefix } = filter;
+    // Quotes within values are escaped, so these pieces of JSON can match only the fields themselves.
+    const pieces = [
+      JSON.stringify({ source }).slice(1, -1),
+      JSON.stringify({ importId }).slice(1, -1),
+      JSON.stringify({ externalId: externalIdPrefix }).slice(1, -2),
+    ];
     const rows = await manager.query<{ id: string }[]>(
-      // Searching the text first spares parsing most rows.
-      `SELECT id FROM records WHERE patient_id = $1 AND entity = 'reading' AND
-         CASE WHEN strpos(body, $2) > 0
-           THEN body::jsonb @> $3 AND starts_with(coalesce(body::jsonb ->> 'externalId', ''), $4) END
+      `SELECT id FROM records WHERE patient_id = $1 AND entity = 'reading'
+         AND strpos(body, $2) > 0 AND strpos(body, $3) > 0 AND strpos(body, $4) > 0
        ORDER BY kind, at`,
-      [patientId, filter.importId ?? filter.source, fields, externalIdPrefix],
+      [patientId, ...pieces],
     );
     return rows.map(({ id }) => id);
   }
