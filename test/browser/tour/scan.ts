@@ -35,8 +35,8 @@ export const stops = [
     }),
   ),
   stop('unreadable', phone => scanned(phone, 'Glucose', 'Glucose meter showing HI')),
-  stop('enlarged', async phone => {
+  stop('whole-photo', async phone => {
     await scanned(phone, 'Oxygen', 'Oximeter');
-    await phone.button('Enlarge the photo').click();
+    await phone.button('Whole photo').click();
   }),
 ];

@@ -19,6 +19,16 @@ export const isScannedType = (type: ReadingType | undefined): type is ScannedTyp
 
 export type ScanField = NumberFieldName | 'unit';
 
+/** The box around the numbers, from the photo's centre, in lengths of the photo's long side. */
+export interface DisplayPlace {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  /** How far the numbers are turned clockwise, in radians. */
+  angle: number;
+}
+
 /** What a photo of a device shows, in the device's own unit. */
 export interface ScanResult {
   type: DeviceType;
@@ -29,6 +39,7 @@ export interface ScanResult {
   /** From 0 to 1: that of the least certain number. */
   confidence: number;
   fieldConfidence: Partial<Record<ScanField, number>>;
+  place?: DisplayPlace;
 }
 
 const CLEAR_FROM = 0.85;

@@ -9,7 +9,7 @@ import { interpret } from './interpret';
 import { sigmoid, sumOf } from './maths';
 import { pictureOf, type Picture } from './picture';
 import { prominentPoses, searchPhoto } from './search';
-import { verdictOn } from './verdict';
+import { placeOf, verdictOn } from './verdict';
 
 const PLAIN_LENS: Lens = { digitHeight: 28, stretch: 1, tilt: 0 };
 const LENSES: Lens[] = [
@@ -33,7 +33,7 @@ export async function readAt(detect: Detector, picture: Picture, pose: Pose, hin
   const figures = [candidate?.value1, candidate?.value2, candidate?.pulse];
   // Each number that makes sense this way up speaks for it too.
   const support = uprightness(glyphs) * 0.7 + 2 * sumOf(figures, figure => figure?.certainty ?? 0);
-  return { display, candidate, support };
+  return { pose, display, candidate, support };
 }
 
 export async function readPhoto(
@@ -49,10 +49,10 @@ export async function readPhoto(
     if (!pose) continue;
     const one = await readAt(detect, picture, pose, hints);
     const other = await readAt(detect, picture, { ...pose, angle: pose.angle + Math.PI }, hints);
-    const { display, candidate } = one.support > other.support ? one : other;
-    const upright = sigmoid(Math.abs(one.support - other.support));
-    const result = candidate && verdictOn(candidate, upright);
-    if (result) return result;
+    const { display, candidate, pose: upright } = one.support > other.support ? one : other;
+    const sureOfWayUp = sigmoid(Math.abs(one.support - other.support));
+    const result = candidate && verdictOn(candidate, sureOfWayUp);
+    if (result) return { ...result, place: placeOf(candidate, upright, picture) };
     // This was the display. Looking further would only find its clock, or print nearby.
     if (headlinesOf(display).some(({ certainty }) => certainty > 0.5)) break;
   }

@@ -63,7 +63,7 @@ export function readSingleNumber(display: Display, hints: ScanHints): Candidate 
   const certainty = word.certainty * share * (support / (support + SOMETHING_ELSE));
   return {
     type: best.type,
-    value1: { value: best.value, certainty: certainty * (1 - word.aside ** 2) },
+    value1: { word, value: best.value, certainty: certainty * (1 - word.aside ** 2) },
     unit: best.unit,
     unitCertainty: share * (best.favour / favourOfValue),
   };

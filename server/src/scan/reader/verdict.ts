@@ -1,5 +1,7 @@
-import type { ScanResult } from '@daykeel/domain';
+import type { DisplayPlace, ScanResult } from '@daykeel/domain';
 import type { Candidate } from './candidate';
+import { fromPose, type Pose } from './geometry';
+import type { Picture } from './picture';
 
 /** Below this, no answer is better than the likeliest one. */
 const LEAST_CONFIDENCE = 0.5;
@@ -22,5 +24,26 @@ export function verdictOn(candidate: Candidate, upright: number): ScanResult | u
     unit,
     confidence,
     fieldConfidence: { ...Object.fromEntries(confidences), unit: rounded(unitCertainty) },
+  };
+}
+
+export function placeOf(
+  { value1, value2, pulse }: Candidate,
+  pose: Pose,
+  photo: Picture,
+): DisplayPlace {
+  const words = [value1, value2, pulse].flatMap(figure => figure?.word ?? []);
+  const left = Math.min(...words.map(word => word.left));
+  const right = Math.max(...words.map(word => word.right));
+  const top = Math.min(...words.map(word => word.y - word.height / 2));
+  const bottom = Math.max(...words.map(word => word.y + word.height / 2));
+  const centre = fromPose(pose, { x: (left + right) / 2, y: (top + bottom) / 2 });
+  const side = Math.max(photo.width, photo.height);
+  return {
+    x: (centre.x - photo.width / 2) / side,
+    y: (centre.y - photo.height / 2) / side,
+    width: ((right - left) * pose.height) / side,
+    height: ((bottom - top) * pose.height) / side,
+    angle: pose.angle,
   };
 }

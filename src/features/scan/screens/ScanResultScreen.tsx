@@ -29,7 +29,9 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'
   const user = useUser();
   const scan = useScan(photo, asked);
   const [chosenUnit, setChosenUnit] = useState<ReadingUnit>();
-  const picture = <ScanPhoto photo={photo} onRetake={() => navigation.goBack()} />;
+  const picture = (
+    <ScanPhoto photo={photo} place={scan?.result?.place} onRetake={() => navigation.goBack()} />
+  );
 
   if (!scan) {
     return (
