@@ -1,3 +1,4 @@
+import { assistantSettings } from './assistant-settings';
 import { seedDemo } from './demo/seed-demo';
 import { startLocalServer } from './server/start-server';
 import { startWorkbench } from './workbench/start-workbench';
@@ -6,7 +7,10 @@ import { liveWebApp } from './workbench/web-app';
 const PORT = Number(process.env.PORT ?? 5173);
 
 async function start() {
-  const server = await startLocalServer({ databaseName: 'daykeel_dev' });
+  const server = await startLocalServer({
+    databaseName: 'daykeel_dev',
+    settings: assistantSettings(),
+  });
   console.log('Bringing the demo accounts up to today…');
   await seedDemo(server, Intl.DateTimeFormat().resolvedOptions().timeZone);
   const workbench = await startWorkbench(server, liveWebApp, PORT);

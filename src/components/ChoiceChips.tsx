@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
-import { radius, size, space, themedStyles, useLook } from '../theme';
+import { radius, size, space, themedStyles } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -14,7 +14,6 @@ export function ChoiceChips<T>({
   wrap,
 }: ChoiceProps<T> & { wrap?: boolean }) {
   const styles = useStyles();
-  const { direction } = useLook();
   const scroller = useRef<ScrollView>(null);
   const places = useRef(new Map<T | undefined, LayoutRectangle>());
 
@@ -27,13 +26,11 @@ export function ChoiceChips<T>({
   );
   useEffect(() => reveal(true), [reveal]);
 
-  // Platforms disagree on where a right-to-left scroll view starts, so there the pills wrap.
-  const wraps = wrap || direction === 'rtl';
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.chips, wraps ? styles.wrapped : styles.inset]}
+      style={[styles.chips, wrap ? styles.wrapped : styles.inset]}
     >
       {options.map(option => {
         const chosen = option.value === value;
@@ -57,24 +54,30 @@ export function ChoiceChips<T>({
       })}
     </View>
   );
-  if (wraps) return chips;
+  if (wrap) return chips;
   return (
     <ScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, { direction: 'ltr' }]}
+      contentContainerStyle={{ flexGrow: 1 }}
     >
       {chips}
     </ScrollView>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, direction }) => ({
+  // Platforms disagree on where a right-to-left scroll view starts, so only the pills are mirrored.
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   chips: { flexDirection: 'row', gap: space.sm },
-  inset: { paddingHorizontal: space.lg },
+  inset: {
+    flexGrow: 1,
+    flexDirection: direction === 'rtl' ? 'row-reverse' : 'row',
+    paddingHorizontal: space.lg,
+  },
   wrapped: { flexWrap: 'wrap' },
   chip: {
     minHeight: size.touch,

@@ -20,6 +20,7 @@ export function checkNativeProjects(): void {
   for (const platform of ['android', 'ios'] as const) {
     const native = Object.keys(dependencies).filter(
       name =>
+        name !== 'react-native' &&
         globSync(NATIVE_SIGNS[platform], { cwd: join(ROOT, 'node_modules', name) }).length > 0,
     );
     const unlinked = native.filter(name => !linking.dependencies[name]?.platforms[platform]);
