@@ -1,4 +1,4 @@
-import { EVERY_WEEKDAY, type Dose, type Medicine, type Timing } from '@daykeel/domain';
+import { directionOf, EVERY_WEEKDAY, type Dose, type Medicine, type Timing } from '@daykeel/domain';
 import type { Wording } from './wording';
 
 /** The units that the editor offers, as they are stored. Any other unit is shown as it is. */
@@ -29,10 +29,14 @@ export const dotted = (...facts: (string | false | null | undefined)[]): string 
   facts.filter(Boolean).join(' · ');
 
 /** Writes doses and schedules in a person's language. */
-export function createMedicineText({ i18n, format }: Wording) {
+export function createMedicineText({ i18n, format, choices }: Wording) {
   const t = i18n.getFixedT(null, 'medicines');
   const together = (phrases: string[]) => phrases.join(i18n.t('list.separator'));
   const dayCount = (count: number) => t('when.days', { count });
+
+  /** Amid right-to-left text, "500 mg" would come apart unless it is isolated. */
+  const strength = (typed: string): string =>
+    typed && directionOf(choices.language) === 'rtl' ? `\u2068${typed}\u2069` : typed;
 
   function amount(count: number, unit: string): string {
     const figure = { amount: format.number(count) };
@@ -90,14 +94,15 @@ export function createMedicineText({ i18n, format }: Wording) {
   return {
     /** "2 tablets". */
     amount,
+    strength,
     /** "tablet". */
     unit: (unit: string): string => (isDoseUnit(unit) ? t(`units.${unit}`) : unit),
     /** "500 mg · 1 tablet", or nothing for a task. */
     dosage: (dose: Pick<Dose, 'strength' | 'amount' | 'unit'>): string =>
-      dotted(dose.strength, dose.amount !== null && amount(dose.amount, dose.unit)),
+      dotted(strength(dose.strength), dose.amount !== null && amount(dose.amount, dose.unit)),
     /** "Metformin, 500 mg", for a screen reader. */
-    spokenName: ({ name, strength }: Pick<Dose, 'name' | 'strength'>): string =>
-      together([name, strength].filter(Boolean)),
+    spokenName: (dose: Pick<Dose, 'name' | 'strength'>): string =>
+      together([dose.name, dose.strength].filter(Boolean)),
     /** "1 tablet every day at 08:00 and 20:00". A task has no `dose`. */
     schedule(timing: Timing, dose?: UsualDose): string {
       const sentence = phrase(timing, dose);

@@ -7,7 +7,7 @@ import {
   type Zone,
 } from '@daykeel/domain';
 
-export type MainAction = 'take' | 'done' | 'log' | 'yes' | 'record';
+export type MainAction = 'take' | 'done' | 'log' | 'yes' | 'recordTaken' | 'recordDone';
 
 const WHILE_OPEN = { medicine: 'take', reading: 'log', activity: 'done' } as const;
 
@@ -16,7 +16,8 @@ export function mainActionOf(
   { status, optional, dueAt, schedule }: Dose,
   now: Instant,
 ): MainAction {
-  if (status === 'missed') return 'record';
+  if (status === 'missed')
+    return schedule.subjectType === 'medicine' ? 'recordTaken' : 'recordDone';
   return optional && now >= dueAt + MISSED_AFTER ? 'yes' : WHILE_OPEN[schedule.subjectType];
 }
 

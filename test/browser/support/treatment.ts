@@ -1,7 +1,8 @@
-import { EVERY_WEEKDAY, namedZone, newId, saveMedicine, saveTask, toIso } from '@daykeel/domain';
+import { EVERY_WEEKDAY, namedZone, saveMedicine, saveTask, toIso } from '@daykeel/domain';
 import { PHONE_ZONE, type Phone, type PhoneOptions } from '../../../dev/driver/phone';
 import { apiClient } from '../../support/api';
-import { at, expect, TODAY, type World } from './fixtures';
+import { syncDevice } from '../../support/sync-device';
+import { at, TODAY, type World } from './fixtures';
 
 const NOTHING_YET = {
   medicines: [],
@@ -25,23 +26,14 @@ function changesFor({ times, since = TODAY, ...details }) {
     ? saveTask(NOTHING_YET, { ...details, timing }, savedAt)
     : saveMedicine(NOTHING_YET, { doseAmount: 1, doseUnit: 'tablet', ...details, timing }, savedAt);
   return edits.map(({ entity, record }) => ({
-    changeId: newId(),
     entity,
     record: { ...record, updatedAt: toIso(savedAt) },
   }));
 }
 
 /** Gives a patient medicines and tasks, set up at the start of today or of their `since` date. */
-export async function prescribe(patient, treatment) {
-  const changes = treatment.flatMap(changesFor);
-  const { body } = await patient.post('/sync', {
-    deviceId: newId(),
-    timeZone: PHONE_ZONE,
-    cursor: null,
-    changes,
-  });
-  expect(body.results.map(({ status }) => status)).toEqual(changes.map(() => 'applied'));
-}
+export const prescribe = (patient, treatment) =>
+  syncDevice(patient, PHONE_ZONE).store(treatment.flatMap(changesFor));
 
 /** The phone of a new patient with that treatment, at a time of today. */
 export async function phoneWith(world: World, time: string, treatment, options?: PhoneOptions) {

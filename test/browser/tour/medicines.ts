@@ -35,14 +35,9 @@ export const stops = [
     await button('Metformin 850 mg').waitFor();
   }),
   stop('interval', 'freshPatient', ['Add'], choosing('Other', 'Every few hours', 'On and off')),
-  stop(
-    'month-days',
-    'freshPatient',
-    ['Add'],
-    choosing('Other', 'Days of the month', 'Different by time'),
-  ),
+  stop('month-days', 'freshPatient', ['Add'], choosing('Other', 'Days of the month', 'By time')),
   stop('taper', 'freshPatient', ['Add'], async phone => {
-    await choosing('Other', 'Changes in steps')(phone);
+    await choosing('Other', 'Tapering')(phone);
     await phone.button('Add a step').click();
   }),
   stop('dates', 'freshPatient', ['Add', /^Starts today/]),

@@ -46,12 +46,12 @@ export function ScheduleRow({
     <Row gap="md" style={{ paddingVertical: space.md }}>
       {!largeText && tile}
       <Column fill gap="xxs">
-        {largeText && tile}
+        {largeText && Boolean(medicine?.photoUri) && tile}
         <Row wrap align="baseline" style={{ rowGap: 0 }}>
           <Text variant="strong">{medicine?.name ?? schedule?.title}</Text>
           {medicine?.strength ? (
             <Text variant="label" color="quiet">
-              {medicine.strength}
+              {text.strength(medicine.strength)}
             </Text>
           ) : null}
         </Row>

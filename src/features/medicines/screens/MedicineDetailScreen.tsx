@@ -62,7 +62,7 @@ export function MedicineDetailScreen({ route, navigation }: ScreenProps<'Medicin
         )
       }
     >
-      <MedicineSummary medicine={medicine} schedule={schedule} source={source} />
+      <MedicineSummary medicine={medicine} schedule={schedule} />
       {medicine.active && <SupplyPanel medicine={medicine} />}
       {schedule?.times.length !== 0 && <AdherenceTiles source={source} />}
       <MedicineHistory source={source} />

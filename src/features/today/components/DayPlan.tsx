@@ -15,6 +15,7 @@ import { Banner } from '../../../components/Banner';
 import { Pager } from '../../../components/Pager';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { useDoseSource } from '../../../services/doses/use-doses';
+import { useLook } from '../../../theme';
 import { NoMedicines } from '../../medicines/components/NoMedicines';
 import { asNeededOn } from '../as-needed';
 import { useVisit } from '../hooks/use-visit';
@@ -35,6 +36,7 @@ interface DayPlanProps {
 export function DayPlan({ date, now, banners, onPick }: DayPlanProps) {
   const { t } = useTranslation(['today', 'medicines']);
   const format = useFormat();
+  const { largeText } = useLook();
   const source = useDoseSource();
   const visit = useVisit();
   const isToday = date === localDateOf(now, source.zone);
@@ -42,17 +44,19 @@ export function DayPlan({ date, now, banners, onPick }: DayPlanProps) {
   const isUnstarted = isToday && !source.medicines.some(({ active }) => active);
   const isFree = !isUnstarted && doses.every(({ asNeeded }) => asNeeded);
   const next = isFree && isToday ? nextDose(source, now) : undefined;
+  const progress = !isUnstarted && (
+    <ProgressCard
+      source={source}
+      date={date}
+      progress={adherenceOf(doses.filter(dose => dose.date === date))}
+      now={now}
+      onPick={onPick}
+    />
+  );
+  // In large text the gauge would push what is due off the screen, so there it comes last.
   return (
     <>
-      {!isUnstarted && (
-        <ProgressCard
-          source={source}
-          date={date}
-          progress={adherenceOf(doses.filter(dose => dose.date === date))}
-          now={now}
-          onPick={onPick}
-        />
-      )}
+      {!largeText && progress}
       {banners}
       {isToday ? (
         <MissedBanner source={source} visit={visit} now={now} />
@@ -90,6 +94,7 @@ export function DayPlan({ date, now, banners, onPick }: DayPlanProps) {
         taken={doses.filter(({ asNeeded }) => asNeeded)}
         now={now}
       />
+      {largeText && progress}
     </>
   );
 }

@@ -48,7 +48,7 @@ export function DoseGauge({ taken, total }: { taken: number; total: number }) {
           )}
         </Svg>
       </View>
-      <Text variant={figure.length > 6 ? 'bar' : 'heading'} weight="Bold" centered>
+      <Text variant={total > 9 ? 'bar' : 'heading'} weight="Bold" centered>
         {figure}
       </Text>
       <Text variant="axis" weight="Regular" color="quiet" centered>

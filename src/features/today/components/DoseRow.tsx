@@ -72,7 +72,6 @@ function Answer(props: DoseProps) {
     <Row gap="xxs" style={styles.answer}>
       {isFresh && (
         <RoundButton
-          kind="plain"
           icon={Undo}
           label={t('spoken.undo', spoken)}
           onPress={() => marking.undo(dose)}

@@ -8,7 +8,7 @@ import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { size, space } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import { DoseStatusPill } from '../../medicines/components/DoseStatusPill';
 import type { TimeGroup } from '../time-groups';
 
@@ -27,14 +27,17 @@ export function FoldedHeader({
   onToggle,
 }: FoldedHeaderProps) {
   const { t } = useTranslation('today');
+  const { largeText } = useLook();
   const onlyMedicines = doses.every(isMedicineDose);
   const skipped = doses.filter(({ status }) => status === 'skipped').length;
   return (
     <Tappable aria-expanded={expanded} style={styles.header} onPress={onToggle}>
       <Row fill wrap>
         <Text variant="section">{title}</Text>
-        <Text variant="detail" color="quiet" style={styles.summary}>
-          {t(onlyMedicines ? 'medicines' : 'items', { count: doses.length })}
+        <Text variant="detail" color="quiet" style={largeText ? styles.ownLine : styles.summary}>
+          {doses.length === 1
+            ? doses[0]?.name
+            : t(onlyMedicines ? 'medicines' : 'items', { count: doses.length })}
         </Text>
         {phase === 'skipped' && skipped < doses.length ? (
           <Pill label={t('someSkipped', { count: skipped })} />
@@ -49,5 +52,6 @@ export function FoldedHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
-  summary: { flexGrow: 1 },
+  summary: { flexGrow: 1, flexBasis: size.hero },
+  ownLine: { width: '100%' },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Panel, Rule } from '../../../components/Panel';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { space, themedStyles } from '../../../theme';
-import type { TimeGroup } from '../time-groups';
+import { sectionOf, type TimeGroup } from '../time-groups';
 import { DoseRow } from './DoseRow';
 import { FoldedHeader } from './FoldedHeader';
 import { GroupHeader } from './GroupHeader';
@@ -24,6 +24,8 @@ export function GroupCard({ group, date, folded, lastTaken, zone, now }: GroupCa
   const styles = useStyles();
   const format = useFormat();
   const [expanded, setExpanded] = useState(false);
+  // A dose that opens again, or joins the group later, is never hidden in the fold.
+  if (folded && !expanded && sectionOf(group) !== 'folded') setExpanded(true);
   const { dueAt, doses, phase } = group;
   const title =
     localDateOf(dueAt, zone) === date
@@ -55,8 +57,8 @@ export function GroupCard({ group, date, folded, lastTaken, zone, now }: GroupCa
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: 0, paddingVertical: space.xs },
+const useStyles = themedStyles(({ colors, largeText }) => ({
+  card: { gap: 0, paddingVertical: largeText ? space.md : space.xs },
   due: { borderColor: colors.action },
   rows: { marginTop: -space.xs, paddingBottom: space.xs },
 }));

@@ -67,12 +67,13 @@ export function Marking({ children }: { children: ReactNode }) {
     }
     function skip(dose: Dose) {
       if (!answers.skip(dose)) return;
-      const askReason = () => setSheet({ dose: { ...dose, status: 'skipped' }, step: 'reason' });
+      const askReason = () => setSheet({ dose, step: 'reason' });
       snack({
         message: t('dose.skippedNow', { name: dose.name }),
         action: { label: t('dose.addReason'), onPress: askReason },
       });
     }
+    const askTime = (dose: Dose) => setSheet({ dose, step: 'time' });
     return {
       takeAll,
       skip,
@@ -81,7 +82,8 @@ export function Marking({ children }: { children: ReactNode }) {
       yes: dose => answers.takeAt(dose, dose.dueAt),
       log: ({ schedule }) =>
         navigation.navigate('LogReading', { type: schedule.readingType ?? undefined }),
-      record: dose => setSheet({ dose, step: 'time' }),
+      recordTaken: askTime,
+      recordDone: askTime,
       open: dose => setSheet({ dose }),
       undo: answers.undo,
     };

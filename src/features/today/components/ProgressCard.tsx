@@ -58,7 +58,7 @@ const StripDay = memo(function StripDay({
 /** The day's gauge beside the last week's rings, which open a calendar of other days. */
 export function ProgressCard({ source, date, progress, now, onPick }: ProgressCardProps) {
   const { t } = useTranslation('today');
-  const { textScale } = useLook();
+  const { textScale, font } = useLook();
   const format = useFormat();
   const [month, setMonth] = useState<LocalDate | null>(null);
   const today = localDateOf(now, source.zone);
@@ -77,15 +77,13 @@ export function ProgressCard({ source, date, progress, now, onPick }: ProgressCa
         onPress={() => setMonth(monthStartOf(date))}
       >
         <Row gap="xs">
-          <Text variant="detail" color="quiet">
+          <Text variant="subtitle" color="quiet">
             {t('week.title')}
           </Text>
-          <Column fill>
-            <Glyph icon={CalendarDays} color="action" size={size.iconSmall} />
+          <Glyph icon={CalendarDays} color="action" size={size.iconSmall} />
+          <Column align="flex-end" style={[styles.figure, { minWidth: font('bar').fontSize * 3 }]}>
+            <Text variant="bar">{figure}</Text>
           </Column>
-          <Text variant="strong" style={styles.figure}>
-            {figure}
-          </Text>
         </Row>
         <Row justify="space-between" style={styles.days}>
           {datesBetween(firstDay, today).map(day => (
@@ -121,6 +119,6 @@ const styles = StyleSheet.create({
     gap: space.lg,
   },
   strip: { flexGrow: 1, flexShrink: 1, gap: space.sm },
-  figure: { flexShrink: 0 },
+  figure: { flexGrow: 1 },
   days: { gap: 0 },
 });

@@ -1,6 +1,6 @@
 import type { Medicine, Schedule } from '@daykeel/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
@@ -8,9 +8,16 @@ import { size, space, useLook } from '../../../theme';
 import { SubjectTile } from '../../medicines/components/SubjectTile';
 import { Steady } from './Steady';
 
-/** On a narrower screen, a name has no room beside two buttons. */
-const SIDE_BY_SIDE_FROM = 360;
-const ACTIONS_WIDTH = 132;
+const ACTIONS_WIDTH = 136;
+/** A letter's average width, as a share of the font's size. */
+const LETTER_WIDTH = 0.55;
+const FEWEST_LETTERS = 10;
+
+/** The room that a name needs beside its tile, so that no word of it is broken. */
+function roomFor(name: string, fontSize: number): number {
+  const letters = Math.max(FEWEST_LETTERS, ...name.split(/\s+/).map(word => word.length));
+  return size.iconTile + space.md + letters * LETTER_WIDTH * fontSize;
+}
 
 interface SubjectRowProps {
   medicine: Medicine | undefined;
@@ -26,7 +33,7 @@ interface SubjectRowProps {
   children: ReactNode;
 }
 
-/** A medicine or task with its buttons beside it or, in large text, beneath it. */
+/** A medicine or task with its buttons beside it or, where they do not fit, beneath it. */
 export function SubjectRow({
   medicine,
   schedule,
@@ -36,18 +43,19 @@ export function SubjectRow({
   onOpen,
   children,
 }: SubjectRowProps) {
-  const { largeText, textScale } = useLook();
-  const stacked = useWindowDimensions().width < SIDE_BY_SIDE_FROM * textScale;
+  const { largeText, font } = useLook();
+  const name = medicine?.name ?? schedule.title;
   const detail = [dosage, medicine?.instruction].filter(Boolean).join('\n');
+  const beside = [styles.greedy, { flexBasis: roomFor(name, font('strong').fontSize) }];
   return (
     <Steady hold={answered} style={styles.frame}>
-      <Column gap={stacked ? 'sm' : 'xs'} style={!stacked && styles.across}>
-        <Tappable style={[styles.across, styles.subject, !stacked && styles.fill]} onPress={onOpen}>
+      <View style={largeText ? styles.stack : styles.wrap}>
+        <Tappable style={[styles.subject, !largeText && beside]} onPress={onOpen}>
           {(!largeText || Boolean(medicine?.photoUri)) && (
             <SubjectTile medicine={medicine} schedule={schedule} />
           )}
           <Column fill>
-            <Text variant="strong">{medicine?.name ?? schedule.title}</Text>
+            <Text variant="strong">{name}</Text>
             {detail ? (
               <Text variant="caption" color="quiet">
                 {detail}
@@ -57,12 +65,12 @@ export function SubjectRow({
         </Tappable>
         <Steady
           hold={answered}
-          withWidth={!stacked}
-          style={[styles.actions, stacked && largeText ? styles.down : styles.across]}
+          withWidth={!largeText}
+          style={largeText ? styles.buttonStack : styles.buttonRow}
         >
           {children}
         </Steady>
-      </Column>
+      </View>
       {footnote}
     </Steady>
   );
@@ -70,15 +78,21 @@ export function SubjectRow({
 
 const styles = StyleSheet.create({
   frame: { gap: space.xs, paddingVertical: space.sm },
-  across: { flexDirection: 'row', alignItems: 'center' },
-  // The main button comes last in a row, and first in a column.
-  down: { flexDirection: 'column-reverse' },
-  fill: { flex: 1 },
-  subject: { gap: space.md, minHeight: size.control },
-  actions: {
-    gap: space.xs,
+  stack: { gap: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  subject: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.control },
+  // Takes nearly all of a shared line, while the buttons still fill a line of their own.
+  greedy: { flexGrow: 1000, flexShrink: 1 },
+  buttonRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'flex-end',
+    gap: space.xs,
     minWidth: ACTIONS_WIDTH,
+    maxWidth: '100%',
     minHeight: size.control,
   },
+  // The main button comes last in a row, and first in a stack.
+  buttonStack: { flexDirection: 'column-reverse', gap: space.xs },
 });

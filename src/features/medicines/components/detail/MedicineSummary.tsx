@@ -1,17 +1,9 @@
-import {
-  localDateOf,
-  nextDose,
-  timingOf,
-  type DoseSource,
-  type Medicine,
-  type Schedule,
-} from '@daykeel/domain';
+import { timingOf, type Medicine, type Schedule } from '@daykeel/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Clock from 'lucide-react-native/icons/clock';
 import Plane from 'lucide-react-native/icons/plane';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Glyph } from '../../../../components/Glyph';
 import { Column, Row } from '../../../../components/Layout';
@@ -19,9 +11,9 @@ import { Panel } from '../../../../components/Panel';
 import { Pill } from '../../../../components/Pill';
 import { Text } from '../../../../components/Text';
 import { useMedicineText } from '../../../../components/use-medicine-text';
-import { useFormat } from '../../../../i18n/WordingProvider';
-import { useNow } from '../../../../services/use-now';
 import { size, useLook } from '../../../../theme';
+import { useNextDoseText } from '../../hooks/use-next-dose-text';
+import { useToday } from '../../hooks/use-today';
 import { CoursePill } from '../CoursePill';
 import { MedicinePhoto } from '../MedicinePhoto';
 import { SubjectTile } from '../SubjectTile';
@@ -39,16 +31,14 @@ interface MedicineSummaryProps {
   medicine: Medicine;
   /** Absent once the medicine is deleted. */
   schedule: Schedule | undefined;
-  source: DoseSource;
 }
 
-export function MedicineSummary({ medicine, schedule, source }: MedicineSummaryProps) {
+export function MedicineSummary({ medicine, schedule }: MedicineSummaryProps) {
   const { t } = useTranslation('medicines');
   const { largeText } = useLook();
-  const format = useFormat();
   const text = useMedicineText();
-  const now = useNow();
-  const next = useMemo(() => nextDose(source, now), [source, now]);
+  const today = useToday();
+  const next = useNextDoseText(medicine.id);
   const timing = schedule && timingOf(schedule);
   return (
     <Panel>
@@ -62,8 +52,10 @@ export function MedicineSummary({ medicine, schedule, source }: MedicineSummaryP
             {medicine.name}
           </Text>
           <Row wrap>
-            {medicine.strength ? <Text color="quiet">{medicine.strength}</Text> : null}
-            {schedule && <CoursePill schedule={schedule} today={localDateOf(now, source.zone)} />}
+            {medicine.strength ? (
+              <Text color="quiet">{text.strength(medicine.strength)}</Text>
+            ) : null}
+            {schedule && <CoursePill schedule={schedule} today={today} />}
             {!medicine.active && <Pill label={t('detail.deleted')} />}
           </Row>
         </Column>
@@ -71,12 +63,7 @@ export function MedicineSummary({ medicine, schedule, source }: MedicineSummaryP
       {timing && <Fact icon={Clock} text={text.schedule(timing, medicine)} />}
       {medicine.instruction ? <Fact icon={Utensils} text={medicine.instruction} /> : null}
       {timing?.homeZone ? <Fact icon={Plane} text={t('detail.onHomeTime')} /> : null}
-      {next && (
-        <Fact
-          icon={BellRing}
-          text={t('dose.next', { moment: format.moment(next.dueAt, source.zone, now) })}
-        />
-      )}
+      {next ? <Fact icon={BellRing} text={next} /> : null}
     </Panel>
   );
 }

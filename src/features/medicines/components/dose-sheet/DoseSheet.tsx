@@ -1,11 +1,11 @@
-import { isMedicineDose, type Dose } from '@daykeel/domain';
+import { dosesIn, isMedicineDose, type Dose } from '@daykeel/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../../components/Panel';
 import { Sheet } from '../../../../components/Sheet';
 import { dotted } from '../../../../i18n/medicine-text';
 import { useFormat } from '../../../../i18n/WordingProvider';
-import { usePatientZone } from '../../../../services/records/use-records';
+import { useDoseSource } from '../../../../services/doses/use-doses';
 import { useNow } from '../../../../services/use-now';
 import { DoseRecordRow } from '../DoseRecordRow';
 import { MedicinePhoto } from '../MedicinePhoto';
@@ -23,11 +23,17 @@ export interface DoseSheetProps {
 }
 
 /** Everything that can be done with one dose. Its steps share a sheet, as iOS shows one at a time. */
-export function DoseSheet({ dose, step: firstStep, fromHistory, onClose }: DoseSheetProps) {
+export function DoseSheet({ dose: opened, step: firstStep, fromHistory, onClose }: DoseSheetProps) {
   const { t } = useTranslation('medicines');
   const format = useFormat();
-  const zone = usePatientZone();
+  const source = useDoseSource();
   const now = useNow();
+  const { zone } = source;
+  // It may have been answered since, here or on another device.
+  const dose =
+    dosesIn(source, { from: opened.dueAt, to: opened.dueAt + 1 }, now).find(
+      ({ key }) => key === opened.key,
+    ) ?? opened;
   const [step, setStep] = useState(firstStep);
   const titles = {
     time: t(isMedicineDose(dose) ? 'dose.whenTaken' : 'dose.whenDone'),

@@ -3,15 +3,12 @@ import {
   isMedicineDose,
   localDateOf,
   localTimeOf,
-  MISSED_AFTER,
-  nextDose,
-  onlyMedicine,
   takenTimeLimits,
   takenTimeProblem,
   type Dose,
 } from '@daykeel/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { useDateTimePrompt } from '../../../../components/DateTimePrompt';
@@ -20,33 +17,19 @@ import { Grid } from '../../../../components/Grid';
 import { PickerField } from '../../../../components/PickerField';
 import { useProblemText } from '../../../../i18n/use-problem-text';
 import { useFormat } from '../../../../i18n/WordingProvider';
-import { useDoseSource } from '../../../../services/doses/use-doses';
 import { usePatientZone } from '../../../../services/records/use-records';
 import { usePorts } from '../../../../services/services-context';
-import { useNow } from '../../../../services/use-now';
 import { useAnswers } from '../../hooks/use-answers';
+import { useNextDoseText } from '../../hooks/use-next-dose-text';
 import { useToday } from '../../hooks/use-today';
 import { SaveAnswerButton } from './SaveAnswerButton';
 
 /** Keeps the next dose in view, so that a missed one is not made up for on top of it. */
 function NextDoseNotice({ medicineId }: { medicineId: string }) {
   const { t } = useTranslation('medicines');
-  const format = useFormat();
-  const source = useDoseSource();
-  const now = useNow();
-  // One that is due and not yet missed is the next too.
-  const next = useMemo(
-    () => nextDose(onlyMedicine(source, medicineId), now - MISSED_AFTER),
-    [source, medicineId, now],
-  );
+  const next = useNextDoseText(medicineId);
   if (!next) return null;
-  return (
-    <Banner
-      icon={BellRing}
-      title={t('dose.next', { moment: format.moment(next.dueAt, source.zone, now) })}
-      detail={t('dose.nextHint')}
-    />
-  );
+  return <Banner icon={BellRing} title={next} detail={t('dose.nextHint')} />;
 }
 
 /** Asks when a dose was taken: to record it afterwards, or to correct its time. */

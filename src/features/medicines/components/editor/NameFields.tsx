@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -26,6 +26,14 @@ export function NameFields({ form, autoFocus }: { form: MedicineForm; autoFocus:
   const photo = useController({ control: form.control, name: 'photo' }).field;
   const [query, setQuery] = useState('');
   const suggestions = useDrugSuggestions(query).slice(0, SUGGESTIONS_SHOWN);
+
+  // Suggestions go once the person has moved on. On blur would be too soon: mid-tap, all would shift.
+  useEffect(() => {
+    const watching = form.watch((_, { name }) => {
+      if (name && name !== 'name' && name !== 'rxcui') setQuery('');
+    });
+    return watching.unsubscribe;
+  }, [form]);
 
   function type(name: string) {
     field.onChange(name);
@@ -58,7 +66,6 @@ export function NameFields({ form, autoFocus }: { form: MedicineForm; autoFocus:
             ref={field.ref}
             label={t('editor.name')}
             labelHidden
-            placeholder={t('editor.namePlaceholder')}
             autoFocus={autoFocus}
             autoCorrect={false}
             returnKeyType="done"

@@ -41,12 +41,12 @@ export function NumberToggles({ label, options, value, onChange }: NumberToggles
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.sm },
-  place: { minWidth: '14.28%', alignItems: 'center', paddingHorizontal: size.line },
+const useStyles = themedStyles(({ colors, largeText }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.md },
+  place: { minWidth: largeText ? '25%' : '14.28%', alignItems: 'center' },
   toggle: {
-    minWidth: size.touch,
-    minHeight: size.touch,
+    minWidth: largeText ? size.mainButton : size.touch,
+    minHeight: largeText ? size.mainButton : size.touch,
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
