@@ -1,4 +1,4 @@
-import { dosesIn, namedZone, nextDose, reminderAt } from '@daykeel/domain';
+import { dosesIn, namedZone, nextDose, reminderAt, withSchedules } from '@daykeel/domain';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Column, Row } from '../../../components/Layout';
@@ -10,7 +10,7 @@ import { useNow } from '../../../services/use-now';
 import { radius, size, space, themedStyles, useLook } from '../../../theme';
 import { createNoticeWriter } from '../notices';
 
-/** The next reminder as the lock screen would show it. */
+/** The next medicine reminder as the lock screen would show it. */
 export function NoticePreview({ showNames }: { showNames: boolean }) {
   const { t } = useTranslation('reminders');
   const styles = useStyles();
@@ -19,7 +19,8 @@ export function NoticePreview({ showNames }: { showNames: boolean }) {
   const wording = useStore(services.wording);
   const source = useDoseSource();
   const now = useNow();
-  const at = nextDose(source, now)?.dueAt;
+  const medicines = withSchedules(source, ({ subjectType }) => subjectType === 'medicine');
+  const at = nextDose(medicines, now)?.dueAt;
   if (at === undefined) return null;
 
   const deviceZone = namedZone(services.ports.clock.timeZone());

@@ -20,16 +20,16 @@ export function ReminderCheckScreen() {
   const { readiness } = useReminderStatus();
   const [{ enabled }, change] = useReminderSettings();
   const fixes = useReminderFixes();
+  const canTest = readiness?.notifications === 'allowed';
   const mainAction = enabled
-    ? {
-        label: t('check.test'),
-        onPress: fixes.sendTest,
-        disabled: readiness?.notifications !== 'allowed',
-      }
+    ? canTest && { label: t('check.test'), onPress: fixes.sendTest }
     : { label: t('check.turnOn'), onPress: () => change({ enabled: true }) };
 
   return (
-    <Page title={t('check.title')} footer={<ActionButton height="main" {...mainAction} />}>
+    <Page
+      title={t('check.title')}
+      footer={mainAction && <ActionButton height="main" {...mainAction} />}
+    >
       <CheckVerdict />
       <SectionTitle title={t('check.phoneSettings')} />
       {readiness && (
