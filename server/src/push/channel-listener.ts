@@ -1,5 +1,4 @@
 import { SECOND } from '@daykeel/domain';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { Client } from 'pg';
 
 interface ChannelHandlers {
@@ -12,7 +11,7 @@ interface ChannelHandlers {
 /** Listens to a PostgreSQL channel on a connection of its own. Resolves to the way to stop. */
 export async function listenTo(url: string, channel: string, handlers: ChannelHandlers) {
   let client: Client;
-  let retry: NodeJS.Timeout | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
 
   async function connect() {

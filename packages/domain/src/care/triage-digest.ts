@@ -12,6 +12,8 @@ const SPARK_POINTS = 10;
 export interface Spark {
   type: ReadingType;
   values: number[];
+  /** How much of the safe range's width they span, up to 1, so that a steady week is drawn flat. */
+  swing: number;
 }
 
 /**
@@ -47,14 +49,13 @@ function sparkOf({ type, values }: ReadingSeries, { low, high }: RangeLimits): S
   const distance = (value: number) => Math.abs(value - (low + high) / 2);
   const points = Math.min(values.length, SPARK_POINTS);
   const edge = (point: number) => Math.floor((point * values.length) / points);
-  return {
-    type,
-    values: Array.from({ length: points }, (_, point) =>
-      values
-        .slice(edge(point), edge(point + 1))
-        .reduce((far, value) => (distance(value) > distance(far) ? value : far)),
-    ),
-  };
+  const kept = Array.from({ length: points }, (_, point) =>
+    values
+      .slice(edge(point), edge(point + 1))
+      .reduce((far, value) => (distance(value) > distance(far) ? value : far)),
+  );
+  const spread = (Math.max(...kept) - Math.min(...kept)) / (high - low);
+  return { type, values: kept, swing: Math.min(1, Math.round(spread * 10) / 10) };
 }
 
 export function triageDigestOf(records: TriageRecords, now: Instant): TriageDigest {

@@ -149,6 +149,7 @@ test('within a group the unreviewed come first, then severity, then recency', ()
   const glucose = (ago, value) => ({ series: [seriesOf('glucose', [ago, value])] });
   const inOrder = [
     triage(glucose(5 * DAY, 50)),
+    triage(glucose(2 * DAY, 62)),
     triage(glucose(HOUR, 200)),
     triage(glucose(DAY, 300)),
     triage({ doses: daily(['08:00']) }),

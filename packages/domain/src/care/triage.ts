@@ -1,5 +1,5 @@
 import { adherenceOfCounts, isMissedAt, type Adherence } from '../doses';
-import { toIso, type Instant } from '../time';
+import { DAY, toIso, type Instant } from '../time';
 import { isUrgentMeasurement, worseOf, type Flagged } from './flagged';
 import { ATTENTION_WINDOW, QUIET_AFTER, type Spark, type TriageDigest } from './triage-digest';
 
@@ -20,8 +20,9 @@ export interface Triage {
   adherence: Adherence;
   /** No reading and no taken dose in 72 hours. Someone who needs attention can be quiet too. */
   quiet: boolean;
-  lastActivityAt: string | null;
-  /** 3 for an urgent value, 2 for any other flag, 1 for low adherence alone, otherwise 0. */
+  /** Whole days since the last reading or taken dose; null if there has never been one. */
+  silentDays: number | null;
+  /** 4 for an urgent value, 3 for low glucose, 2 for another flag, 1 for low adherence, else 0. */
   severity: number;
   /** When the reason for the status last occurred. */
   reasonAt: string | null;
@@ -63,12 +64,12 @@ function findingsOf(flagged: Flagged[]): Finding[] {
   }
   return [...groups.values()]
     .map(({ worst: { at, ...worst }, count }) => ({ ...worst, count }))
-    .sort((a, b) => Number(isUrgentMeasurement(b)) - Number(isUrgentMeasurement(a)));
+    .sort((a, b) => severityOf(b) - severityOf(a));
 }
 
-function severityOf(worst: Finding | undefined, adherence: Adherence): number {
-  if (worst) return isUrgentMeasurement(worst) ? 3 : 2;
-  return isLowAdherence(adherence) ? 1 : 0;
+function severityOf(finding: Finding): number {
+  if (isUrgentMeasurement(finding)) return 4;
+  return finding.type === 'glucose' && finding.flag === 'low' ? 3 : 2;
 }
 
 export function triageOf(digest: TriageDigest, now: Instant): Triage {
@@ -76,7 +77,7 @@ export function triageOf(digest: TriageDigest, now: Instant): Triage {
   const { lastActivityAt, sparks } = digest;
   const findings = findingsOf(flagged);
   const [worst] = findings;
-  const severity = severityOf(worst, adherence);
+  const severity = worst ? severityOf(worst) : Number(isLowAdherence(adherence));
   const reasonAt = latestOf(flagged.map(({ at }) => at)) ?? latestOf(lapses) ?? lastActivityAt;
   const otherwise = quiet ? 'gone_quiet' : 'stable';
   return {
@@ -84,7 +85,8 @@ export function triageOf(digest: TriageDigest, now: Instant): Triage {
     findings,
     adherence,
     quiet,
-    lastActivityAt: lastActivityAt === null ? null : toIso(lastActivityAt),
+    silentDays:
+      lastActivityAt === null ? null : Math.floor(Math.max(0, now - lastActivityAt) / DAY),
     severity,
     reasonAt: reasonAt === null ? null : toIso(reasonAt),
     spark: sparks.find(({ type }) => !worst || type === worst.type) ?? null,

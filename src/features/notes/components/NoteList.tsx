@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ComponentType, ReactElement } from 'react';
 import { GroupedRow } from '../../../components/GroupedRow';
 import { useListPadding } from '../../../components/Page';
+import { useCoverableList } from '../../../components/use-coverable-list';
 
 interface NoteListProps {
   notes: Note[];
@@ -12,10 +13,10 @@ interface NoteListProps {
 }
 
 export function NoteList({ notes, row: NoteLine, footer, onEndReached }: NoteListProps) {
+  const list = useCoverableList(notes);
   return (
     <FlashList
-      data={notes}
-      extraData={notes.length}
+      {...list}
       keyExtractor={note => note.id}
       contentContainerStyle={useListPadding()}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -25,7 +26,7 @@ export function NoteList({ notes, row: NoteLine, footer, onEndReached }: NoteLis
         </GroupedRow>
       )}
       ListFooterComponent={footer}
-      onEndReached={onEndReached}
+      onEndReached={list.data === notes ? onEndReached : undefined}
     />
   );
 }

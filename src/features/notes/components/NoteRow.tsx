@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { useOwnTime } from '../../../components/use-own-time';
 import { useStack } from '../../../navigation/screen-types';
 import { space, useLook } from '../../../theme';
-import { NOTE_LOOKS } from './note-look';
+import { AS_WRITTEN, NOTE_LOOKS } from './note-look';
 
 interface NoteRowProps {
   note: Note;
@@ -25,12 +25,14 @@ export function NoteRow({ note, person, bold, status, onPress }: NoteRowProps) {
   const { t } = useTranslation('notes');
   const { largeText } = useLook();
   const time = useOwnTime();
-  const { icon, tone } = NOTE_LOOKS[note.kind];
+  const { icon, color } = NOTE_LOOKS[note.kind];
   return (
     <Tappable style={styles.row} onPress={onPress}>
-      {!largeText && <GlyphTile icon={icon} color={tone} />}
+      {!largeText && <GlyphTile icon={icon} color={color} />}
       <Column fill gap="xxs">
-        <Text weight={bold ? 'Bold' : 'Regular'}>{note.title}</Text>
+        <Text weight={bold ? 'Bold' : 'Regular'} style={[AS_WRITTEN, styles.title]}>
+          {note.title}
+        </Text>
         <Text variant="detail" color={bold ? 'text' : 'quiet'}>
           {person}
         </Text>
@@ -60,5 +62,6 @@ export function InboxRow({ note }: { note: Note }) {
 }
 
 const styles = StyleSheet.create({
+  title: { alignSelf: 'flex-start' },
   row: { flexDirection: 'row', gap: space.md, paddingVertical: space.lg },
 });

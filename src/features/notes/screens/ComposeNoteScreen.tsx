@@ -13,6 +13,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { FieldError, FormField } from '../../../components/Field';
+import { Column } from '../../../components/Layout';
 import { useLeaveGuard } from '../../../components/LeaveGuard';
 import { Page } from '../../../components/Page';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
@@ -94,16 +95,20 @@ export function ComposeNoteScreen({ route, navigation }: ScreenProps<'ComposeNot
       <Text variant="detail" color="quiet">
         {t(`compose.about.${draft.kind}`)}
       </Text>
-      <FormField control={control} name="title" label={t('compose.titleField')} />
-      {counter('title')}
-      <FormField
-        control={control}
-        name="body"
-        label={t('compose.bodyField')}
-        multiline
-        style={{ minHeight: size.control * 4 }}
-      />
-      {counter('body')}
+      <Column gap="xs">
+        <FormField control={control} name="title" label={t('compose.titleField')} />
+        {counter('title')}
+      </Column>
+      <Column gap="xs">
+        <FormField
+          control={control}
+          name="body"
+          label={t('compose.bodyField')}
+          multiline
+          style={{ minHeight: size.control * 4 }}
+        />
+        {counter('body')}
+      </Column>
       <Text variant="caption" color="quiet">
         {t('compose.notUrgent')}
       </Text>

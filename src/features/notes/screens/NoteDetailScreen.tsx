@@ -16,7 +16,7 @@ import { useOwnTime } from '../../../components/use-own-time';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { usePorts } from '../../../services/services-context';
 import { useAccount } from '../../../services/session/use-session';
-import { NOTE_LOOKS } from '../components/note-look';
+import { AS_WRITTEN, NOTE_LOOKS } from '../components/note-look';
 import { useInbox } from '../hooks/use-inbox';
 import { markRead } from '../inbox';
 
@@ -40,7 +40,7 @@ export function NoteDetailScreen({ route }: ScreenProps<'NoteDetail'>) {
     <EmptyState icon={MailX} color="quiet" title={t('gone.title')} message={t('gone.message')} />
   );
   return (
-    <Page title={t(`kinds.${note?.kind ?? 'note'}`)}>
+    <Page title={t('fromCareTeam')}>
       {note ? <Letter note={note} /> : <Fetched query={query}>{() => missing}</Fetched>}
     </Page>
   );
@@ -68,10 +68,12 @@ function Letter({ note }: { note: Note }) {
             {time.moment(note.sentAt)}
           </Text>
         </Row>
-        <Text variant="heading" role="heading" selectable>
+        <Text variant="heading" role="heading" selectable style={AS_WRITTEN}>
           {note.title}
         </Text>
-        <Text selectable>{note.body}</Text>
+        <Text selectable style={AS_WRITTEN}>
+          {note.body}
+        </Text>
       </Panel>
       <Text variant="caption" color="quiet" centered>
         {t('noReply', { name: note.authorName })}

@@ -29,7 +29,8 @@ export const PatientRow = memo(function PatientRow({
   const { patientId, status, findings, adherence, spark } = item;
   const lapsed = isLowAdherence(adherence);
   const otherReasons = dotted(
-    findings.length > 1 && t('reason.more', { count: findings.length - 1 }),
+    findings[1] && text.finding(findings[1]),
+    findings.length > 2 && t('reason.more', { count: findings.length - 2 }),
     findings.length > 0 && lapsed && text.adherence(adherence),
   );
   return (
@@ -51,7 +52,7 @@ export const PatientRow = memo(function PatientRow({
               values={spark.values}
               color={MEASURES[spark.type].color}
               width={size.mainButton}
-              height={size.iconLarge}
+              height={space.sm + spark.swing * size.icon}
             />
           )}
         </Row>

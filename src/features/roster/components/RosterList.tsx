@@ -13,6 +13,7 @@ import { Column } from '../../../components/Layout';
 import { useListPadding } from '../../../components/Page';
 import { RoundButton } from '../../../components/RoundButton';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { useCoverableList } from '../../../components/use-coverable-list';
 import { useStack } from '../../../navigation/screen-types';
 import { space } from '../../../theme';
 import { useTriageText } from '../hooks/use-triage-text';
@@ -50,7 +51,7 @@ export function RosterList({ items, notice }: { items: RosterItem[]; notice: Rea
 
   return (
     <FlashList
-      data={shown}
+      {...useCoverableList(shown)}
       keyExtractor={item => item.patientId}
       contentContainerStyle={useListPadding()}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,4 @@
-import {
-  DAY,
-  isLowAdherence,
-  type Adherence,
-  type Finding,
-  type RosterItem,
-} from '@daykeel/domain';
+import { isLowAdherence, type Adherence, type Finding, type RosterItem } from '@daykeel/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMeasureText } from '../../../components/use-measure-text';
@@ -30,10 +24,8 @@ export function useTriageText() {
     const untaken = ({ due, taken }: Adherence): string =>
       t('reason.untaken', { untaken: format.number(due - taken), count: due });
 
-    const quiet = ({ lastActivityAt }: RosterItem): string =>
-      lastActivityAt
-        ? t('reason.quiet', { count: Math.floor((now - Date.parse(lastActivityAt)) / DAY) })
-        : t('reason.noData');
+    const quiet = ({ silentDays: count }: RosterItem): string =>
+      count === null ? t('reason.noData') : t('reason.quiet', { count });
 
     const calm = ({ spark }: RosterItem): string => t(spark ? 'reason.inRange' : 'reason.noFlags');
 

@@ -11,7 +11,7 @@ import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
 import { useProblemText } from '../../../i18n/use-problem-text';
 import { useStack, type ScreenProps } from '../../../navigation/screen-types';
-import { size, space } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import { useLinkPatient } from '../hooks/use-link-patient';
 
 const fitted = (typed: string) => tidyLinkCode(typed).slice(0, LINK_CODE_LENGTH);
@@ -24,6 +24,7 @@ export function LinkPatientScreen({ route }: ScreenProps<'LinkPatient'>) {
 
 function CodeForm({ given }: { given: string }) {
   const { t } = useTranslation('roster');
+  const { largeText } = useLook();
   const stack = useStack();
   const problemText = useProblemText();
   const { link, busy, error, clearError } = useLinkPatient();
@@ -41,7 +42,7 @@ function CodeForm({ given }: { given: string }) {
       footer={<ActionButton label={t('link.submit')} height="main" busy={busy} onPress={submit} />}
     >
       <Column align="center" gap="lg" style={{ paddingVertical: space.lg }}>
-        <GlyphTile icon={Link} size={size.hero} />
+        {!largeText && <GlyphTile icon={Link} size={size.hero} />}
         <Text color="quiet" centered>
           {t('link.enterHint')}
         </Text>

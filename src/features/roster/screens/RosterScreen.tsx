@@ -1,3 +1,4 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -5,8 +6,9 @@ import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Fetched } from '../../../components/Fetched';
 import { Page } from '../../../components/Page';
+import { RoundButton } from '../../../components/RoundButton';
 import { useStack } from '../../../navigation/screen-types';
-import { space } from '../../../theme';
+import { space, useLook } from '../../../theme';
 import { RosterList } from '../components/RosterList';
 import { SavedCopyNotice } from '../components/SavedCopyNotice';
 import { useRoster } from '../queries/roster';
@@ -16,26 +18,26 @@ const SLIM = { height: 'compact', style: { paddingHorizontal: space.md, gap: spa
 export function RosterScreen() {
   const { t } = useTranslation(['roster', 'common']);
   const stack = useStack();
+  const { largeText } = useLook();
   const query = useRoster();
+  const enter = { label: t('link.enter'), onPress: () => stack.navigate('LinkPatient') };
+  const scan = { label: t('link.scan'), icon: QrCode, onPress: () => stack.navigate('ScanCode') };
   return (
     <Page
       title={t('common:tabs.Roster')}
       ownScroll={Boolean(query.data?.items.length)}
       actions={
-        <>
-          <ActionButton
-            {...SLIM}
-            label={t('link.enter')}
-            kind="tinted"
-            onPress={() => stack.navigate('LinkPatient')}
-          />
-          <ActionButton
-            {...SLIM}
-            label={t('link.scan')}
-            icon={QrCode}
-            onPress={() => stack.navigate('ScanCode')}
-          />
-        </>
+        largeText ? (
+          <>
+            <RoundButton {...enter} icon={Keyboard} />
+            <RoundButton {...scan} kind="filled" />
+          </>
+        ) : (
+          <>
+            <ActionButton {...SLIM} {...enter} kind="tinted" />
+            <ActionButton {...SLIM} {...scan} />
+          </>
+        )
       }
     >
       <Fetched query={query}>
@@ -47,11 +49,7 @@ export function RosterScreen() {
               icon={Users}
               title={t('empty.title')}
               message={t('empty.message')}
-              action={{
-                label: t('empty.action'),
-                kind: 'tinted',
-                onPress: () => stack.navigate('ScanCode'),
-              }}
+              action={{ ...scan, label: t('empty.action'), kind: 'tinted' }}
             />
           )
         }

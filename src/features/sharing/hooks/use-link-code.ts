@@ -26,7 +26,10 @@ export function useLinkCode() {
   });
   const regenerate = useMutation({
     mutationFn: make,
-    onSuccess: code => queries.setQueryData(careKeys.linkCode, code),
+    async onSuccess(code) {
+      await queries.cancelQueries({ queryKey: careKeys.linkCode });
+      queries.setQueryData(careKeys.linkCode, code);
+    },
   });
   return { query, regenerate };
 }
