@@ -24,10 +24,12 @@ import type { Wording } from '../../i18n/wording';
 
 type Part = string | false;
 
+export const BULLET = '•';
+
 const MISSED_LISTED = 8;
 
 const paragraphs = (...parts: Part[]) => parts.filter(Boolean).join('\n\n');
-const bullets = (items: Part[]) => items.filter(Boolean).map(item => `• ${item}`);
+const bullets = (items: Part[]) => items.filter(Boolean).map(item => `${BULLET} ${item}`);
 const listed = (heading: string, items: Part[]) =>
   items.length > 0 && [heading, ...bullets(items)].join('\n');
 

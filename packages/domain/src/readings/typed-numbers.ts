@@ -1,5 +1,6 @@
 import type { UnitChoices } from '../account';
 import { firstQuantityOf, measurementProblems, VALID_BOUNDS, type Quantity } from './bounds';
+import { readingProblems } from './problems';
 import type { Measurement, ReadingType } from './reading-types';
 import { readTypedQuantity } from './typed-quantity';
 import { STORED_UNITS, unitOf, type ReadingUnit } from './units';
@@ -33,6 +34,12 @@ export function isFullyTyped(text: string, { quantity, unit }: NumberField): boo
   return value !== undefined && value * 10 > VALID_BOUNDS[quantity].max;
 }
 
+/** These fields share one place for their problems, so each names itself. */
+const MISSING: Partial<Record<Quantity, string>> = {
+  systolic: readingProblems.systolicMissing,
+  diastolic: readingProblems.diastolicMissing,
+};
+
 interface TypedNumbers {
   /** In stored units; absent until they make a valid reading. */
   values?: Omit<Measurement, 'type'>;
@@ -49,10 +56,11 @@ export function readTypedNumbers(
   const numbers: Partial<Record<NumberFieldName, number>> = {};
   const problems: TypedNumbers['problems'] = {};
   for (const { name, quantity, unit, optional } of numberFieldsOf(type, units)) {
-    if (optional && typed[name].trim() === '') continue;
+    const blank = typed[name].trim() === '';
+    if (optional && blank) continue;
     const { value, problem } = readTypedQuantity(typed[name], quantity, unit, before[name]);
     numbers[name] = value;
-    problems[name] = problem;
+    problems[name] = (blank && MISSING[quantity]) || problem;
   }
   const { value1, value2 = null, pulse } = numbers;
   if (value1 === undefined || problems.value2) return { pulse, problems };

@@ -10,6 +10,7 @@ import { usePorts } from '../../../services/services-context';
 import { radius, size, space, themedStyles, tintOf, useLook } from '../../../theme';
 import type { ChatMessage } from '../chat-store';
 import { ALARM_LOOKS } from './alarm-looks';
+import { ReplyText } from './ReplyText';
 
 export function QuestionBubble({ text }: { text: string }) {
   const styles = useStyles();
@@ -22,7 +23,6 @@ export function QuestionBubble({ text }: { text: string }) {
   );
 }
 
-/** A reply, as plain text whatever it contains. Its last paragraph is the framing, set quietly. */
 export function AnswerBubble({ text, alarm }: Pick<ChatMessage, 'text' | 'alarm'>) {
   const styles = useStyles();
   const { colors } = useLook();
@@ -30,7 +30,6 @@ export function AnswerBubble({ text, alarm }: Pick<ChatMessage, 'text' | 'alarm'
   const { device } = usePorts();
   const snack = useSnack();
   const look = alarm && ALARM_LOOKS[alarm];
-  const framingAt = alarm ? -1 : text.lastIndexOf('\n\n');
 
   function copy() {
     device.copyText(text);
@@ -54,12 +53,7 @@ export function AnswerBubble({ text, alarm }: Pick<ChatMessage, 'text' | 'alarm'
             </Text>
           </Row>
         )}
-        <Text selectable>{framingAt < 0 ? text : text.slice(0, framingAt)}</Text>
-        {framingAt >= 0 && (
-          <Text variant="caption" color="quiet">
-            {text.slice(framingAt).trim()}
-          </Text>
-        )}
+        <ReplyText text={text} framed={!alarm} />
       </View>
       <Tappable style={styles.copy} onPress={copy}>
         <Glyph icon={Copy} color="quiet" size={size.iconSmall} />

@@ -29,12 +29,13 @@ export function Composer({ chat, leading }: { chat: Chat; leading?: ReactNode })
   const format = useFormat();
   const failureText = useFailureText();
   const online = useOnline();
+  const { font, largeText, textScale } = useLook();
 
   const valid = questionSchema.safeParse(draft).success;
   const canSend = online && valid && pending === undefined;
   const tooLong = !valid && draft.trim() !== '';
-  const lines = draft.length > ONE_LINE || draft.includes('\n') ? 3 : 1;
-  const height = useLook().font('body').lineHeight * lines + 2 * space.md;
+  const lines = draft.length * textScale > ONE_LINE || draft.includes('\n') ? 3 : 1;
+  const height = font('body').lineHeight * lines + 2 * space.md;
 
   function explain(error: Error): string {
     const code = EXPLAINED_FAILURES.find(
@@ -77,7 +78,7 @@ export function Composer({ chat, leading }: { chat: Chat; leading?: ReactNode })
             labelHidden
             multiline
             label={t('input')}
-            placeholder={t('placeholder')}
+            placeholder={largeText ? undefined : t('placeholder')}
             value={draft}
             onChangeText={chat.setDraft}
             style={{ minHeight: size.touch, height, paddingVertical: space.md }}

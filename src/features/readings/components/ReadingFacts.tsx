@@ -43,7 +43,7 @@ export function ReadingFacts({ reading }: { reading: Reading }) {
       <ListRow {...when()} />
       {mealTag && <ListRow title={t('form.meal')} value={text.mealTag(mealTag)} />}
       <ListRow title={t('detail.source')} value={text.source(reading.source)} />
-      {limits && <ListRow title={t('detail.range')} value={text.range(type, limits)} />}
+      {limits && <ListRow title={t('detail.range')} detail={text.range(type, limits)} />}
       {note ? <ListRow title={t('form.note')} detail={note} /> : null}
     </RowGroup>
   );

@@ -8,8 +8,8 @@ type Combination = [means: Meaning, reach: number, first: Meaning, ...others: Me
 
 /** In order: a later line may build on an earlier one. */
 const COMBINATIONS: Combination[] = [
-  ['heartAttack', 7, 'chest', 'pain'],
-  ['heartAttack', 7, 'chest', 'tight'],
+  ['heartAttack', 9, 'chest', 'pain'],
+  ['heartAttack', 9, 'chest', 'tight'],
   ['heartAttack', 14, 'armOrJaw', 'pain', 'sweat'],
 
   ['stroke', 6, 'face', 'droop'],
@@ -61,7 +61,8 @@ const COMBINATIONS: Combination[] = [
   ['confusion', ANYWHERE, 'confused', 'fever'],
   ['confusion', ANYWHERE, 'confused', 'sweat'],
 
-  ['overdose', 7, 'tooMuch', 'took', 'medicine'],
+  ['tooMuchMedicine', 4, 'tooMuch', 'medicine'],
+  ['overdose', 7, 'tooMuchMedicine', 'took'],
 ];
 
 export const COMBINED_SIGNS = new Set(COMBINATIONS.flatMap(([, , ...signs]) => signs));

@@ -4,11 +4,12 @@ import { pastFillers } from './denials';
 import type { Message } from './message';
 import type { Stretch } from './phrases';
 import type { Measure } from './vocabulary';
-import { fold, numberIn } from './words';
+import { fold, isPunctuation, numberIn } from './words';
 
 type GlucoseUnit = UnitChoices['glucoseUnit'];
 
 const MEASURES: Measure[] = ['otherMeasure', 'glucose', 'pressure', 'diastolic', 'oxygen'];
+const LINKS = ['then', 'filler', 'newClause'] as const;
 const NAME_REACH = 9;
 const SHORT_MESSAGE = 40;
 const MG_DL_IN_A_GRAM_A_LITRE = 100;
@@ -28,9 +29,13 @@ function unitOfBareGlucose(word: string, own: GlucoseUnit): GlucoseUnit | 'g/L' 
   return numberIn(word) < 10 ? 'mmol/L' : own;
 }
 
-function glucoseAt({ words }: Message, at: number, own: GlucoseUnit): Measurement | undefined {
-  const [word = '', next] = words.slice(at, at + 2);
-  if (next === '%' || next === '/') return undefined;
+function glucoseAt(message: Message, at: number, own: GlucoseUnit): Measurement | undefined {
+  const [word = '', next] = message.words.slice(at, at + 2);
+  const endsThere =
+    isPunctuation(next) || GLUCOSE_UNITS.has(next) || LINKS.some(link => message.at(at + 1, link));
+  // "The sugar in 2 bananas" counts something.
+  const isCount = /^\d$/.test(word) && !endsThere;
+  if (isCount || next === '%' || next === '/') return undefined;
   const unit = GLUCOSE_UNITS.get(next) ?? unitOfBareGlucose(word, own);
   const typed = numberIn(word);
   const value1 = unit === 'g/L' ? typed * MG_DL_IN_A_GRAM_A_LITRE : toStored(typed, unit);

@@ -37,6 +37,8 @@ test('a denial of something else, or a doubtful one, hides nothing', () =>
     The spray is not helping my chest pain
     I don't know if it's heartburn or a heart attack
     No chest pain but I can't breathe
+    I don't have any reason to live
+    No tengo razones para vivir
     No se me quita el dolor de pecho
     La douleur dans la poitrine ne passe pas
     Die Brustschmerzen gehen nicht weg

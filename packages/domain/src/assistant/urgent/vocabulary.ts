@@ -84,4 +84,4 @@ export interface Grammar {
 
 /** One language's words, as lists of phrases in the notation of `phraseFinder`. */
 export type Vocabulary = Record<Emergency | Sign | Measure, string> & Grammar;
-export type Meaning = keyof Vocabulary | 'number' | 'stiffNeck';
+export type Meaning = keyof Vocabulary | 'number' | 'stiffNeck' | 'tooMuchMedicine';
