@@ -1,15 +1,9 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
 import { Client } from 'pg';
 import { createDatabase } from '../../dev/server/database';
 import { localEnvironment } from '../../dev/server/environment';
-import { freePort } from '../../dev/server/free-port';
 import { startMailbox } from '../../dev/server/mailbox';
+import { startServerProcess, type ServerProcess } from '../../dev/server/server-process';
 import { signUp } from '../support/api';
-
-const SERVER_MAIN = join(__dirname, '../../server/src/main.ts');
 
 async function runSql(url: string, statements: string[]) {
   const client = new Client(url);
@@ -21,32 +15,19 @@ async function runSql(url: string, statements: string[]) {
   }
 }
 
-/** The production entry point in a process of its own. `url` is set only while it answers. */
+/** A server that can be killed and started again. `url` is set only while it answers. */
 function serverProcess(environment: Record<string, string>) {
-  let child: ChildProcess | undefined;
-  const isRunning = () => child?.exitCode === null && child.signalCode === null;
+  let running: ServerProcess | undefined;
   const server = {
     url: undefined as string | undefined,
-    async untilHealthy(url = server.url) {
-      while (!(await fetch(`${url}/health`).catch(() => undefined))?.ok) {
-        await pause(100);
-        if (!isRunning()) throw new Error('A server process ended by itself');
-      }
-    },
+    untilHealthy: () => running?.untilHealthy(),
     async start() {
-      const port = await freePort();
-      child = spawn(process.execPath, ['-r', '@swc-node/register', SERVER_MAIN], {
-        env: { PATH: process.env.PATH, ...environment, PORT: String(port), LOG_LEVEL: 'silent' },
-        stdio: ['ignore', 'ignore', 'inherit'],
-      });
-      await server.untilHealthy(`http://127.0.0.1:${port}`);
-      server.url = `http://127.0.0.1:${port}`;
+      running = await startServerProcess({ ...environment, LOG_LEVEL: 'silent' });
+      server.url = running.url;
     },
     async kill() {
       server.url = undefined;
-      if (!child || !isRunning()) return;
-      child.kill('SIGKILL');
-      await once(child, 'exit');
+      await running?.stop('SIGKILL');
     },
   };
   return server;

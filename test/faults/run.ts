@@ -4,7 +4,7 @@ import { startCluster } from './cluster';
 import { GUARDS, type Guard } from './guards';
 import { simulate } from './simulation';
 
-const SEEDS_AT_ONCE = 50;
+const SEEDS_AT_ONCE = 100;
 
 async function main() {
   const { values } = parseArgs({

@@ -35,10 +35,12 @@ export async function simulate(cluster: Cluster, trials: Trial[], tally: Tally =
   const victim = fate.pick(cluster.servers);
   await liveThrough('servers killed', () => victim.kill().then(victim.start));
   await cluster.restore();
+  await cluster.forgetRates();
   count(tally, 'restores from backup');
   await liveThrough('database connections cut', cluster.cutConnections);
 
   await cluster.untilHealthy();
+  await cluster.forgetRates();
   const verdicts = await Promise.all(households.map(household => household.verdict()));
   return trials.map((trial, index) => ({ ...trial, problems: verdicts[index] }));
 }

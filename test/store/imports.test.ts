@@ -31,6 +31,18 @@ test('a record whose time changed at its source moves, however far', async () =>
   assert.deepEqual(records.series('heart_rate', EVER).times, [NOON - 700 * DAY]);
 });
 
+test('wherever the app dies while an import moves a reading, it is there once afterwards', async () => {
+  for (let writes = 0; writes < 8; writes++) {
+    const phone = await offlinePhone();
+    const externalId = `hc:${newId()}`;
+    await phone.account.imports.upsert([heartRate(NOON, { externalId })]);
+    phone.state.writesLeft = writes;
+    await phone.account.imports.upsert([heartRate(NOON - DAY, { externalId })]).catch(() => {});
+    await phone.restart();
+    assert.equal(phone.account.records.readings('heart_rate', EVER).length, 1, `${writes} writes`);
+  }
+});
+
 test('a reading deleted singly stays deleted, and importing again restores the withdrawn rest', async () => {
   const { imports, records } = (await offlinePhone()).account;
   const samples = heartRates(600);

@@ -10,9 +10,9 @@ import type { Clock } from '../../platform/clock';
 import { chunksOf, groupBy } from '../collections';
 import { inSlices, type Sliced } from '../slices';
 import { subjectOf } from './changes';
-import { fileChanges } from './file-changes';
+import { fileChanges, type FilingRules } from './file-changes';
 import type { ImportCounts, ImportedDraft, Imports } from './imports';
-import type { Ledger, OwnChange } from './ledger';
+import { toQueued, type Ledger, type OwnChange } from './ledger';
 import { isImported, isRemoved, isSample, toReading, type ImportedReading } from './sample';
 import { bucketOf } from './sample-shelves';
 import { withdrawImports } from './withdraw-imports';
@@ -34,9 +34,14 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
   const { shelves, queue, stamps } = ledger;
   const { samples, readings, graves, patientId } = shelves;
 
-  /** A reading with a queued change keeps to the queue, so that its changes stay in order. */
+  // A mark on the sample does for a change of one write. Any other goes through the queue, as
+  // does one that has to follow a queued change.
   const isMarkable = (record: Reading) =>
-    isSample(record) && !queue.latest.has(subjectOf({ entity: 'reading', record }));
+    isSample(record) && !readings.find(record.id) && !queue.latest.has(subjectOf(asChange(record)));
+  const marking: FilingRules = {
+    sampleState: 'unsent',
+    beforeMoving: changes => queue.add((changes as OwnChange[]).map(toQueued)),
+  };
 
   function validate(draft: ImportedDraft, updatedAt: string, now: Instant) {
     const id = importedReadingId(patientId, draft.externalId.trim());
@@ -70,10 +75,9 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
         yield;
       }
       const changed: Reading[] = newOrChanged(valid.values(), counts);
+      const marked = changed.filter(isMarkable);
       ledger.commit(changed.filter(reading => !isMarkable(reading)).map(asChange));
-      yield* fileChanges(shelves, changed.filter(isMarkable).map(asChange), {
-        sampleState: 'unsent',
-      });
+      yield* fileChanges(shelves, marked.map(asChange), marking);
       shelves.flush();
     }
     counts.skipped = drafts.length - counts.added - counts.updated - counts.invalid;

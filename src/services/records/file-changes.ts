@@ -26,6 +26,8 @@ export interface FilingRules {
   madeHere?: boolean;
   /** The mark that saved samples get. */
   sampleState?: SampleState;
+  /** Gets the changes that move a sample to another day, which takes more than one write. */
+  beforeMoving?(changes: RecordChange[]): void;
   /** Asked at the moment of writing. A change that is not wanted leaves the record as it is. */
   wants?(change: RecordChange): boolean;
   keepsSample?(stored: Sample): boolean;
@@ -39,6 +41,8 @@ const recordsOf = <E extends Entity>(entity: E, changes: readonly RecordChange[]
 const living = <R extends Records[Entity]>(records: (R | Tombstone)[]) =>
   records.filter((record): record is R => !isTombstone(record));
 
+const isTyped = (row?: Reading) => row !== undefined && !isImported(row);
+
 /** Finds the stored samples that these changes replace on some day other than their own. */
 function* findStraySamples(shelves: Shelves, records: (Reading | Tombstone)[]): Sliced<Located[]> {
   const { samples, readings, graves } = shelves;
@@ -51,7 +55,7 @@ function* findStraySamples(shelves: Shelves, records: (Reading | Tombstone)[]): 
   const deleted = records.filter(record => isTombstone(record) && isDerivedId(record.id));
   const sought = [...notInPlace, ...deleted]
     .map(record => record.id)
-    .filter(id => !readings.find(id) && !graves.isFinal('reading', id));
+    .filter(id => !isTyped(readings.find(id)) && !graves.isFinal('reading', id));
   const types = deleted.length > 0 ? READING_TYPES : new Set(notInPlace.map(({ type }) => type));
   return yield* samples.locate(sought, types);
 }
@@ -123,6 +127,8 @@ export function* fileChanges(
   const latest = lastOfEach(changes);
   const strays = yield* findStraySamples(shelves, recordsOf('reading', latest));
   const wanted = rules.wants ? latest.filter(rules.wants) : latest;
+  const moving = new Set(strays.map(stray => stray.id));
+  rules.beforeMoving?.(wanted.filter(change => moving.has(change.record.id)));
   const kept = fileSamples(shelves, recordsOf('reading', wanted), strays, rules);
   const filed = wanted.filter(change => !kept.has(change.record.id));
   for (const [entity, group] of groupBy(filed, change => change.entity)) {

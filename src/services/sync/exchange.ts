@@ -85,7 +85,8 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
       changes,
     };
     const { data } = await api.post<SyncResponse | undefined>('/sync', request, { signal });
-    if (typeof data?.cursor !== 'string') throw notFromServer();
+    if (typeof data?.cursor !== 'string' || data.results.length < changes.length)
+      throw notFromServer();
     return data;
   }
 
