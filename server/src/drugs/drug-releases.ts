@@ -1,8 +1,8 @@
 import type { DataSource } from 'typeorm';
-import type { ReleasedDrug } from './rxnorm-release';
+import type { IndexedDrug } from './drug-search';
 
 /** Replaces the loaded release. Every running server switches to it by itself. */
-export async function storeRelease(database: DataSource, products: ReleasedDrug[]) {
+export async function storeRelease(database: DataSource, products: IndexedDrug[]) {
   await database.transaction(async manager => {
     await manager.query('DELETE FROM drug_releases');
     await manager.query('INSERT INTO drug_releases (products) VALUES ($1)', [
@@ -19,8 +19,8 @@ export async function latestReleaseId(database: DataSource): Promise<number | nu
   return id;
 }
 
-export async function latestRelease(database: DataSource): Promise<ReleasedDrug[] | undefined> {
-  const [release] = await database.query<{ products: ReleasedDrug[] }[]>(
+export async function latestRelease(database: DataSource): Promise<IndexedDrug[] | undefined> {
+  const [release] = await database.query<{ products: IndexedDrug[] }[]>(
     'SELECT products FROM drug_releases ORDER BY id DESC LIMIT 1',
   );
   return release?.products;

@@ -1,9 +1,12 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 export interface Drug {
   name: string;
   rxcui: string;
 }
+
+/** An `alias`, such as a brand's ingredients, finds the product but is not shown. */
+export type IndexedDrug = Drug & { alias?: string };
 
 export type DrugSearch = (query: string) => Drug[];
 
@@ -26,45 +29,56 @@ const wordsOf = (text: string): string[] =>
 const isNumber = (word: string) => /^\d/.test(word);
 
 /** Plain products before combinations and special forms, and weaker before stronger. */
-const simplestFirst = (drugs: readonly Drug[]) =>
+const simplestFirst = (drugs: readonly IndexedDrug[]) =>
   drugs
-    .map(drug => ({ drug, words: wordsOf(drug.name) }))
-    .sort((a, b) => a.words.length - b.words.length || naturally.compare(a.drug.name, b.drug.name));
+    .map(drug => ({ ...drug, words: wordsOf(drug.name) }))
+    .sort((a, b) => a.words.length - b.words.length || naturally.compare(a.name, b.name));
 
-/** A product may have an `alias`, such as a brand's ingredients, that finds it but is not shown. */
-export async function indexDrugs(
-  drugs: readonly (Drug & { alias?: string })[],
-): Promise<DrugSearch> {
+export function indexDrugs(drugs: readonly IndexedDrug[]): DrugSearch {
   const ranked = simplestFirst(drugs);
-  const index = new MiniSearch({ fields: ['name', 'alias'], tokenize: wordsOf });
-  await index.addAllAsync(
-    ranked.map(({ drug }, id) => ({ ...drug, id })),
-    { chunkSize: 500 },
-  );
+  const ranksByWord = new SearchableMap<number[]>();
+  ranked.forEach(({ words, alias = '' }, rank) => {
+    for (const word of new Set([...words, ...wordsOf(alias)]))
+      ranksByWord.fetch(word, () => []).push(rank);
+  });
 
-  const matches = (words: string[], slips: number) =>
-    index.search(words.join(' '), {
-      combineWith: 'AND',
-      prefix: true,
-      // A strength is never corrected: 50 mg is not a misspelling of 500 mg.
-      fuzzy: word => !isNumber(word) && Math.min(slips, Math.floor(word.length / LETTERS_PER_SLIP)),
+  /** The known words that a typed one may stand for. 50 mg is never a misspelling of 500 mg. */
+  function meaningsOf(typed: string, mostSlips: number): string[] {
+    const slips = isNumber(typed)
+      ? 0
+      : Math.min(mostSlips, Math.floor(typed.length / LETTERS_PER_SLIP));
+    const nearMisses = slips > 0 ? ranksByWord.fuzzyGet(typed, slips).keys() : [];
+    return [...ranksByWord.atPrefix(typed).keys(), ...nearMisses];
+  }
+
+  /** The products that have one meaning of each typed word. */
+  function productsWith(meanings: string[][]) {
+    const wordsMatched = new Uint8Array(ranked.length);
+    meanings.forEach((words, position) => {
+      for (const word of words) {
+        for (const rank of ranksByWord.get(word) ?? []) {
+          if (wordsMatched[rank] === position) wordsMatched[rank] = position + 1;
+        }
+      }
     });
+    return ranked.filter((_, rank) => wordsMatched[rank] === meanings.length);
+  }
 
   return query => {
-    const words = wordsOf(query).slice(0, MOST_QUERY_WORDS);
+    const typed = wordsOf(query).slice(0, MOST_QUERY_WORDS);
+    if (typed.length === 0) return [];
+    const numbers = typed.filter(isNumber);
     // Many names look alike, so near misses are offered only when nothing closer matches.
     for (const slips of SLIPS_TRIED) {
-      const found = matches(words, slips).map(({ id, terms }) => ({
-        rank: id as number,
-        leads: terms.includes(ranked[id]?.words[0] ?? ''),
-        exact: words.filter(isNumber).every(number => terms.includes(number)),
+      const meanings = typed.map(word => meaningsOf(word, slips));
+      const meant = new Set(meanings.flat());
+      const found = productsWith(meanings).map(({ name, rxcui, words }) => ({
+        drug: { name, rxcui },
+        hasStrength: Number(numbers.every(number => words.includes(number))),
+        startsRight: Number(meant.has(words[0] ?? '')),
       }));
-      if (found.length === 0) continue;
-      return found
-        .sort((a, b) => +b.exact - +a.exact || +b.leads - +a.leads || a.rank - b.rank)
-        .slice(0, MOST_SUGGESTIONS)
-        .flatMap(({ rank }) => ranked[rank]?.drug ?? [])
-        .map(({ name, rxcui }) => ({ name, rxcui }));
+      found.sort((a, b) => b.hasStrength - a.hasStrength || b.startsRight - a.startsRight);
+      if (found.length > 0) return found.slice(0, MOST_SUGGESTIONS).map(({ drug }) => drug);
     }
     return [];
   };

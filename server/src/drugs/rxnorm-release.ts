@@ -1,6 +1,4 @@
-import type { Drug } from './drug-search';
-
-export type ReleasedDrug = Drug & { alias?: string };
+import type { IndexedDrug } from './drug-search';
 
 /** RXNCONSO.RRF has 18 fields a line, each ended by a bar. */
 const FIELD_COUNT = 18;
@@ -12,7 +10,7 @@ const PRODUCT_TYPES = new Set(['SCD', 'SBD', 'GPCK', 'BPCK']);
 const PRESCRIBABLE_NAME = 'PSN';
 
 /** Reads the current products from the lines of NLM's RXNCONSO.RRF. */
-export async function readRxNormRelease(lines: AsyncIterable<string>): Promise<ReleasedDrug[]> {
+export async function readRxNormRelease(lines: AsyncIterable<string>): Promise<IndexedDrug[]> {
   const fullNames = new Map<string, string>();
   const prescribableNames = new Map<string, string>();
   let lineNumber = 0;
