@@ -92,7 +92,7 @@ export class ReadingQueries {
       JSON.stringify({ externalId: externalIdPrefix }).slice(1, -2),
     ];
     const rows = await manager.query<{ id: string }[]>(
-      `SELECT id FROM records WHERE patient_id = $1 AND entity = 'reading'
+      `SELECT id FROM records WHERE patient_id = $1 AND kind IS NOT NULL AND entity = 'reading'
          AND strpos(body, $2) > 0 AND strpos(body, $3) > 0 AND strpos(body, $4) > 0
        ORDER BY kind, at`,
       [patientId, ...pieces],

@@ -57,7 +57,7 @@ export class RecordWriter {
   ) {
     deletion.onDelete(async (manager, { id }) => {
       await lockCounter(manager, id);
-      await manager.query('DELETE FROM records WHERE patient_id = $1', [id]);
+      await manager.query('DELETE FROM records WHERE patient_id = $1 AND seq > 0', [id]);
     });
     cleanUp.add(now =>
       database.query('DELETE FROM past_marks WHERE passed_at < $1', [

@@ -60,7 +60,7 @@ const upsertAndCount = prepared<Head>(
        ${lines('$19')}::float8[], ${lines('$20')}
      ) WITH ORDINALITY AS entry (id, entity, alias, restored, amended, history, body, photo_uri,
                                  kind, at, dose_taken_at, value1, value2, detail, n)
-     ON CONFLICT (patient_id, id, entity) DO UPDATE SET
+     ON CONFLICT (patient_id, id, entity) WHERE id IS NOT NULL DO UPDATE SET
        seq = excluded.seq, device = excluded.device, alias = excluded.alias,
        restored = excluded.restored, history = excluded.history, body = excluded.body,
        photo_uri = excluded.photo_uri, kind = excluded.kind, at = excluded.at,

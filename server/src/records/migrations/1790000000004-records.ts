@@ -24,8 +24,8 @@ export class Records1790000000004 implements MigrationInterface {
       -- No foreign key, which would be checked once for each sample of an import. Writers hold the
       -- counter's row instead, and deleting an account deletes these rows under the same lock.
       CREATE TABLE records (
-        patient_id uuid,
-        id uuid,
+        patient_id uuid NOT NULL,
+        id uuid NOT NULL,
         device uuid,
         alias uuid,
         seq bigint NOT NULL,
@@ -34,16 +34,16 @@ export class Records1790000000004 implements MigrationInterface {
         value1 double precision,
         value2 double precision,
         restored boolean NOT NULL,
-        entity text COLLATE "C",
+        entity text COLLATE "C" NOT NULL,
         kind text COLLATE "C",
         detail text COLLATE "C",
         photo_uri text,
         history text,
-        body text NOT NULL,
-        PRIMARY KEY (patient_id, id, entity)
+        body text NOT NULL
       );
-      -- Each is partial, so that the planner cannot take it for a look-up by id. It would for a
-      -- patient whom its statistics do not know yet, and a first import would take quadratic time.
+      -- Each is partial, so that only the queries it is meant for can use it. For a patient whom its
+      -- statistics do not know yet, the planner would take any, and an import would be quadratic.
+      CREATE UNIQUE INDEX records_by_id ON records (patient_id, id, entity) WHERE id IS NOT NULL;
       CREATE INDEX records_by_seq ON records (patient_id, seq) WHERE seq IS NOT NULL;
       CREATE INDEX records_by_time ON records (patient_id, kind, at, id) WHERE kind IS NOT NULL;
       CREATE INDEX records_by_alias ON records (patient_id, alias) WHERE alias IS NOT NULL;
