@@ -13,7 +13,7 @@ import {
   schedulesAfterMedicineWrite,
   toIso,
 } from '@daykeel/domain';
-import { at, newPatient } from './patient';
+import { newPatient } from './patient';
 
 const zone = namedZone('UTC');
 const january = moment => `2027-01-${moment.replace(' ', 'T')}:00.000Z`;
