@@ -55,15 +55,15 @@ export function glucoseShares(series: ReadingSeries, limits?: RangeLimits): Gluc
   const { type, values, details } = series;
   if (values.length === 0) return null;
   const fromSensor = details.some(detail => isContinuous(type, detail));
-  const counts = GLUCOSE_LEVELS.map(() => 0);
+  const counts = { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0 };
   for (let index = 0; index < values.length; index++) {
     if (isContinuous(type, details[index]!) !== fromSensor) continue;
-    counts[GLUCOSE_LEVELS.indexOf(levelOf(values[index]!, limits))]!++;
+    counts[levelOf(values[index]!, limits)]++;
   }
-  const percents = wholePercents(counts);
+  const percents = wholePercents(GLUCOSE_LEVELS.map(level => counts[level]));
   return {
     of: fromSensor ? 'time' : 'readings',
-    levels: GLUCOSE_LEVELS.map((level, i) => ({ level, count: counts[i]!, percent: percents[i]! })),
+    levels: GLUCOSE_LEVELS.map((level, i) => ({ level, count: counts[level], percent: percents[i]! })),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ReadingSeries, SampleDetail } from '../readings';
 import {
-  dateOfDayNumber,
-  localDayOf,
+  datesBetween,
+  localDateOf, shiftDays, spanOfDates,
   type Instant,
   type LocalDate,
   type Span,
@@ -22,38 +22,49 @@ export function countBefore(times: readonly Instant[], instant: Instant): number
   return low;
 }
 
-export function samplesWithin(series: ReadingSeries, span: Span): ReadingSeries {
-  const [start, end] = [countBefore(series.times, span.from), countBefore(series.times, span.to)];
-  return {
-    type: series.type,
-    times: series.times.slice(start, end),
-    values: series.values.slice(start, end),
-    details: series.details.slice(start, end),
-  };
-}
+const sliceOf = (series: ReadingSeries, start: number, end: number): ReadingSeries => ({
+  type: series.type,
+  times: series.times.slice(start, end),
+  values: series.values.slice(start, end),
+  details: series.details.slice(start, end),
+});
 
-/** Splits a series into one for each key, in the order that the keys first appear. */
+export const samplesWithin = (series: ReadingSeries, { from, to }: Span): ReadingSeries =>
+  sliceOf(series, countBefore(series.times, from), countBefore(series.times, to));
+
+/** One series for each key, in order of first appearance. Samples without a key are left out. */
 export function groupSamples<Key>(
-  { type, times, values, details }: ReadingSeries,
-  keyOf: (at: Instant, detail: SampleDetail) => Key,
+  series: ReadingSeries,
+  keyOf: (at: Instant, detail: SampleDetail) => Key | null | undefined,
 ): Map<Key, ReadingSeries> {
+  const { times, values, details } = series;
   const groups = new Map<Key, ReadingSeries>();
-  for (let index = 0; index < times.length; index++) {
-    const key = keyOf(times[index]!, details[index]!);
-    let group = groups.get(key);
-    if (!group) groups.set(key, (group = { type, times: [], values: [], details: [] }));
-    group.times.push(times[index]!);
-    group.values.push(values[index]!);
-    group.details.push(details[index]!);
+  // A sensor's samples come in long runs of one key, so the work is done a run at a time.
+  for (let start = 0, end = 0; start < times.length; start = end) {
+    const key = keyOf(times[start]!, details[start]!);
+    do end++;
+    while (end < times.length && keyOf(times[end]!, details[end]!) === key);
+    if (key == null) continue;
+    const group = groups.get(key);
+    if (!group) groups.set(key, sliceOf(series, start, end));
+    for (let index = start; group && index < end; index++) {
+      group.times.push(times[index]!);
+      group.values.push(values[index]!);
+      group.details.push(details[index]!);
+    }
   }
   return groups;
 }
 
 /** The days that have samples, oldest first. */
-export const samplesByDate = (series: ReadingSeries, zone: Zone): [LocalDate, ReadingSeries][] =>
-  [...groupSamples(series, at => localDayOf(at, zone))]
-    .sort(([a], [b]) => a - b)
-    .map(([day, samples]) => [dateOfDayNumber(day), samples]);
+export function samplesByDate(series: ReadingSeries, zone: Zone): [LocalDate, ReadingSeries][] {
+  const [first, last] = [series.times[0], series.times.at(-1)];
+  if (first === undefined || last === undefined) return [];
+  // A flight west repeats part of a date, which then lies in the span of the date beside it.
+  return datesBetween(shiftDays(localDateOf(first, zone), -1), shiftDays(localDateOf(last, zone), 1))
+    .map((date): [LocalDate, ReadingSeries] => [date, samplesWithin(series, spanOfDates(date, date, zone))])
+    .filter(([, samples]) => samples.times.length > 0);
+}
 
 /** The value that a `share` of the sorted values lie below, between neighbours where need be. */
 export function quantileOf(sorted: ArrayLike<number>, share: number): number {
