@@ -64,7 +64,7 @@ export function chartOf<Type extends ChartType>(
   { now = LATER, ...extras }: Extras = {},
 ) {
   const period = periodAround(date, length);
-  const facts = factsFor(chartNeeds(type, period, berlin, now), samples);
+  const facts = factsFor(chartNeeds(type, period, now), samples);
   return buildChart(type, period, { ...facts, ...extras }, now) as ChartOf<Type>;
 }
 
@@ -75,7 +75,7 @@ export function reportOf(
   { now = LATER, ...extras }: Extras = {},
 ) {
   const period = periodAround(date, length);
-  return buildReport(period, { ...factsFor(reportNeeds(period, berlin), samples), ...extras }, now);
+  return buildReport(period, { ...factsFor(reportNeeds(period), samples), ...extras }, now);
 }
 
 /** Evenly spaced samples from a sensor or a watch. */

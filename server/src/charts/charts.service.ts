@@ -29,12 +29,12 @@ export class ChartsService {
 
   async chart(patientId: string, type: ChartType, period: Period): Promise<Chart> {
     const now = this.clock.now();
-    const needs = chartNeeds(type, period, await this.records.zoneOf(patientId), now);
+    const needs = chartNeeds(type, period, now);
     return buildChart(type, period, await this.factsFor(patientId, needs), now);
   }
 
   async report(patientId: string, period: Period): Promise<PeriodReport> {
-    const needs = reportNeeds(period, await this.records.zoneOf(patientId));
+    const needs = reportNeeds(period);
     return buildReport(period, await this.factsFor(patientId, needs), this.clock.now());
   }
 

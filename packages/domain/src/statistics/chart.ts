@@ -12,7 +12,7 @@ import {
 } from '../time';
 import { typesOnChart, type ChartType } from './chart-query';
 import { activityTallies, doseMarksOf, type DoseMark, type TaskTally } from './dose-marks';
-import { seriesOfType, type Needs, type PatientFacts } from './facts';
+import { seriesOfType, spanInAnyZone, UTC, type Needs, type PatientFacts } from './facts';
 import { pooledAverage, pooledFigures, type Average, type Figures } from './figures';
 import { figuresByMeal, glucoseShares, type GlucoseShares, type MealFigures } from './glucose';
 import { goalFor, type DailyGoal } from './goal';
@@ -87,14 +87,14 @@ function lastDaySoFar(period: Period, zone: Zone, now: Instant): LocalDate {
   return periodHolds(period, today) ? today : period.last;
 }
 
-export function chartNeeds(type: ChartType, period: Period, zone: Zone, now: Instant): Needs {
+export function chartNeeds(type: ChartType, period: Period, now: Instant): Needs {
   const { first, last } = comparisonDates(period);
-  const lookedBackTo = shiftDays(lastDaySoFar(period, zone, now), -(DAYS_LOOKED_BACK[type] ?? 0));
+  const lookedBackTo = shiftDays(lastDaySoFar(period, UTC, now), -(DAYS_LOOKED_BACK[type] ?? 0));
   const lastDoseDay = period.length === 'year' ? period.first : period.last;
   return {
     types: typesOnChart(type),
-    samples: spanOfDates(earlierOf(first, lookedBackTo), last, zone),
-    doses: spanOfDates(shiftDays(period.first, -1), lastDoseDay, zone),
+    samples: spanInAnyZone(earlierOf(first, lookedBackTo), last),
+    doses: spanInAnyZone(shiftDays(period.first, -1), lastDoseDay),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   decimalsOf,
   flagOf,
+  flagOfValue,
   fromStored,
   type RangeLimits,
   type ReadingSeries,
@@ -61,7 +62,10 @@ export function figuresOf(series: ReadingSeries, limits?: RangeLimits): Figures 
     const value1 = values[index]!;
     if (value1 < values[lowest]!) lowest = index;
     if (value1 > values[highest]!) highest = index;
-    const flag = limits && flagOf({ value1, value2: details[index]!.value2 }, limits);
+    const flag =
+      series.type === 'bp'
+        ? flagOf({ value1, value2: details[index]!.value2 }, limits)
+        : flagOfValue(value1, limits?.low, limits?.high);
     if (flag === 'low') below++;
     if (flag === 'high') above++;
   }

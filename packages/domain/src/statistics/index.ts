@@ -2,7 +2,7 @@ export * from './axes';
 export * from './chart';
 export * from './chart-query';
 export * from './dose-marks';
-export * from './facts';
+export type { Needs, PatientFacts } from './facts';
 export * from './figures';
 export * from './geometry';
 export * from './glucose';

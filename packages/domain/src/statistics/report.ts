@@ -11,7 +11,7 @@ import type { RangeTable, ReadingSeries, ReadingType } from '../readings';
 import { datesBetween, HOUR, spanOfDates, type Instant, type Span, type Zone } from '../time';
 import { CHART_TYPES, typesOnChart } from './chart-query';
 import { activityTallies, type TaskTally } from './dose-marks';
-import type { Needs, PatientFacts } from './facts';
+import { spanInAnyZone, type Needs, type PatientFacts } from './facts';
 import { averageOf, type Average, type Figures } from './figures';
 import { glucoseShares, type GlucoseShares } from './glucose';
 import { comparisonDates, limitsOnly, measurePeriod } from './measure-period';
@@ -47,9 +47,9 @@ export interface PeriodReport {
   measures: MeasureReport[];
 }
 
-export function reportNeeds(period: Period, zone: Zone): Needs {
+export function reportNeeds(period: Period): Needs {
   const { first, last } = comparisonDates(period);
-  const samples = spanOfDates(first, last, zone);
+  const samples = spanInAnyZone(first, last);
   return { types: REPORTED_TYPES, samples, doses: samples };
 }
 

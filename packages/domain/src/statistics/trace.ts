@@ -44,7 +44,7 @@ export interface Trace {
 }
 
 /** A value that hovers at a limit makes one spell, not one for each crossing. */
-const SPELL_ENDS_AFTER = 30 * MINUTE;
+export const SPELL_ENDS_AFTER = 30 * MINUTE;
 const NOTE_PREVIEW_LENGTH = 120;
 const STREAMED_BY_WATCHES: readonly ReadingType[] = ['heart_rate', 'spo2'];
 

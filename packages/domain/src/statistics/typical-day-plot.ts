@@ -2,6 +2,7 @@ import type { UnitChoices } from '../account';
 import type { RangeLimits } from '../readings';
 import { DAY, HOUR } from '../time';
 import { timeTicksOf, valueAxisOf } from './axes';
+import { UTC } from './facts';
 import type { Ribbon } from './geometry';
 import type { Plot } from './plot';
 import { bandsOf } from './trace-layers';
@@ -16,13 +17,16 @@ export function typicalDayPlot(
   units: UnitChoices,
 ): { plot: Plot; outer: Ribbon; inner: Ribbon } {
   const curve = (level: keyof TypicalHour) =>
-    [...hours, ...hours.slice(0, 1)].map((hour, index) => ({ at: index * HOUR, value: hour[level] }));
+    [...hours, ...hours.slice(0, 1)].map((hour, index) => ({
+      at: index * HOUR,
+      value: hour[level],
+    }));
   const pinned = limits ? [limits.low, limits.high] : [];
   const drawn = [...pinned, ...hours.flatMap(hour => [hour.p5, hour.p95])];
   return {
     plot: {
       axis: ANY_DAY,
-      timeTicks: timeTicksOf(ANY_DAY, 'day', () => 0),
+      timeTicks: timeTicksOf(ANY_DAY, 'day', UTC),
       values: valueAxisOf(drawn, units.glucoseUnit, { pinned }),
       bands: bandsOf(limits),
       lines: [{ segments: [curve('median')], weight: 'main' }],

@@ -12,17 +12,16 @@ import {
   type ReadingType,
 } from '@daykeel/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { usePeriodChoice } from '../hooks/use-period-choice';
-import { ChartInsights } from '../insights/ChartInsights';
 import type { ChartSource } from '../source/chart-source';
 import { chartName } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
+import { BeneathChart } from './BeneathChart';
 import { ChartCard } from './ChartCard';
-import { ChartLinks } from './ChartLinks';
 import { EmptyChart } from './EmptyChart';
 import { PeriodPager } from './PeriodPager';
 import { PeriodScope } from './PeriodScope';
@@ -45,15 +44,15 @@ interface ChartChipsProps {
   onChange(type: ChartType): void;
 }
 
-function ChartChips({ latest, ...choice }: ChartChipsProps) {
+const ChartChips = memo(function ChartChips({ latest, ...choice }: ChartChipsProps) {
   const words = useChartWords();
   const types = [...new Set([...offeredCharts(latest), choice.value])];
   const options = types.map(value => ({ value, label: chartName(words, value) }));
   return <ChoiceChips label={words.t('measure')} options={options} {...choice} />;
-}
+});
 
 /** All of one patient's charts. It belongs directly in a scrolling `Page`. */
-export function ChartsView({ source, opening }: ChartsViewProps) {
+export const ChartsView = memo(function ChartsView({ source, opening }: ChartsViewProps) {
   const { t } = useTranslation('charts');
   const latest = useQuery(source.latest()).data ?? {};
   const [type = firstMeasuredChart(latest), setType] = useState<ChartType>();
@@ -91,11 +90,10 @@ export function ChartsView({ source, opening }: ChartsViewProps) {
                 onShow={date => choice.show({ length, date })}
               />
             )}
-            <ChartInsights chart={chart} />
-            <ChartLinks chart={chart} everMeasured={lastDate !== null} />
+            <BeneathChart chart={chart} everMeasured={lastDate !== null} />
           </>
         )}
       </PeriodPager>
     </PeriodScope>
   );
-}
+});

@@ -7,7 +7,7 @@ import {
   type PeriodLength,
   type Zone,
 } from '@daykeel/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWording } from '../../../i18n/WordingProvider';
 import { useNow } from '../../../services/use-now';
 
@@ -25,7 +25,10 @@ export function usePeriodChoice(lengths: readonly PeriodLength[], zone: Zone) {
   const length = lengths.includes(wish.length) ? wish.length : 'month';
   const date = wish.date && wish.date < today ? wish.date : today;
   const period = periodAround(date, length, firstWeekday);
-  const show = (next: Wish) => setWish(next.date && next.date < today ? next : { length: next.length });
+  const show = useCallback(
+    (next: Wish) => setWish(next.date && next.date < today ? next : { length: next.length }),
+    [today],
+  );
   return {
     lengths,
     period,

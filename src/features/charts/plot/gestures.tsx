@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -7,7 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { size, space } from '../../../theme';
-import { useChartContext } from '../hooks/chart-context';
+import { TurnContext } from '../hooks/chart-context';
 
 const LEAST_SWIPE = size.touch;
 /** In points a second. A finger that reads values comes to rest before it lifts. */
@@ -19,7 +19,7 @@ const periodsTurnedBy = (distance: number) =>
 
 /** A sideways swipe anywhere on it turns to the period before or after. */
 export function SwipeToTurn({ children }: { children: ReactNode }) {
-  const { turn } = useChartContext();
+  const turn = useContext(TurnContext);
   const swipe = usePanGesture({
     disableReanimated: true,
     activeOffsetX: [-space.xl, space.xl],
@@ -46,7 +46,7 @@ interface PlotTouchesProps {
 
 /** On a plot a drag reads its values, and starts sooner than the swipe around it. A flick turns. */
 export function PlotTouches({ onTap, onDrag, children }: PlotTouchesProps) {
-  const { turn } = useChartContext();
+  const turn = useContext(TurnContext);
   const tap = useTapGesture({
     disableReanimated: true,
     maxDistance: space.sm,

@@ -88,7 +88,7 @@ export function legendEntries(words: ChartWords, chart: Chart, plot: Plot): Lege
   const entries: MaybeEntry[] = [
     ...chart.traces.flatMap(trace => traceEntries(words, chart, trace)),
     ...(hasDailyTotals(chart) ? totalEntries(words, chart, plot) : []),
-    rangeEntry(words, chart),
+    plot.bands.length > 0 && rangeEntry(words, chart),
     ...DOSE_OUTCOMES.map(
       swatch => outcomes.has(swatch) && { swatch, label: t(`legend.${swatch}`) },
     ),

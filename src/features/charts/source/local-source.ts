@@ -60,7 +60,6 @@ export function useLocalChartSource(): ChartSource {
   );
 
   return useMemo(() => {
-    const zone = records.zone();
     const built = <T>(key: unknown[], build: () => T): UseQueryOptions<T> => ({
       queryKey: ['own-charts', userId, version, now, ...key],
       queryFn: build,
@@ -69,15 +68,15 @@ export function useLocalChartSource(): ChartSource {
       gcTime: 0,
     });
     return {
-      zone,
+      zone: records.zone(),
       own,
       chart: (type, period) =>
         built([type, period], () =>
-          buildChart(type, period, factsFor(records, chartNeeds(type, period, zone, now)), now),
+          buildChart(type, period, factsFor(records, chartNeeds(type, period, now)), now),
         ),
       report: period =>
         built(['report', period], () =>
-          buildReport(period, factsFor(records, reportNeeds(period, zone)), now),
+          buildReport(period, factsFor(records, reportNeeds(period)), now),
         ),
       latest: () =>
         built(['latest'], () =>
