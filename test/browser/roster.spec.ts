@@ -1,5 +1,6 @@
+import { DoseAlerts } from '../../server/src/roster/dose-alerts';
 import { link, linkedPair } from '../support/care-team';
-import { aReading } from '../support/changes';
+import { aMedicine, aReading, aSchedule } from '../support/changes';
 import { syncDevice } from '../support/sync-device';
 import { at, expect, test } from './support/fixtures';
 
@@ -92,4 +93,34 @@ test('a note whose reply was lost keeps its text, and sending again delivers it 
   await doctor.button('Send note').click();
   await expect(doctor.text('Sent to Maria Lopez')).toBeVisible();
   expect((await patient.get('/notes')).body.items).toHaveLength(1);
+});
+
+test('a caregiver who asked is notified of a dose not marked, opens the patient from it, and can leave', async ({
+  world,
+}) => {
+  const { patient, member } = await linkedPair(world.server, 'caregiver');
+  const medicine = aMedicine(at('07:00'));
+  await syncDevice(patient, 'Europe/Berlin').store([
+    medicine,
+    aSchedule(at('07:00'), { medicineId: medicine.record.id }),
+  ]);
+  const phone = await world.phone(member);
+  const openCare = () => phone.page.getByRole('radio', { name: 'Care' }).click();
+  await phone.button(/Maria Lopez/).click();
+  await openCare();
+  await Promise.all([
+    phone.page.waitForResponse('**/dose-alerts'),
+    phone.page.getByRole('switch').click(),
+  ]);
+  await phone.button('Back').click();
+
+  await world.setTime('10:01');
+  await world.server.app.get(DoseAlerts).run();
+  await phone.button(/^Maria Lopez has not marked a reminder/).click();
+  await expect(phone.text('08:00 · Metformin')).toBeVisible();
+
+  await openCare();
+  await phone.button(/^Leave care team/).click();
+  await phone.button('Leave care team').click();
+  await expect(phone.text('No linked patients.')).toBeVisible();
 });

@@ -1,11 +1,13 @@
+import { LINK_CODE_LIFE, toIso, type CareLink, type LinkCode } from '@daykeel/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton, type ActionButtonProps } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Fetched } from '../../../components/Fetched';
-import { Grid } from '../../../components/Grid';
+import { Row } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { Panel } from '../../../components/Panel';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -24,7 +26,7 @@ export function ShareCodeScreen() {
   const links = useLinks().data ?? [];
   return (
     <Page title={t('code.title')}>
-      <CurrentCode />
+      <CurrentCode links={links} />
       {links.length > 0 && <SectionTitle title={t('members')} />}
       {links.map(link => (
         <MemberCard key={link.id} link={link} />
@@ -35,14 +37,15 @@ export function ShareCodeScreen() {
   );
 }
 
-function CurrentCode() {
+function CurrentCode({ links }: { links: CareLink[] }) {
   const { t } = useTranslation(['sharing', 'common']);
   const { device } = usePorts();
   const now = useNow();
   const snack = useSnack();
   const failureText = useFailureText();
   const { query, regenerate } = useLinkCode();
-  const renew = {
+  const renew: ActionButtonProps = {
+    kind: 'tinted',
     label: t('code.regenerate'),
     icon: RefreshCw,
     busy: regenerate.isPending,
@@ -52,33 +55,41 @@ function CurrentCode() {
         onError: error => snack({ message: failureText(error) }),
       }),
   };
+
+  function whatBecameOf({ expiresAt }: LinkCode) {
+    const madeAt = toIso(Date.parse(expiresAt) - LINK_CODE_LIFE);
+    const name = links.find(link => link.createdAt >= madeAt)?.memberName;
+    const outcome = name
+      ? ({ icon: UserCheck, color: 'good', title: t('code.usedBy', { name }) } as const)
+      : { icon: QrCode, title: t('code.ended') };
+    return (
+      <Panel>
+        <EmptyState {...outcome} message={t('code.endedMessage')} action={renew} />
+      </Panel>
+    );
+  }
+
   return (
     <Fetched query={query}>
-      {live =>
-        live && Date.parse(live.expiresAt) > now ? (
+      {shown =>
+        shown.ended || Date.parse(shown.expiresAt) <= now ? (
+          whatBecameOf(shown)
+        ) : (
           <>
-            <CodeCard {...live} />
-            <Grid>
-              <ActionButton {...renew} kind="tinted" />
+            <CodeCard {...shown} />
+            <Row wrap>
+              <ActionButton {...renew} style={{ flexGrow: 1 }} />
               <ActionButton
                 label={t('common:copy')}
                 icon={Copy}
+                style={{ flexGrow: 1 }}
                 onPress={() => {
-                  device.copyText(live.code);
+                  device.copyText(shown.code);
                   snack({ message: t('common:copied') });
                 }}
               />
-            </Grid>
+            </Row>
           </>
-        ) : (
-          <Panel>
-            <EmptyState
-              icon={QrCode}
-              title={t('code.endedTitle')}
-              message={t('code.endedMessage')}
-              action={renew}
-            />
-          </Panel>
         )
       }
     </Fetched>
