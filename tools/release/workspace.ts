@@ -12,6 +12,7 @@ export const run = (program: string, ...args: string[]): string =>
   execFileSync(program, args, {
     cwd: ROOT,
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
     maxBuffer: 2 ** 26,
     env: { ...process.env, DAYKEEL_SERVER_URL: 'https://daykeel.example' },
   });
