@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { commonProblems } from '../common';
 import { createFormats } from '../locale';
 import { instantOf, namedZone, toIso } from '../time';
-import { EMPTY_ENTRY, entryOf, readingEntrySchema } from './entry-form';
+import { EMPTY_ENTRY, entryOf, likelyWaking, readingEntrySchema } from './entry-form';
 import { readingProblems } from './problems';
 import { isFullyTyped, numberFieldsOf } from './typed-numbers';
 import { isAlarmingRefusal } from './urgent-values';
@@ -61,6 +61,13 @@ test('sleep is the time that passed, also when the clocks go forward', () => {
     problemOf('sleep', { bedTime: '07:00', takenAt }),
     readingProblems.sameBedAndWakeTime,
   );
+});
+
+test('an early riser is offered this morning, and someone still up at night the one before', () => {
+  const at = (day, time) => instantOf(`2027-01-0${day}`, time, zone);
+  assert.equal(likelyWaking(at(7, '09:00'), zone), at(7, '07:00'));
+  assert.equal(likelyWaking(at(7, '05:30'), zone), at(7, '05:30'));
+  assert.equal(likelyWaking(at(7, '01:00'), zone), at(6, '07:00'));
 });
 
 test('a note on a watch’s night keeps its minutes asleep', () => {

@@ -3,6 +3,7 @@ import type { UnitChoices } from '../account';
 import { commonProblems, textSchema } from '../common';
 import type { Formats } from '../locale';
 import {
+  HOUR,
   instantOf,
   localDateOf,
   localTimeOf,
@@ -68,11 +69,15 @@ export const bedInstantOf = (sleep: Pick<Reading, 'takenAt' | 'value1' | 'spanMi
   Date.parse(sleep.takenAt) - (sleep.spanMinutes ?? sleep.value1) * MINUTE;
 
 /** The latest moment, up to `limit`, at which the wall clock showed `time`. */
-export function lastInstantShowing(time: LocalTime, limit: Instant, zone: Zone): Instant {
+function lastInstantShowing(time: LocalTime, limit: Instant, zone: Zone): Instant {
   const date = localDateOf(limit, zone);
   const sameDay = instantOf(date, time, zone);
   return sameDay <= limit ? sameDay : instantOf(shiftDays(date, -1), time, zone);
 }
+
+/** The wake time that the form offers: the last 07:00, or now for someone who is up before it. */
+export const likelyWaking = (now: Instant, zone: Zone): Instant =>
+  Math.min(now, lastInstantShowing('07:00', now + 3 * HOUR, zone));
 
 /** The minutes that passed from `bedTime` until waking, also on a night when the clocks change. */
 export const minutesInBed = (bedTime: LocalTime, wokeAt: Instant, zone: Zone): number =>

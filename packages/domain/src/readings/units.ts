@@ -93,7 +93,3 @@ export function fromStoredExactly(stored: number, unit: ReadingUnit): number {
 /** A stored value in `unit`, rounded as it is shown. */
 export const fromStored = (stored: number, unit: ReadingUnit): number =>
   rounded(fromStoredExactly(stored, unit), decimalsOf(unit));
-
-/** The difference of two stored values in `unit`, rounded as it is shown: 1 °C more is 1.8 °F. */
-export const differenceFromStored = (difference: number, unit: ReadingUnit): number =>
-  rounded(fromStoredExactly(difference, unit) - fromStoredExactly(0, unit), decimalsOf(unit));

@@ -1,17 +1,17 @@
 import { localDateOf, type LocalDate, type ReadingType } from '@daykeel/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { GroupedRow } from '../../../components/GroupedRow';
 import { MEASURE_ORDER } from '../../../components/measures';
 import { useListPadding } from '../../../components/Page';
-import { Rule } from '../../../components/Panel';
 import { ReadingRow } from '../../../components/ReadingRow';
 import { Text } from '../../../components/Text';
+import { useCoverableList } from '../../../components/use-coverable-list';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { useStack } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
 import { useNow } from '../../../services/use-now';
-import { radius, size, space, themedStyles } from '../../../theme';
+import { space } from '../../../theme';
 import { historyReader, historyRows, type HistoryRow } from '../history';
 import { useRanges } from '../hooks/use-ranges';
 import { SampleBundle } from './SampleBundle';
@@ -27,7 +27,6 @@ interface HistoryListProps {
 
 /** Readings by day, newest first. Earlier days are read as the list nears them. */
 export function HistoryList({ type, lastDate, empty }: HistoryListProps) {
-  const styles = useStyles();
   const padding = useListPadding();
   const stack = useStack();
   const format = useFormat();
@@ -44,6 +43,7 @@ export function HistoryList({ type, lastDate, empty }: HistoryListProps) {
   );
   const days = useMemo(() => readDays(dayCount), [readDays, dayCount]);
   const rows = useMemo(() => historyRows(days, opened), [days, opened]);
+  const list = useCoverableList(rows);
   if (rows.length === 0) return empty;
 
   function toggle(key: string) {
@@ -55,14 +55,17 @@ export function HistoryList({ type, lastDate, empty }: HistoryListProps) {
   function renderRow({ item: row }: { item: HistoryRow }) {
     if (row.kind === 'day') {
       return (
-        <Text variant="section" role="heading" style={styles.day}>
+        <Text
+          variant="section"
+          role="heading"
+          style={{ paddingTop: space.lg, paddingBottom: space.sm }}
+        >
           {format.day(row.date, today)}
         </Text>
       );
     }
     return (
-      <View style={[styles.slice, row.first && styles.first, row.last && styles.last]}>
-        {!row.first && <Rule />}
+      <GroupedRow first={row.first} last={row.last}>
         {row.kind === 'bundle' ? (
           <SampleBundle
             series={row.series}
@@ -86,41 +89,19 @@ export function HistoryList({ type, lastDate, empty }: HistoryListProps) {
             }
           />
         )}
-      </View>
+      </GroupedRow>
     );
   }
 
   return (
     <FlashList
-      data={rows}
+      {...list}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => setDayCount(days.length + DAYS_A_PAGE)}
+      onEndReached={() => stack.isFocused() && setDayCount(days.length + DAYS_A_PAGE)}
     />
   );
 }
-
-/** A day's card is drawn in slices, since the list recycles each row by itself. */
-const useStyles = themedStyles(({ colors }) => ({
-  day: { paddingTop: space.lg, paddingBottom: space.sm },
-  slice: {
-    paddingHorizontal: space.lg,
-    borderStartWidth: size.line,
-    borderEndWidth: size.line,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: size.line,
-    borderTopStartRadius: radius.card,
-    borderTopEndRadius: radius.card,
-  },
-  last: {
-    borderBottomWidth: size.line,
-    borderBottomStartRadius: radius.card,
-    borderBottomEndRadius: radius.card,
-  },
-}));

@@ -1,7 +1,7 @@
 import {
   EMPTY_ENTRY,
   entryOf,
-  lastInstantShowing,
+  likelyWaking,
   readingEntrySchema,
   unitOf,
   type EnteredReadings,
@@ -16,8 +16,6 @@ import { useFormat } from '../../../i18n/WordingProvider';
 
 export type ReadingForm = UseFormReturn<ReadingEntry, unknown, EnteredReadings>;
 
-const USUAL_WAKE_TIME = '07:00';
-
 /** The form for one reading. When its type changes, what was typed for the other type is kept. */
 export function useReadingForm(context: EntryContext, initial?: Partial<ReadingEntry>) {
   const { type, original, zone, now } = context;
@@ -25,7 +23,7 @@ export function useReadingForm(context: EntryContext, initial?: Partial<ReadingE
 
   function openingEntry(): ReadingEntry {
     if (original) return { ...entryOf(original, context, format), ...initial };
-    const takenAt = type === 'sleep' ? lastInstantShowing(USUAL_WAKE_TIME, now(), zone) : null;
+    const takenAt = type === 'sleep' ? likelyWaking(now(), zone) : null;
     return { ...EMPTY_ENTRY, takenAt, ...initial };
   }
 

@@ -35,12 +35,14 @@ function meaningsIn(words: string[]): Map<Meaning, Stretch[]> {
 export function readMessage(text: string) {
   const words = wordsOf(text);
   const found = meaningsIn(words);
-  const startingAt = words.map(() => new Map<Meaning, Stretch>());
-  const add = (meaning: Meaning, stretch: Stretch) =>
-    void startingAt[stretch.start]?.set(meaning, stretch);
+  const byStart = new Map<Meaning, Map<number, Stretch>>();
+  function add(meaning: Meaning, stretch: Stretch): void {
+    const starts = byStart.get(meaning) ?? new Map<number, Stretch>();
+    byStart.set(meaning, starts.set(stretch.start, stretch));
+  }
   found.forEach((stretches, meaning) => stretches.forEach(stretch => add(meaning, stretch)));
 
-  const at = (position: number, meaning: Meaning) => startingAt[position]?.get(meaning);
+  const at = (position: number, meaning: Meaning) => byStart.get(meaning)?.get(position);
 
   /** The nearest such meaning within `reach` words, going one way and staying in the sentence. */
   function seek(meaning: Meaning, from: number, step: 1 | -1, reach: number) {
@@ -56,9 +58,8 @@ export function readMessage(text: string) {
     at,
     add,
     seek,
-    forget: (meaning: Meaning, { start }: Stretch) => void startingAt[start]?.delete(meaning),
-    all: (meaning: Meaning): Stretch[] =>
-      startingAt.map(here => here.get(meaning)).filter(stretch => stretch !== undefined),
+    forget: (meaning: Meaning, { start }: Stretch) => void byStart.get(meaning)?.delete(start),
+    all: (meaning: Meaning): Stretch[] => [...(byStart.get(meaning)?.values() ?? [])],
     near: (meaning: Meaning, { start, end }: Stretch, reach: number) =>
       seek(meaning, start, 1, end - start + reach) ?? seek(meaning, start - 1, -1, reach),
   };

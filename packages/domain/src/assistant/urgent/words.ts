@@ -26,7 +26,7 @@ export const fold = (text: string): string =>
     .replace(/([a-z])\1+/g, '$1')
     .replace(VARIANT_LETTER, letter => SAME_LETTER[letter] ?? letter);
 
-const TOKEN = /\d+(?:[.,:]\d+)?|[a-z\u0621-\u064a\u0900-\u0963]+|[.!?;\n।؟؛,/%]/g;
+const TOKEN = /\d+(?:[.,:]\d+)?|[\u0900-\u0963\u0621-\u064aa-z]+|[.!?;\n।؟؛,/%]/g;
 const SENTENCE_END = /^[!?;\n।؟؛]$/;
 
 /** No vocabulary word is longer, and the work for one word grows with its length squared. */
