@@ -1,4 +1,5 @@
 import { describe } from 'node:test';
+import { fakeAssistantModel } from '../fakes/assistant-model';
 import { fakePhotoReader } from '../fakes/photo-reader';
 import { useMemoryServer } from '../memory-server/memory-server';
 import { useTestServer } from '../support/server';
@@ -10,7 +11,10 @@ import { lookUpsContract } from './look-ups';
 import { syncContract } from './sync';
 
 const servers = {
-  'the real server': () => useTestServer({ ports: { photoReader: fakePhotoReader } }),
+  'the real server': () =>
+    useTestServer({
+      ports: { photoReader: fakePhotoReader, assistantModel: fakeAssistantModel() },
+    }),
   'the in-memory server': useMemoryServer,
 };
 

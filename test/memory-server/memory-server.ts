@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { after, before } from 'node:test';
+import { assistantRequestSchema } from '@daykeel/domain';
 import express from 'express';
+import { AssistantService } from '../../server/src/assistant/assistant.service';
 import { accountDeleted, signedOut } from '../../server/src/auth/refusals';
 import { refusalFor } from '../../server/src/common/error.filter';
 import { MAX_JSON_BYTES } from '../../server/src/common/json-bounds';
 import { notFound } from '../../server/src/common/refusal';
+import { fakeAssistantModel } from '../fakes/assistant-model';
 import { FAKE_SCAN } from '../fakes/photo-reader';
 import { apiClient, signUp, type PersonOptions } from '../support/api';
 import { accountRoutes, signInRoutes } from './account-routes';
@@ -15,14 +18,18 @@ import { createState, type Routes } from './state';
 
 const CREATING = ['POST /links/code', 'POST /links/redeem', 'POST /notes'];
 
+const unlimited = { spend() {} };
+const assistant = new AssistantService(
+  { assistantModel: fakeAssistantModel() } as never,
+  unlimited as never,
+);
+
 /** What needs a model, a list or another system has one fixed answer. */
 const fixedRoutes: Routes = {
   'GET /drugs': () => [{ name: 'Metformin 500 mg', rxcui: '861007' }],
   'POST /readings/scan': () => FAKE_SCAN,
-  'POST /assistant': () => ({
-    text: 'This is not medical advice. Ask your clinician.',
-    urgent: false,
-  }),
+  'POST /assistant': ({ user, body }) =>
+    assistant.answer(user as never, assistantRequestSchema.parse(body)),
   'POST /connections/wearable': () => ({ authorizationUrl: 'https://wearables.example/authorize' }),
 };
 

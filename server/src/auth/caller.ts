@@ -1,5 +1,11 @@
 import type { Role, User } from '@daykeel/domain';
-import { createParamDecorator, SetMetadata, type ExecutionContext } from '@nestjs/common';
+import {
+  applyDecorators,
+  createParamDecorator,
+  SetMetadata,
+  type ExecutionContext,
+} from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 
 /** Who is asking, and from which session. */
@@ -15,7 +21,7 @@ export const IS_PUBLIC = Symbol('public');
 export const ALLOWED_ROLES = Symbol('roles');
 
 /** Every route without this needs a session. */
-export const Public = () => SetMetadata(IS_PUBLIC, true);
+export const Public = () => applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSecurity({}));
 
 /** Other roles get 403. */
 export const Roles = (...roles: Role[]) => SetMetadata(ALLOWED_ROLES, roles);

@@ -34,7 +34,8 @@ export interface SentRow {
   body: string;
 }
 
-export const isPastRecentDays = ({ stage }: Download) => stage >= FIRST_STAGES.length;
+/** What Today needs has been sent: all of the recent days but their samples. */
+export const isBackfilling = ({ stage }: Download) => stage >= FIRST_STAGES.length - SAMPLED.length;
 
 export async function startDownload(
   manager: EntityManager,

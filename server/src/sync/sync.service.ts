@@ -21,7 +21,7 @@ import { RecordWriter } from '../records/record-writer';
 import { forgetOldClamps, loadClamps, saveClamps } from './clamps';
 import { readCursor, writeCursor, type Cursor } from './cursor';
 import { DeviceZones } from './device-zones';
-import { isPastRecentDays, startDownload } from './first-download';
+import { isBackfilling, startDownload } from './first-download';
 import { pull } from './pull';
 
 interface Batch {
@@ -104,6 +104,6 @@ function progressOf(cursor: Cursor) {
     cursor: writeCursor(cursor),
     hasMore,
     ...(hasMore && { remaining: head.seq - seen + (download?.left ?? 0) }),
-    ...(download && isPastRecentDays(download) && { backfilling: true }),
+    ...(download && isBackfilling(download) && { backfilling: true }),
   };
 }

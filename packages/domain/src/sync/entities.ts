@@ -40,5 +40,5 @@ export type Draft<E extends WritableEntity> = Omit<Records[E], 'updatedAt'>;
 
 /** One thing that a person's action does: saves the record or, with `remove`, deletes it. */
 export type Edit<E extends WritableEntity = WritableEntity> = {
-  [K in E]: { entity: K; record: Draft<K>; remove?: boolean; withdrawn?: boolean };
+  [K in E]: { entity: K; record: Draft<K>; remove?: boolean };
 }[E];

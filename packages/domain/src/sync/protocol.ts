@@ -51,7 +51,7 @@ export interface SyncResponse {
   serverTime: string;
   /** The server was restored from a backup: the device should send all that it holds again. */
   resend?: boolean;
-  /** A first download has delivered the recent days, and only older history is still to come. */
+  /** A first download has delivered the medicines and recent doses; samples and history follow. */
   backfilling?: boolean;
   /** About how many records are still to come, while `hasMore`. */
   remaining?: number;
