@@ -97,6 +97,9 @@ export function createMedicineText({ i18n, format, choices }: Wording) {
     strength,
     /** "tablet". */
     unit: (unit: string): string => (isDoseUnit(unit) ? t(`units.${unit}`) : unit),
+    /** "tablets", to stand beside a field that holds `count`. */
+    unitFor: (count: number, unit: string): string =>
+      isDoseUnit(unit) ? t(`amounts.${unit}`, { amount: '', count }).trim() : unit,
     /** "500 mg · 1 tablet", or nothing for a task. */
     dosage: (dose: Pick<Dose, 'strength' | 'amount' | 'unit'>): string =>
       dotted(strength(dose.strength), dose.amount !== null && amount(dose.amount, dose.unit)),

@@ -42,3 +42,13 @@ export function sectionOf({ phase }: TimeGroup): Section {
   if (phase === 'due') return 'due';
   return phase === 'taken' || phase === 'skipped' ? 'folded' : 'open';
 }
+
+/** Doses are made anew after each tap. Comparing what they come from lets only one row redraw. */
+export const originsOf = ({ key, schedule, medicine, status, actedAt, answer }: Dose) => [
+  key,
+  schedule,
+  medicine,
+  status,
+  actedAt,
+  answer?.updatedAt,
+];

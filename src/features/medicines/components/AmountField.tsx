@@ -1,3 +1,4 @@
+import { readTypedNumber } from '@daykeel/domain';
 import { Field, type FieldProps } from '../../../components/Field';
 import { Text } from '../../../components/Text';
 import { useMedicineText } from '../../../components/use-medicine-text';
@@ -11,7 +12,7 @@ export function AmountField({ unit, ...field }: FieldProps & { unit: string }) {
       selectTextOnFocus
       trailing={
         <Text variant="subtitle" color="quiet">
-          {text.unit(unit)}
+          {text.unitFor(readTypedNumber(field.value ?? '').value ?? 0, unit)}
         </Text>
       }
       {...field}

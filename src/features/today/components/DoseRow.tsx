@@ -13,6 +13,7 @@ import { useFormat } from '../../../i18n/WordingProvider';
 import { DoseStatusPill } from '../../medicines/components/DoseStatusPill';
 import { phaseOf } from '../../medicines/dose-phase';
 import { isFarOff, mainActionOf } from '../main-action';
+import { originsOf } from '../time-groups';
 import { LastTaken } from './LastTaken';
 import { useMarking } from './Marking';
 import { SubjectRow } from './SubjectRow';
@@ -69,7 +70,7 @@ function Answer(props: DoseProps) {
   const spoken = useSpokenDose(props);
   const isFresh = dose.answer && now - Date.parse(dose.answer.updatedAt) < UNDO_AT_HAND;
   return (
-    <Row gap="xxs" style={styles.answer}>
+    <Row gap="xxs" align="flex-end" style={styles.answer}>
       {isFresh && (
         <RoundButton
           icon={Undo}
@@ -116,15 +117,9 @@ const drawnFrom = ({ dose, zone, now, lastTakenAt }: DoseRowProps) => [
   zone,
   now,
   lastTakenAt,
-  dose.key,
-  dose.schedule,
-  dose.medicine,
-  dose.status,
-  dose.actedAt,
-  dose.answer?.updatedAt,
+  ...originsOf(dose),
 ];
 
-/** Doses are made anew after each tap, so rows compare what they come from: only one redraws. */
 export const DoseRow = memo(PlainDoseRow, (before, after) =>
   shallow(drawnFrom(before), drawnFrom(after)),
 );

@@ -1,10 +1,11 @@
 import { localDateOf, type Instant, type LocalDate, type Zone } from '@daykeel/domain';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Panel, Rule } from '../../../components/Panel';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { space, themedStyles } from '../../../theme';
-import { sectionOf, type TimeGroup } from '../time-groups';
+import { originsOf, sectionOf, type TimeGroup } from '../time-groups';
 import { DoseRow } from './DoseRow';
 import { FoldedHeader } from './FoldedHeader';
 import { GroupHeader } from './GroupHeader';
@@ -20,7 +21,7 @@ interface GroupCardProps {
   now: Instant;
 }
 
-export function GroupCard({ group, date, folded, lastTaken, zone, now }: GroupCardProps) {
+function PlainGroupCard({ group, date, folded, lastTaken, zone, now }: GroupCardProps) {
   const styles = useStyles();
   const format = useFormat();
   const [expanded, setExpanded] = useState(false);
@@ -56,6 +57,19 @@ export function GroupCard({ group, date, folded, lastTaken, zone, now }: GroupCa
     </Panel>
   );
 }
+
+const drawnFrom = ({ group, date, folded, lastTaken, zone, now }: GroupCardProps) => [
+  date,
+  folded,
+  lastTaken?.join(),
+  zone,
+  now,
+  ...group.doses.flatMap(originsOf),
+];
+
+export const GroupCard = memo(PlainGroupCard, (before, after) =>
+  shallow(drawnFrom(before), drawnFrom(after)),
+);
 
 const useStyles = themedStyles(({ colors, largeText }) => ({
   card: { gap: 0, paddingVertical: largeText ? space.md : space.xs },

@@ -79,7 +79,13 @@ export function SubjectRow({
 const styles = StyleSheet.create({
   frame: { gap: space.xs, paddingVertical: space.sm },
   stack: { gap: space.sm },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  wrap: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+    rowGap: space.sm,
+  },
   subject: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.control },
   // Takes nearly all of a shared line, while the buttons still fill a line of their own.
   greedy: { flexGrow: 1000, flexShrink: 1 },

@@ -1,6 +1,5 @@
 import type { Medicine } from '@daykeel/domain';
 import Package from 'lucide-react-native/icons/package';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../../components/ActionButton';
 import { GlyphTile } from '../../../../components/Glyph';
