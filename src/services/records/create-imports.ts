@@ -1,7 +1,6 @@
 import {
   importedReadingId,
   isTakenInFuture,
-  READING_TYPES,
   readingSchema,
   type Instant,
   type Reading,
