@@ -5,10 +5,10 @@ import {
   type RangeLimits,
   type ReadingSeries,
 } from '../readings';
-import { sleepByDay, stepsByDay } from '../statistics';
+import { isContinuous, sleepByDay, SPELL_ENDS_AFTER, stepsByDay } from '../statistics';
 import { spanOfDates, type Instant, type Zone } from '../time';
 
-/** A reading outside its safe range, or a sensor's unbroken spell of them. */
+/** A reading outside its safe range, or a sensor's spell of them. */
 export interface Flagged extends Measurement {
   flag: 'low' | 'high';
   /** For a spell, the time of its last sample; the values are those of its worst. */
@@ -29,18 +29,21 @@ export function worseOf(a: Flagged, b: Flagged): Flagged {
 
 function flaggedSamples({ type, times, values, details }: ReadingSeries, limits: RangeLimits) {
   const found: Flagged[] = [];
-  let spell: Flagged | undefined;
-  details.forEach(({ value2, sensor }, index) => {
-    const [at, value1] = [times[index]!, values[index]!];
+  const spells: Partial<Record<Flagged['flag'], Flagged>> = {};
+  details.forEach((detail, index) => {
+    const [at, value1, value2] = [times[index]!, values[index]!, detail.value2];
     const flag = flagOf({ value1, value2 }, limits);
-    const sample = flag === 'normal' ? undefined : { type, flag, at, value1, value2 };
-    const continuous = sensor || type === 'heart_rate';
-    if (continuous && sample && spell?.flag === flag) {
+    if (flag === 'normal') return;
+    const sample = { type, flag, at, value1, value2 };
+    const spell = spells[flag];
+    if (!isContinuous(type, detail)) {
+      found.push(sample);
+    } else if (spell && at - spell.at <= SPELL_ENDS_AFTER) {
       Object.assign(spell, worseOf(spell, sample), { at });
-      return;
+    } else {
+      spells[flag] = sample;
+      found.push(sample);
     }
-    if (sample) found.push(sample);
-    if (continuous) spell = sample;
   });
   return found;
 }

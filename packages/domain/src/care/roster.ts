@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { textSchema } from '../common';
 import type { Medicine, Occurrence, Schedule } from '../doses';
 import type { Reading, SafeRange } from '../readings';
+import { isContinuous } from '../statistics';
 import type { ZoneStay } from '../time';
 import type { CareLink } from './care-link';
 import { ROSTER_STATUSES, type Triage } from './triage';
@@ -46,8 +47,8 @@ export interface PatientOverview {
 
 export const RECENT_READINGS = 15;
 
-const isStreamed = ({ type, sensor }: Reading) =>
-  sensor || type === 'heart_rate' || type === 'steps';
+const isStreamed = (reading: Reading) =>
+  reading.type === 'steps' || isContinuous(reading.type, reading);
 
 /** Newest first. A watch or sensor shows only its latest sample, or it would crowd out the rest. */
 export function recentReadingsOf(readings: readonly Reading[]): Reading[] {

@@ -102,9 +102,9 @@ test('findings count lows and highs apart, name the worst, and lead with an urge
   ]);
 });
 
-test('a sensor’s unbroken run of lows is one low', () => {
+test('a sensor’s lows within half an hour of each other are one low', () => {
   const samples = [68, 55, 66, 90, 69].map((value, i) => [
-    HOUR - i * 5 * MINUTE,
+    2 * HOUR - i * 20 * MINUTE,
     value,
     { sensor: true },
   ]);
