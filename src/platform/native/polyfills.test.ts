@@ -9,6 +9,6 @@ test('every language has its plural forms with only the Intl that Hermes has', a
   const expected = LANGUAGES.map(formsOf);
   for (const missing of ['PluralRules', 'Locale', 'ListFormat', 'RelativeTimeFormat'])
     delete Intl[missing];
-  await import('./plural-rules');
+  await import('intl-pluralrules');
   assert.deepEqual(LANGUAGES.map(formsOf), expected);
 });
