@@ -1,17 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../components/ActionButton';
-import { ConfirmSheet } from '../components/ConfirmSheet';
 import { EmptyState } from '../components/EmptyState';
+import { EraseCopySheet } from '../components/EraseCopySheet';
 import { Page } from '../components/Page';
 import { useServices } from '../services/services-context';
 
 export function UnreadableStore() {
   const { t } = useTranslation();
   const { session } = useServices();
-  const erase = useMutation({ mutationFn: session.signOut });
   const [asking, setAsking] = useState(false);
   return (
     <Page
@@ -31,17 +29,7 @@ export function UnreadableStore() {
         message={t('unreadable.message')}
         action={{ label: t('retry'), onPress: () => void session.ready() }}
       />
-      {asking && (
-        <ConfirmSheet
-          danger
-          title={t('unreadable.stillLocked')}
-          message={t('unreadable.eraseMessage')}
-          confirmLabel={t('unreadable.erase')}
-          busy={erase.isPending}
-          onConfirm={() => erase.mutate()}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <EraseCopySheet onClose={() => setAsking(false)} />}
     </Page>
   );
 }

@@ -8,6 +8,7 @@ import { FLOATING_BAR_HEIGHT, useBottomMargin } from '../components/tab-bar-geom
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { radius, size, space, themedStyles, useLook } from '../theme';
+import { BottomFade } from './BottomFade';
 
 export interface TabLook {
   label: string;
@@ -37,42 +38,45 @@ export function FloatingTabBar({
   const allLabelled = needed <= width - 2 * (space.lg + space.sm);
 
   return (
-    <View style={[styles.stage, { bottom }]}>
-      <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const [tab, open] = [tabs[index], index === state.index];
-          const color = open ? 'action' : 'quiet';
-          const press = () => {
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!open) navigation.navigate(route.name);
-          };
-          return (
-            tab && (
-              <Tappable
-                key={route.key}
-                role="tab"
-                aria-selected={open}
-                aria-label={tab.label}
-                style={styles.tab}
-                onPress={press}
-              >
-                <Glyph icon={tab.icon} color={color} size={size.iconLarge} />
-                {(allLabelled || open) && (
-                  <Text
-                    variant="axis"
-                    weight={open ? 'SemiBold' : 'Medium'}
-                    color={color}
-                    numberOfLines={1}
-                  >
-                    {tab.label}
-                  </Text>
-                )}
-              </Tappable>
-            )
-          );
-        })}
+    <>
+      <BottomFade height={bottom + FLOATING_BAR_HEIGHT + space.sm} />
+      <View style={[styles.stage, { bottom }]}>
+        <View role="tablist" style={styles.bar}>
+          {state.routes.map((route, index) => {
+            const [tab, open] = [tabs[index], index === state.index];
+            const color = open ? 'action' : 'quiet';
+            const press = () => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (!open) navigation.navigate(route.name);
+            };
+            return (
+              tab && (
+                <Tappable
+                  key={route.key}
+                  role="tab"
+                  aria-selected={open}
+                  aria-label={tab.label}
+                  style={styles.tab}
+                  onPress={press}
+                >
+                  <Glyph icon={tab.icon} color={color} size={size.iconLarge} />
+                  {(allLabelled || open) && (
+                    <Text
+                      variant="axis"
+                      weight={open ? 'SemiBold' : 'Medium'}
+                      color={color}
+                      numberOfLines={1}
+                    >
+                      {tab.label}
+                    </Text>
+                  )}
+                </Tappable>
+              )
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { Banner } from '../../../components/Banner';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { EraseCopySheet } from '../../../components/EraseCopySheet';
 import { GlyphTile } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
 import { Logo } from '../../../components/Logo';
@@ -32,6 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { language } = useWording().choices;
   const [, choose] = useDisplayChoices();
   const [choosing, setChoosing] = useState(false);
+  const [erasing, setErasing] = useState(false);
   const session = useSessionState();
   const reason = session.status === 'signedOut' ? session.reason : undefined;
   const returning = reason === 'expired';
@@ -78,6 +80,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           detail={t(`${reason}.message`)}
         />
       )}
+      {returning && (
+        <ActionButton
+          kind="plain"
+          tone="quiet"
+          height="compact"
+          label={t('common:eraseCopy.title')}
+          onPress={() => setErasing(true)}
+        />
+      )}
       <SunriseScene />
       <Text variant="title" role="heading" style={{ paddingTop: space.sm }}>
         {t('welcome.title')}
@@ -102,6 +113,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           onPress={() => navigation.navigate('Privacy')}
         />
       </Column>
+      {erasing && <EraseCopySheet onClose={() => setErasing(false)} />}
       {choosing && (
         <ChoiceSheet
           label={t('common:language')}
