@@ -14,7 +14,8 @@ export type HistorySource = Pick<PatientRecords, 'latestReadings' | 'series' | '
 
 export interface HistoryDay {
   date: LocalDate;
-  series: ReadingSeries[];
+  loose: SampleRow[];
+  bundles: ReadingSeries[];
 }
 
 export interface SampleRow {
@@ -60,7 +61,12 @@ export function historyReader(
       const date = localDateOf(latest, zone);
       // After a flight west, a date can come round twice; these spans still meet end to end.
       const span = { from: Math.min(latest, spanOfDates(date, date, zone).from), to: latest + 1 };
-      days.push({ date, series: newest.map(({ type }) => source.series(type, span)) });
+      days.push(
+        sortDay(
+          date,
+          newest.map(({ type }) => source.series(type, span)),
+        ),
+      );
       before = span.from;
     }
     return days.slice(0, count);
@@ -88,21 +94,26 @@ const sampleRows = ({ type, times, values, details }: ReadingSeries): SampleRow[
     reading: { ...detail, type, value1: values[index]! },
   }));
 
-function rowsOfDay({ date, series }: HistoryDay, opened: ReadonlySet<string>) {
-  const loose: SampleRow[][] = [];
-  const bundled: (SampleRow | BundleRow)[][] = [];
+function sortDay(date: LocalDate, series: ReadingSeries[]): HistoryDay {
+  const day: HistoryDay = { date, loose: [], bundles: [] };
   for (const all of series) {
     const automatic = samplesWhere(all, detail => !isPersonal(detail));
     const many = automatic.times.length > MOST_LOOSE_SAMPLES;
-    loose.push(sampleRows(many ? samplesWhere(all, isPersonal) : all));
-    if (!many) continue;
-    const key = `${date}/${all.type}`;
-    const open = opened.has(key);
-    bundled.push([{ kind: 'bundle', key, series: automatic, open }]);
-    if (open) bundled.push(sampleRows(automatic).reverse());
+    day.loose = day.loose.concat(sampleRows(many ? samplesWhere(all, isPersonal) : all));
+    if (many) day.bundles.push(automatic);
   }
-  return [...loose.flat().sort((a, b) => b.takenAt - a.takenAt), ...bundled.flat()];
+  day.loose.sort((a, b) => b.takenAt - a.takenAt);
+  return day;
 }
+
+const rowsOfDay = ({ date, loose, bundles }: HistoryDay, opened: ReadonlySet<string>) => [
+  ...loose,
+  ...bundles.flatMap((series): (SampleRow | BundleRow)[] => {
+    const key = `${date}/${series.type}`;
+    const open = opened.has(key);
+    return [{ kind: 'bundle', key, series, open }, ...(open ? sampleRows(series).reverse() : [])];
+  }),
+];
 
 /** The list's rows: each day's heading, its readings newest first, and then its bundles. */
 export const historyRows = (days: readonly HistoryDay[], opened: ReadonlySet<string>) =>

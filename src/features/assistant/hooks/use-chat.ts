@@ -72,10 +72,10 @@ export function useChat() {
   }
 
   function answerHere(question: string): Answer | undefined {
-    const alarm = alarmFor(question);
-    if (alarm) return { text: t(`${alarm}.reply`), alarm };
     const starter = RECORD_QUESTIONS.find(key => bare(t(`starters.${key}`)) === bare(question));
-    return starter && { text: answerText().answer(starter), personal: true };
+    if (starter) return { text: answerText().answer(starter), personal: true };
+    const alarm = alarmFor(question);
+    return alarm && { text: t(`${alarm}.reply`), alarm };
   }
 
   function ask(question: string) {

@@ -1,22 +1,22 @@
 import { localDateOf, type LocalDate, type ReadingType } from '@daykeel/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
-import { GroupedRow } from '../../../components/GroupedRow';
+import { useMemo, useReducer, useState, type ReactElement } from 'react';
 import { MEASURE_ORDER } from '../../../components/measures';
 import { useListPadding } from '../../../components/Page';
-import { ReadingRow } from '../../../components/ReadingRow';
-import { Text } from '../../../components/Text';
 import { useCoverableList } from '../../../components/use-coverable-list';
-import { useFormat } from '../../../i18n/WordingProvider';
 import { useStack } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
 import { useNow } from '../../../services/use-now';
-import { space } from '../../../theme';
-import { historyReader, historyRows, type HistoryRow } from '../history';
+import { historyReader, historyRows } from '../history';
 import { useRanges } from '../hooks/use-ranges';
-import { SampleBundle } from './SampleBundle';
+import { HistoryItem } from './HistoryItem';
 
-const DAYS_A_PAGE = 12;
+const DAYS_A_PAGE = 6;
+
+function toggled(keys: ReadonlySet<string>, key: string): ReadonlySet<string> {
+  const next = new Set(keys);
+  return next.delete(key) ? next : next.add(key);
+}
 
 interface HistoryListProps {
   /** Every type, if absent. */
@@ -29,13 +29,12 @@ interface HistoryListProps {
 export function HistoryList({ type, lastDate, empty }: HistoryListProps) {
   const padding = useListPadding();
   const stack = useStack();
-  const format = useFormat();
   const ranges = useRanges();
   const records = useRecords('reading', 'zone_change');
   const zone = records.zone();
   const today = localDateOf(useNow(), zone);
   const [dayCount, setDayCount] = useState(DAYS_A_PAGE);
-  const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
+  const [opened, toggle] = useReducer(toggled, new Set<string>());
 
   const readDays = useMemo(
     () => historyReader(records, type ? [type] : MEASURE_ORDER, lastDate),
@@ -46,57 +45,19 @@ export function HistoryList({ type, lastDate, empty }: HistoryListProps) {
   const list = useCoverableList(rows);
   if (rows.length === 0) return empty;
 
-  function toggle(key: string) {
-    const next = new Set(opened);
-    if (!next.delete(key)) next.add(key);
-    setOpened(next);
-  }
-
-  function renderRow({ item: row }: { item: HistoryRow }) {
-    if (row.kind === 'day') {
-      return (
-        <Text
-          variant="section"
-          role="heading"
-          style={{ paddingTop: space.lg, paddingBottom: space.sm }}
-        >
-          {format.day(row.date, today)}
-        </Text>
-      );
-    }
-    return (
-      <GroupedRow first={row.first} last={row.last}>
-        {row.kind === 'bundle' ? (
-          <SampleBundle
-            series={row.series}
-            ranges={ranges}
-            zone={zone}
-            open={row.open}
-            onPress={() => toggle(row.key)}
-          />
-        ) : (
-          <ReadingRow
-            reading={row.reading}
-            ranges={ranges}
-            named={!type}
-            when={format.timeAt(row.takenAt, zone)}
-            onPress={() =>
-              stack.navigate('ReadingDetail', {
-                type: row.reading.type,
-                takenAt: row.takenAt,
-                id: row.reading.id,
-              })
-            }
-          />
-        )}
-      </GroupedRow>
-    );
-  }
-
   return (
     <FlashList
       {...list}
-      renderItem={renderRow}
+      renderItem={({ item }) => (
+        <HistoryItem
+          row={item}
+          ranges={ranges}
+          zone={zone}
+          today={today}
+          named={!type}
+          onToggle={toggle}
+        />
+      )}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
       contentContainerStyle={padding}
