@@ -9,6 +9,7 @@ import { OPEN_SETTINGS } from './device';
 import { createNotificationSystem, type NotificationSystem } from './notifee/notification-system';
 import { NotificationBanners } from './notifee/NotificationBanners';
 import { newPhoneState } from './notifee/phone-state';
+import { returnFromSettings } from './return-from-settings';
 import type { PhoneParts, StandIn } from './stand-in';
 
 /** The app's real Notifee adapter, on a notification system that draws banners. */
@@ -37,19 +38,13 @@ export function createReminderStandIn({
   clock.onJump(tick);
   setInterval(tick, SECOND / 2);
 
-  /** On a phone, changing a system setting means leaving the app and coming back. */
-  function returnFromSettings() {
-    if (!switches.getState().foreground) return;
-    switches.setState({ foreground: false });
-    switches.setState({ foreground: true });
-  }
-  onSwitch(switches, 'notificationsAllowed', () => queueMicrotask(returnFromSettings));
+  onSwitch(switches, 'notificationsAllowed', () => returnFromSettings(switches));
   system.state.subscribe((now, before) => {
     if (
       now.exactAlarms !== before.exactAlarms ||
       now.batteryOptimized !== before.batteryOptimized
     ) {
-      queueMicrotask(returnFromSettings);
+      returnFromSettings(switches);
     }
   });
 

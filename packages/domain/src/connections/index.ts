@@ -1,1 +1,4 @@
 export * from './connection';
+export * from './echoes';
+export * from './reimport';
+export * from './wearables';

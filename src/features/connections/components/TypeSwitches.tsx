@@ -1,0 +1,45 @@
+import type { ReadingType } from '@daykeel/domain';
+import { useTranslation } from 'react-i18next';
+import { GlyphTile } from '../../../components/Glyph';
+import { MEASURES } from '../../../components/measures';
+import { RowGroup } from '../../../components/Panel';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useMeasureText } from '../../../components/use-measure-text';
+import { space, useLook } from '../../../theme';
+
+interface TypeSwitchesProps<Type> {
+  offered: readonly Type[];
+  chosen: readonly Type[];
+  /** Switched on, but not allowed. */
+  barred?: readonly Type[];
+  onSwitch(type: Type, on: boolean): void;
+}
+
+export function TypeSwitches<Type extends ReadingType>({
+  offered,
+  chosen,
+  barred,
+  onSwitch,
+}: TypeSwitchesProps<Type>) {
+  const { t } = useTranslation('connections');
+  const { largeText } = useLook();
+  const measure = useMeasureText();
+  return (
+    <RowGroup>
+      {offered.map(type => (
+        <SwitchRow
+          key={type}
+          leading={
+            !largeText && (
+              <GlyphTile icon={MEASURES[type].icon} color={MEASURES[type].color} size={space.xxl} />
+            )
+          }
+          title={measure.name(type)}
+          detail={barred?.includes(type) ? t('health.barred') : undefined}
+          on={chosen.includes(type)}
+          onChange={on => onSwitch(type, on)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
