@@ -54,6 +54,8 @@ def pressure_monitor(screen: Screen) -> None:
     if chance.odds(0.65):
         screen.beside(pulse, chance.choices(SIDES[:3], [6, 2, 1])[0],
                       heart(chance, chance.uniform(9, 22)))
+    if chance.odds(0.5):
+        screen.crowd(chance.choice([systolic, diastolic, pulse, pulse]))
     size, on_case = chance.uniform(7, 15), chance.odds(0.7)
     side = chance.choice(SIDES[:3])
     for row, caption in [(systolic, screen.word(SYSTOLIC_WORDS, size)),
@@ -86,6 +88,8 @@ def glucose_meter(screen: Screen) -> None:
         screen.beside(value, 'right', fraction(unit, screen.font, height).meaning(unit))
     else:
         screen.beside(value, chance.choice(['below', *SIDES[1:]]), screen.mark(unit, height))
+    if chance.odds(0.25):
+        screen.crowd(value)
     if chance.odds(0.8):
         screen.add_clock_line()
     screen.scatter_symbols(chance.randint(0, 8))
@@ -101,6 +105,8 @@ def scale(screen: Screen) -> None:
     if chance.odds(0.2):
         screen.beside(value, chance.choice(SIDES[2:]),
                       screen.aside(screen.any_digits('##.#'), chance.uniform(12, 22)))
+    if chance.odds(0.25):
+        screen.crowd(value)
     screen.scatter_symbols(chance.randint(0, 2))
 
 
@@ -138,7 +144,9 @@ def oximeter(screen: Screen) -> None:
     if chance.odds(0.3):
         screen.beside(pulse, chance.choice(['right', 'below']),
                       screen.aside(screen.any_digits('#.#'), chance.uniform(12, 24)), 18)
-    if chance.odds(0.7):
+    if chance.odds(0.3):
+        screen.crowd(oxygen)
+    if chance.odds(0.6):
         _add_level_bar(screen)
     if chance.odds(0.6):
         left, _, right, bottom = screen.bounds()

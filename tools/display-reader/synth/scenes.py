@@ -17,7 +17,7 @@ from .typefaces import TypeCase
 
 SCENE_SIZE = 128
 DEVICES_KEPT = 300
-SCENES_PER_DEVICE = 2
+SCENES_PER_DEVICE = 3
 
 Matrix = NDArray[np.float64]
 
@@ -53,7 +53,7 @@ def _seen(label: Label, view: Matrix) -> tuple[Label, float]:
     return replace(label, x=x, y=y, height=label.height * zoom), angle
 
 
-def _scene_of(chance: Chance, device: Device) -> Scene:
+def _scene_of(chance: Chance, device: Device, backdrop: Pixels) -> Scene:
     """Most scenes are nearly level, as the reader's close-ups are. The rest teach it to search."""
     pose = chance.choices(['level', 'upside down', 'any'], [63, 14, 23])[0]
     if pose == 'any':
@@ -67,7 +67,7 @@ def _scene_of(chance: Chance, device: Device) -> Scene:
     size = (SCENE_SIZE, SCENE_SIZE)
     doubled = cv2.warpPerspective(device.image, np.diag([2.0, 2, 1]) @ view,
                                   (2 * SCENE_SIZE, 2 * SCENE_SIZE))
-    image = any_backdrop(chance, SCENE_SIZE)
+    image = np.rot90(backdrop, chance.randrange(4)).copy()
     image += (cv2.resize(doubled, size) - image) * cv2.warpPerspective(device.outline, view, size)
     return Scene(photographed(chance, image, digit_height),
                  [_seen(label, view) for label in device.labels])
@@ -81,5 +81,6 @@ def scenes(seed: int) -> Iterator[Scene]:
     while True:
         for place in range(DEVICES_KEPT):
             devices[place] = any_device(chance, type_case)
-            for use in range(SCENES_PER_DEVICE):
-                yield _scene_of(chance, devices[place - use * DEVICES_KEPT // SCENES_PER_DEVICE])
+            backdrop = any_backdrop(chance, SCENE_SIZE)
+            for age in range(0, DEVICES_KEPT, DEVICES_KEPT // SCENES_PER_DEVICE):
+                yield _scene_of(chance, devices[place - age], backdrop)

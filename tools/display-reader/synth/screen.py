@@ -3,10 +3,10 @@ from dataclasses import dataclass
 
 from .chance import Chance
 from .fonts import any_font
-from .icons import icon
+from .icons import icon, level_bar
 from .pieces import Piece, number, word
 from .segments import GLYPH_HEIGHT
-from .shapes import Box
+from .shapes import Box, blank
 from .typefaces import TypeCase
 from .wording import MARK_WORDS, MESSAGES, SCREEN_WORDS
 
@@ -56,7 +56,7 @@ class Screen:
                 text = f' {text}'
             if self.chance.odds(0.35):
                 self.indent = self.chance.uniform(5, 34)
-        stretch = self.chance.uniform(0.75, 1.15) if size < 0.8 else 1
+        stretch = self.chance.uniform(0.68, 1.12) if size < 0.8 else 1
         return number(text, self.face, last_size=last_size).sized(GLYPH_HEIGHT * size, stretch)
 
     def any_digits(self, pattern: str) -> str:
@@ -107,6 +107,19 @@ class Screen:
         placed = self.put(first, right - first.width + self.chance.uniform(-10, 10), y)
         if self.chance.odds(0.7):
             self.beside(placed, 'left', second, height * self.chance.uniform(0.6, 1.5))
+
+    def crowd(self, value: Placed) -> None:
+        """Puts something that is no digit just where one more digit could stand."""
+        height = value.piece.height
+        taller = height * self.chance.uniform(1.15, 1.7)
+        if self.chance.odds(0.45):
+            piece = icon(self.chance, min(32, height * self.chance.uniform(0.4, 1)))
+        elif self.chance.odds(0.55):
+            piece = level_bar(self.chance, taller)
+        else:
+            piece = Piece(blank(taller, self.chance.scale(2, 7), self.chance.uniform(0.4, 1)))
+        self.beside(value, self.chance.choice(SIDES[:2]), piece,
+                    height * self.chance.uniform(0.1, 0.55))
 
     def scatter_symbols(self, count: int) -> None:
         left, top, right, bottom = self.bounds()

@@ -1,5 +1,7 @@
-import type { DeviceType, ReadingUnit } from '@daykeel/domain';
-import type { Word } from './display';
+import { VALID_BOUNDS, type DeviceType, type Quantity, type ReadingUnit } from '@daykeel/domain';
+import { LETTER } from './glyph';
+import { sumOf } from './maths';
+import type { Spelling, Word } from './word';
 
 export interface Figure {
   value: number;
@@ -17,12 +19,23 @@ export interface Candidate {
   unitCertainty: number;
 }
 
-/** The word as a whole number of two or three digits, if it is one. */
-export function wholeNumberOf(word: Word): Figure | undefined {
-  const { text, points, certainty } = word;
-  if (!/^0?[1-9]\d{1,2}$/.test(text) || text.length > 3) return undefined;
-  const point = Math.max(...points.slice(0, -1));
-  return { word, value: Number(text), certainty: certainty * (1 - 0.7 * point ** 2) };
+/** How much a spelling that no device would show still counts against those that one would. */
+export const weightOfImpossible = ({ text, chance }: Spelling): number =>
+  chance * (text.includes(LETTER) ? 0.5 : 0.12);
+
+/** The likeliest whole number that the word could be and that `quantity` can have. */
+export function wholeNumberOf(word: Word, quantity: Quantity): Figure | undefined {
+  const { min, max } = VALID_BOUNDS[quantity];
+  const isPossible = ({ text }: Spelling) =>
+    /^\d{2,3}$/.test(text) && Number(text) >= min && Number(text) <= max;
+  const best = word.spellings.find(isPossible);
+  if (!best || best.chance < 0.01) return undefined;
+  const total = sumOf(word.spellings, one =>
+    isPossible(one) ? one.chance : weightOfImpossible(one),
+  );
+  const point = Math.max(...best.points.slice(0, -1));
+  const certainty = (best.chance / total) * (1 - 0.7 * point ** 2);
+  return { word, value: Number(best.text), certainty };
 }
 
 export const doubted = (figure: Figure, by: number): Figure => ({

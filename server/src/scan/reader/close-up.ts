@@ -21,10 +21,18 @@ export function closeUp(pose: Pose, { digitHeight, stretch, tilt }: Lens): View 
   return viewOf(framing, ACROSS * pose.height, DOWN * pose.height);
 }
 
+export interface Look {
+  lens: Lens;
+  glyphs: Glyph[];
+}
+
 type Sighting = Glyph & { lens: Lens };
 
-/** A lens has less say about a glyph that it shows too small to make out. */
-const sayOf = (lens: Lens, { height }: Glyph) => 0.02 + ramp(height * lens.digitHeight, 8, 20);
+/** A lens has less say about a glyph that it shows too small or too large. */
+function sayOf(lens: Lens, { height }: Glyph): number {
+  const pixels = height * lens.digitHeight;
+  return 0.02 + ramp(pixels, 8, 24) * ramp(pixels, 60, 46);
+}
 
 function agreed(first: Sighting, sightings: Sighting[], lenses: readonly Lens[]): Glyph {
   const weight = (sighting: Sighting) => sighting.presence * sayOf(sighting.lens, first);
@@ -51,23 +59,30 @@ function isSameGlyph(a: Glyph, b: Glyph): boolean {
   return Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < a.height / 2 && likeness(a, b) > 0.55;
 }
 
-/**
- * What several looks at a display agree on. Places and sizes are in heights of its large digits,
- * from the pose's point.
- */
-export async function examine(
+/** Looks through each lens. Places and sizes are in heights of the large digits, from the pose. */
+export async function lookAt(
   detect: Detector,
   picture: Picture,
   pose: Pose,
   lenses: readonly Lens[],
-): Promise<Glyph[]> {
-  const sightings: Sighting[] = [];
+): Promise<Look[]> {
+  const looks: Look[] = [];
   for (const lens of lenses) {
-    for (const glyph of await detect(picture, closeUp(pose, lens))) {
-      const [height, angle] = [glyph.height / pose.height, glyph.angle - pose.angle];
-      sightings.push({ ...glyph, ...toPose(pose, glyph), height, angle, lens });
-    }
+    const glyphs = (await detect(picture, closeUp(pose, lens))).map(glyph => ({
+      ...glyph,
+      ...toPose(pose, glyph),
+      height: glyph.height / pose.height,
+      angle: glyph.angle - pose.angle,
+    }));
+    looks.push({ lens, glyphs });
   }
+  return looks;
+}
+
+/** What several looks at one display agree on. */
+export function consensusOf(looks: Look[]): Glyph[] {
+  const lenses = looks.map(({ lens }) => lens);
+  const sightings = looks.flatMap(({ lens, glyphs }) => glyphs.map(glyph => ({ ...glyph, lens })));
   const groups: [Sighting, ...Sighting[]][] = [];
   for (const sighting of greatestFirst(sightings, ({ presence }) => presence)) {
     const group = groups.find(([first]) => isSameGlyph(first, sighting));

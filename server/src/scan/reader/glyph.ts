@@ -1,7 +1,7 @@
 import type { Pose } from './geometry';
 import { sumOf } from './maths';
 
-const CHARACTERS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '?'] as const;
+export const CHARACTERS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '?'] as const;
 /** Stands for any letter. */
 export const LETTER = '?';
 

@@ -1,4 +1,3 @@
-import { boundsProblem } from '@daykeel/domain';
 import { doubted, wholeNumberOf, type Candidate, type Figure } from './candidate';
 import { headlinesOf, strengthOf, type Display } from './display';
 import { greatestFirst, ramp, sumOf } from './maths';
@@ -12,12 +11,10 @@ function oxygenWeight(display: Display, { word, value }: Figure, isFirst: boolea
 
 export function readOximeter(display: Display): Candidate | undefined {
   const headlines = greatestFirst(headlinesOf(display), ({ x, y }) => -x - 1.5 * y);
-  const numbers = headlines
-    .filter(({ aside }) => aside < 0.5)
-    .flatMap(word => wholeNumberOf(word) ?? []);
+  const numbers = headlines.filter(({ aside, text }) => aside < 0.5 && /^\d+$/.test(text));
   if (numbers.length > 2) return undefined;
   const options = numbers
-    .filter(({ value }) => !boundsProblem('spo2', value, '%'))
+    .flatMap(word => wholeNumberOf(word, 'spo2') ?? [])
     .map(figure => ({
       figure,
       weight: oxygenWeight(display, figure, figure.word === headlines[0]),

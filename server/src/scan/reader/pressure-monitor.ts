@@ -1,13 +1,13 @@
-import { measurementProblems } from '@daykeel/domain';
 import { doubted, wholeNumberOf, type Candidate } from './candidate';
-import { headlinesOf, strengthOf, type Display, type Word } from './display';
+import { headlinesOf, strengthOf, type Display } from './display';
+import type { Word } from './word';
 import { greatestFirst, ramp } from './maths';
 import { pulseAmong } from './pulse';
 
 const isBelow = (upper: Word, lower: Word) =>
   lower.y - upper.y > 0.7 * upper.height &&
   lower.y - upper.y < 2.4 * upper.height &&
-  Math.abs(lower.right - upper.right) < upper.height;
+  Math.abs(lower.right - upper.right) < 1.2 * upper.height;
 
 const isAfter = (first: Word, second: Word) =>
   Math.abs(second.y - first.y) < 0.4 * first.height && second.left > first.right;
@@ -26,10 +26,11 @@ function pressureWords(display: Display): [Word, Word] | undefined {
 export function readPressureMonitor(display: Display): Candidate | undefined {
   const [upper, lower] = pressureWords(display) ?? [];
   if (!upper || !lower) return undefined;
-  const [systolic, diastolic] = [wholeNumberOf(upper), wholeNumberOf(lower)];
+  const [systolic, diastolic] = [
+    wholeNumberOf(upper, 'systolic'),
+    wholeNumberOf(lower, 'diastolic'),
+  ];
   if (!systolic || !diastolic) return undefined;
-  const measurement = { type: 'bp', value1: systolic.value, value2: diastolic.value } as const;
-  if (Object.values(measurementProblems(measurement, 'mmHg')).some(Boolean)) return undefined;
 
   const others = display.words.filter(word => word !== upper && word !== lower);
   // With the real systolic half hidden, these two rows would be the diastolic and the pulse.

@@ -1,6 +1,6 @@
-import { boundsProblem } from '@daykeel/domain';
 import { doubted, wholeNumberOf, type Figure } from './candidate';
-import { strengthOf, type Display, type Word } from './display';
+import { strengthOf, type Display } from './display';
+import type { Word } from './word';
 import { greatestFirst, ramp, sumOf } from './maths';
 
 /** The weight of the chance that the pulse is none of the numbers found. */
@@ -12,10 +12,11 @@ const NONE_OF_THEM = 0.03;
  */
 export function pulseAmong(display: Display, words: Word[], anchor: Word): Figure | undefined {
   const options = words.flatMap(word => {
-    const figure = wholeNumberOf(word);
-    if (!figure || boundsProblem('pulse', figure.value, 'bpm')) return [];
+    const figure = wholeNumberOf(word, 'pulse');
+    if (!figure) return [];
     const weight =
       (1.03 - word.aside) *
+      ramp(figure.certainty, -0.05, 0.6) *
       ramp(word.height, 0.15, 0.6) *
       (1 + 3 * strengthOf(display, 'pulse', word)) *
       (1 + 2 * ramp(Math.abs(word.right - anchor.right), 0.9, 0.3));

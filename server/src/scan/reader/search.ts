@@ -14,7 +14,7 @@ const MOST_PLACES = 3;
 const REACH = 2.6;
 
 const weightOf = (glyph: Glyph) =>
-  ramp(glyph.presence, 0.2, 0.8) ** 2 *
+  ramp(glyph.presence, 0.25, 0.85) ** 2 *
   (1 - 0.8 * glyph.aside) *
   (1 - 0.3 * beliefIn(glyph, LETTER));
 
@@ -32,7 +32,10 @@ function groupAround(seed: Glyph, characters: Glyph[]) {
     height: mean(({ height }) => height),
     angle: seed.angle + mean(({ angle }) => Math.atan(Math.tan(angle - seed.angle))),
   };
-  return { pose, strength: weightOf(seed) * Math.min(sumOf(members, weightOf), 3) * pose.height };
+  return {
+    pose,
+    strength: weightOf(seed) * Math.min(sumOf(members, weightOf), 3) * pose.height ** 0.75,
+  };
 }
 
 /** The poses of the groups of large, clear characters, the most prominent first. */
@@ -43,7 +46,7 @@ export function prominentPoses(glyphs: Glyph[]): Pose[] {
   const poses: Pose[] = [];
   for (const { pose } of greatestFirst(groups, ({ strength }) => strength)) {
     const isKnown = poses.some(
-      known => distance(known, pose) < REACH * known.height && likeness(known, pose) > 0.6,
+      known => distance(known, pose) < REACH * known.height && likeness(known, pose) > 0.7,
     );
     if (!isKnown) poses.push(pose);
   }
