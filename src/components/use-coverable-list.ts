@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ViewToken } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 const STEP = 10;
 
@@ -10,12 +10,14 @@ const STEP = 10;
  */
 export function useCoverableList<T>(items: readonly T[]) {
   const focused = useIsFocused();
+  // On return, the rows at hand are measured again before the rest are sized after them.
+  const whole = useDeferredValue(focused) && focused;
   const [reach, setReach] = useState(STEP);
   return {
-    data: useMemo(() => (focused ? items : items.slice(0, reach)), [focused, items, reach]),
+    data: useMemo(() => (whole ? items : items.slice(0, reach)), [whole, items, reach]),
     onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<T>[] }) {
       const last = Math.max(0, ...viewableItems.map(({ index }) => index ?? 0));
-      if (focused) setReach(Math.ceil((last + 3) / STEP) * STEP);
+      if (whole) setReach(Math.ceil((last + 3) / STEP) * STEP);
     },
   };
 }

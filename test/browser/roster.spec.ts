@@ -124,3 +124,27 @@ test('a caregiver who asked is notified of a dose not marked, opens the patient 
   await phone.button('Leave care team').click();
   await expect(phone.text('No linked patients.')).toBeVisible();
 });
+
+test('a roster of 4,000 mounts a screenful of rows, also after a visit to a patient', async ({
+  world,
+}) => {
+  const { member } = await linkedPair(world.server);
+  const { asOf, items } = (await member.get('/roster')).body;
+  const others = Array.from({ length: 3999 }, (_, i) => ({
+    ...items[0],
+    patientId: `${i}`,
+    displayName: `Patient ${i}`,
+  }));
+  const doctor = await world.phone();
+  await doctor.page.route('**/roster', route =>
+    route.fulfill({ json: { asOf, items: [...items, ...others] } }),
+  );
+  await doctor.signIn(member);
+  await doctor.button(/Maria Lopez/).click();
+  await expect(doctor.text('Recent readings')).toBeVisible();
+  await doctor.button('Back').click();
+  await doctor.text('Patient 1').hover();
+  await doctor.page.mouse.wheel(0, 20_000);
+  await expect(doctor.text(/^Patient \d{3}$/).first()).toBeVisible();
+  expect(await doctor.text(/^Patient \d+$/).count()).toBeLessThan(60);
+});
