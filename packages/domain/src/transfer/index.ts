@@ -1,1 +1,7 @@
-export {};
+export * from './export-query';
+export * from './file-reader';
+export * from './header';
+export * from './import-api';
+export * from './problems';
+export * from './spreadsheet-text';
+export * from './survey';

@@ -4,6 +4,7 @@ import {
   commonProblems,
   doseProblems,
   readingProblems,
+  transferProblems,
 } from '@daykeel/domain';
 
 export const problems = {
@@ -12,4 +13,5 @@ export const problems = {
   ...careProblems,
   ...doseProblems,
   ...readingProblems,
+  ...transferProblems,
 };
