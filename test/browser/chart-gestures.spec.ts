@@ -8,21 +8,22 @@ async function touchablePhone(world) {
   ];
   const phone = await chartsWith(world, readings, { hasTouch: true });
   const session = await phone.page.context().newCDPSession(phone.page);
+  // Events carry their own times, so a finger's speed does not depend on the machine's.
+  let timestamp = Date.now() / 1000;
   const send = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
 
-  /** Moves a finger across `target`, between shares of its width, resting before it lifts. */
-  async function slide(target, from, to, rise = 0) {
+  /** Moves a finger across `target`, between shares of its width. */
+  async function slide(target, from, to, { rise = 0, seconds = 0.6 } = {}) {
     const box = await target.boundingBox();
     const pointAt = done => ({
       x: box.x + box.width * (from + (to - from) * done),
       y: box.y + box.height / 2 - rise * done,
     });
     await send('touchStart', pointAt(0));
-    for (let step = 1; step <= 10; step++) await send('touchMove', pointAt(step / 10));
-    for (const done of [0.99, 0.98, 0.97]) {
-      await phone.page.waitForTimeout(60);
-      await send('touchMove', pointAt(done));
+    for (let step = 1; step <= 20; step++) {
+      timestamp += seconds / 20;
+      await send('touchMove', pointAt(step / 20));
     }
     await send('touchEnd');
   }
@@ -51,6 +52,12 @@ test('a drag on the plot moves from reading to reading and stays in the period',
   await expect(phone.button('4 Jan – 10 Jan')).toBeVisible();
 });
 
+test('a flick on the plot turns the period', async ({ world }) => {
+  const phone = await touchablePhone(world);
+  await phone.slide(phone.plot, 0.15, 0.65, { seconds: 0.12 });
+  await expect(phone.button('28 Dec – 3 Jan')).toBeVisible();
+});
+
 test('a swipe turns the period, and never into the future', async ({ world }) => {
   const phone = await touchablePhone(world);
   await phone.slide(phone.text('Average of 2 readings'), 0.1, 1.5);
@@ -65,7 +72,7 @@ test('a finger that moves up from the plot scrolls the page and picks nothing', 
 }) => {
   const phone = await touchablePhone(world);
   const before = await phone.plot.boundingBox();
-  await phone.slide(phone.plot, 0.5, 0.5, 150);
+  await phone.slide(phone.plot, 0.5, 0.5, { rise: 150 });
   expect((await phone.plot.boundingBox()).y).toBeLessThan(before.y - 50);
   await expect(phone.page.getByTestId('plot-bubble')).toHaveCount(0);
 });

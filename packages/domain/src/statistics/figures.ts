@@ -78,6 +78,10 @@ export function figuresOf(series: ReadingSeries, limits?: RangeLimits): Figures 
   };
 }
 
+/** The figure that stands for a period. A lone reading stands for itself, as "<40" must. */
+export const headlineOf = ({ average, lowest }: Figures): Amount =>
+  average.count === 1 ? lowest : average;
+
 /** One average over several sets, such as a cuff's pulses and a watch's. */
 export function pooledAverage(parts: readonly (Average | null)[]): Average | null {
   const known = parts.filter(part => part !== null);

@@ -1,4 +1,4 @@
-import { hasBothStyles, type Chart, type Figures } from '@daykeel/domain';
+import { hasBothStyles, headlineOf, type Chart, type Figures } from '@daykeel/domain';
 import Check from 'lucide-react-native/icons/check';
 import { FlagPill } from '../../../components/FlagPill';
 import { Column, Row } from '../../../components/Layout';
@@ -47,7 +47,7 @@ export function ChartHeadline({ chart, figures }: { chart: Chart; figures: Figur
         <Text variant="detail" color="quiet">
           {averageText(words, type, figures.average.count, period.length)}
         </Text>
-        <MeasureFigure variant="figure" measurement={{ type, ...figures.average }} />
+        <MeasureFigure variant="figure" measurement={{ type, ...headlineOf(figures) }} />
       </Column>
       {hasBothStyles(chart) && (
         <SegmentSwitch

@@ -11,7 +11,7 @@ import { Pill } from '../../../components/Pill';
 import { Placeholder } from '../../../components/Placeholder';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { size, space } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import { useIsCramped } from '../hooks/use-is-cramped';
 import type { PeriodChoice } from '../hooks/use-period-choice';
 import { SwipeToTurn } from '../plot/gestures';
@@ -22,6 +22,7 @@ import { useChartWords } from '../words/use-chart-words';
 function PeriodHeading({ choice }: { choice: PeriodChoice }) {
   const words = useChartWords();
   const { t } = words;
+  const { largeText } = useLook();
   const cramped = useIsCramped();
   const prompt = useDateTimePrompt();
   const { period, date, today, isCurrent, show, turn } = choice;
@@ -45,7 +46,7 @@ function PeriodHeading({ choice }: { choice: PeriodChoice }) {
         accessibilityHint={t('period.pick')}
         onPress={pickDate}
       >
-        <Text variant="strong" centered>
+        <Text variant={largeText ? 'bar' : 'strong'} centered>
           {periodText(words, period)}
         </Text>
       </Tappable>

@@ -1,4 +1,4 @@
-import { percentInRange, type MeasureReport, type Period, type RangeLimits } from '@daykeel/domain';
+import { headlineOf, percentInRange, type MeasureReport, type Period, type RangeLimits } from '@daykeel/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Glyph, GlyphTile } from '../../../components/Glyph';
@@ -12,7 +12,6 @@ import { TrendLine } from '../../../components/TrendLine';
 import { size, space, useLook } from '../../../theme';
 import { useChartContext } from '../hooks/chart-context';
 import { ChangeLine } from '../insights/ChangeLine';
-import { Captioned } from '../insights/parts';
 import { SharesBar } from '../insights/SharesPanel';
 import { averageText, describeChange } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
@@ -93,7 +92,7 @@ export function MeasureCard(props: MeasureCardProps) {
         {own && <Glyph icon={ChevronRight} color="quiet" directional />}
       </Row>
       <Row wrap justify="space-between">
-        <MeasureFigure variant="title" measurement={{ type, ...average }} />
+        <MeasureFigure variant="title" measurement={{ type, ...headlineOf(figures) }} />
         <TrendLine values={trend} color={MEASURES[type].color} />
       </Row>
       {previous && (

@@ -1,6 +1,7 @@
 import {
   changeBetween,
   decimalsOf,
+  headlineOf,
   unitOf,
   type Amount,
   type Chart,
@@ -114,7 +115,7 @@ export function spokenSummary(words: ChartWords, chart: Chart, figures: Figures)
       name: chartName(words, type),
       period: periodText(words, period),
       headline: averageText(words, type, average.count, period.length),
-      average: measure.full({ type, ...average }),
+      average: measure.full({ type, ...headlineOf(figures) }),
     }),
     average.count > 1 &&
       t('spoken.extremes', {
