@@ -10,7 +10,7 @@ import type { EntityManager } from 'typeorm';
 /**
  * One UTC day of one type of reading, kept in step with the records so that a month of sensor data
  * is read as 31 rows. `samples` alternates milliseconds into the day and values. `details` has a
- * line of JSON for each sample, or one line that all of them share.
+ * line of JSON for each sample; a line that is empty or missing repeats the one before.
  */
 export interface ReadingDay {
   day: number;
@@ -38,9 +38,9 @@ export async function repackDays(
        SELECT type, day, samples, details
        FROM unnest($2::text[], $3::bigint[]) AS touched (type, day), LATERAL (
          SELECT string_agg(concat(at - day * ${DAY}, ',', value1), ',') AS samples,
-                CASE WHEN min(detail) = max(detail) THEN min(detail)
-                     ELSE string_agg(detail, chr(10)) END AS details
-         FROM (SELECT at, value1, detail FROM records
+                rtrim(string_agg(coalesce(new_detail, ''), chr(10)), chr(10)) AS details
+         FROM (SELECT at, value1, nullif(detail, lag(detail) OVER (ORDER BY at, id)) AS new_detail
+               FROM records
                WHERE patient_id = $1 AND kind = type
                  AND at >= day * ${DAY} AND at < (day + 1) * ${DAY}
                ORDER BY at, id) readings
@@ -65,15 +65,18 @@ export function appendDay(
   shared: Map<string, SampleDetail>,
 ) {
   const numbers: number[] = JSON.parse(`[${samples}]`);
-  const parsed = details.split('\n').map(line => {
-    if (!shared.has(line)) shared.set(line, JSON.parse(line));
-    return shared.get(line);
-  });
+  const lines = details.split('\n');
+  let detail: SampleDetail | undefined;
   for (let i = 0; 2 * i < numbers.length; i++) {
+    const line = lines[i];
+    if (line) {
+      if (!shared.has(line)) shared.set(line, JSON.parse(line));
+      detail = shared.get(line);
+    }
     const time = day * DAY + numbers[2 * i]!;
     if (time < span.from || time >= span.to) continue;
     series.times.push(time);
     series.values.push(numbers[2 * i + 1]!);
-    series.details.push(parsed[i % parsed.length]!);
+    series.details.push(detail!);
   }
 }
