@@ -1,7 +1,8 @@
 import type { Language } from '@daykeel/domain';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { createAppFormats, type AppFormats } from './app-formats';
-import { resources } from './locales';
+import { textsIn } from './locales';
+import { placeholderFormatter } from './placeholders';
 
 export interface WordingChoices {
   language: Language;
@@ -19,20 +20,18 @@ export interface Wording {
 }
 
 export function createWording(choices: WordingChoices): Wording {
+  const { language, country, hour12 } = choices;
   const i18n = createInstance();
-  void i18n.init({
-    resources,
-    lng: choices.language,
+  const locale = [language, country].filter(Boolean).join('-');
+  const format = createAppFormats(locale, hour12, i18n.getFixedT(null, 'common'));
+  void i18n.use(placeholderFormatter(language, format.number)).init({
+    resources: { en: textsIn.en(), [language]: textsIn[language]() },
+    lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
     initAsync: false,
     // Text is only ever rendered as text, never as markup.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, alwaysFormat: true },
   });
-  const locale = [choices.language, choices.country].filter(Boolean).join('-');
-  return {
-    choices,
-    i18n,
-    format: createAppFormats(locale, choices.hour12, i18n.getFixedT(null, 'common')),
-  };
+  return { choices, i18n, format };
 }
