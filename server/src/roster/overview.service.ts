@@ -2,6 +2,7 @@ import {
   answerSpan,
   CARE_ADHERENCE_DAYS,
   DAY,
+  latestWithoutEchoes,
   READING_TYPES,
   RECENT_READINGS,
   recentReadingsOf,
@@ -36,7 +37,9 @@ export class OverviewService {
       this.records.stays([patientId]),
       this.records.listedOf('safe_range', patientId),
       Promise.all(
-        READING_TYPES.map(type => this.readings.latest(patientId, type, RECENT_READINGS)),
+        READING_TYPES.map(async type =>
+          latestWithoutEchoes(type, await this.readings.latest(patientId, type, RECENT_READINGS)),
+        ),
       ),
     ]);
     return {
