@@ -4,7 +4,8 @@ import { createSmtpMailer, type Mailer } from './mail/mailer';
 import type { PushGateway } from './push/push-gateway';
 import { createPhotoReader, type PhotoReader } from './scan/photo-reader';
 import type { Settings } from './settings';
-import { createWearableGateway, type WearableGateway } from './wearables/wearable-gateway';
+import { createWearableGateway } from './wearables/open-wearables/gateway';
+import type { WearableGateway } from './wearables/wearable-gateway';
 
 /** The server's outside world. It can be injected whole; `Clock` and `Mailer` also by themselves. */
 export abstract class ServerPorts {

@@ -1,8 +1,10 @@
 import type { Reading, ReadingSeries, ReadingSource, ReadingType } from '../readings';
 import { MINUTE } from '../time';
 
+const CONNECTED: readonly ReadingSource[] = ['health_connect', 'wearable'];
+
 /** The ways in which a device's measurement arrives. Of its copies, the earliest route's counts. */
-const ROUTES: readonly ReadingSource[] = ['health_connect', 'wearable', 'file'];
+const ROUTES: readonly ReadingSource[] = [...CONNECTED, 'file'];
 
 /** Some routes drop the seconds. */
 const SAME_MOMENT = MINUTE;
@@ -19,17 +21,25 @@ function hasSeveralRoutes({ details }: ReadingSeries): boolean {
   return details.some(({ source }) => source !== first && ROUTES.includes(source));
 }
 
-/** The places of the samples that only repeat one from an earlier route. */
+/** The places of the samples that only repeat another. */
 function echoesIn(series: ReadingSeries): Set<number> {
   const { type, times, values, details } = series;
   const echoes = new Set<number>();
-  if (!hasSeveralRoutes(series)) return echoes;
-
-  const routes = details.map(({ source }) => ROUTES.indexOf(source));
   const agree = (a: number, b: number) =>
     Math.abs(values[a]! - values[b]!) <= (ROUNDING[type] ?? 0) &&
     (details[a]!.value2 ?? null) === (details[b]!.value2 ?? null);
 
+  // Within a connection, two apps or two makers can pass on the very same moment.
+  for (let index = 1; index < times.length; index++) {
+    for (let twin = index - 1; twin >= 0 && times[twin] === times[index]; twin--) {
+      const { source } = details[index]!;
+      if (!CONNECTED.includes(source) || echoes.has(index)) break;
+      if (details[twin]!.source === source && agree(twin, index)) echoes.add(index);
+    }
+  }
+  if (!hasSeveralRoutes(series)) return echoes;
+
+  const routes = details.map(({ source }) => ROUTES.indexOf(source));
   for (let route = 1; route < ROUTES.length; route++) {
     const echoed = new Set<number>();
     const isOriginal = (at: number) =>

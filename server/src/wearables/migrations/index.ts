@@ -1,1 +1,3 @@
-export const wearablesMigrations = [];
+import { Wearables1790000000160 } from './1790000000160-wearables';
+
+export const wearablesMigrations = [Wearables1790000000160];
