@@ -1,10 +1,11 @@
-import type {
-  Reading,
-  ReadingSeries,
-  ReadingSource,
-  ReadingType,
-  SampleDetail,
-  Span,
+import {
+  withoutEchoes,
+  type Reading,
+  type ReadingSeries,
+  type ReadingSource,
+  type ReadingType,
+  type SampleDetail,
+  type Span,
 } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -48,7 +49,7 @@ export class ReadingQueries {
     );
     const shared = new Map<string, SampleDetail>();
     for (const day of days) appendDay(all.get(day.patient)!, day, span, shared);
-    return all;
+    return new Map([...all].map(([id, series]) => [id, withoutEchoes(series)]));
   }
 
   async seriesOf(patientId: string, type: ReadingType, span: Span): Promise<ReadingSeries> {

@@ -1,6 +1,8 @@
 import {
   importedReadingId,
   isTakenInFuture,
+  keepingNotes,
+  measuresTheSame,
   readingSchema,
   type Instant,
   type Reading,
@@ -17,15 +19,6 @@ import { bucketOf } from './sample-shelves';
 import { withdrawImports } from './withdraw-imports';
 
 const CHUNK = 250;
-const MEASURED = ['takenAt', 'value1', 'value2', 'spanMinutes', 'sensor', 'beyondLimit'] as const;
-
-const measuresTheSame = (a: Reading, b: Reading) =>
-  MEASURED.every(field => (a[field] ?? null) === (b[field] ?? null));
-
-/** The new measurement, with what the patient added to the old one. */
-function keepingNotes(reading: ImportedReading, { note, mealTag }: Reading): ImportedReading {
-  return { ...reading, ...(note && { note }), ...(mealTag && { mealTag }) };
-}
 
 const asChange = (record: Reading): OwnChange => ({ entity: 'reading', record });
 

@@ -1,10 +1,11 @@
-import type {
-  Instant,
-  Reading,
-  ReadingSeries,
-  ReadingType,
-  SampleDetail,
-  Span,
+import {
+  withoutEchoes,
+  type Instant,
+  type Reading,
+  type ReadingSeries,
+  type ReadingType,
+  type SampleDetail,
+  type Span,
 } from '@daykeel/domain';
 import { detailOf, isRemoved, toReading, type Sample } from './sample';
 import { visitPoints } from './sample-codec';
@@ -70,7 +71,7 @@ export function readingQueries({ readings, samples, patientId }: Shelves) {
       });
     }
     addTypedUpTo(Infinity);
-    return result;
+    return withoutEchoes(result);
   }
 
   return {
