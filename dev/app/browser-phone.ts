@@ -1,3 +1,4 @@
+import { createNativePushGateway } from '../../src/platform/native/push-gateway';
 import type { Ports } from '../../src/platform/ports';
 import { claimPhoneName } from './phone-name';
 import { createBackgroundStandIn } from './stand-ins/background-work';
@@ -9,7 +10,6 @@ import { createDeviceStandIn } from './stand-ins/device';
 import { files } from './stand-ins/files';
 import { createHealthStandIn } from './stand-ins/health-sync';
 import { createPhotoPicker } from './stand-ins/photo-picker';
-import { createPushStandIn } from './stand-ins/push-gateway';
 import { createReminderStandIn } from './stand-ins/reminders';
 import type { PhoneParts } from './stand-ins/stand-in';
 import { createSecrets, openStorage } from './stand-ins/storage';
@@ -31,7 +31,6 @@ export async function createBrowserPhone() {
     reminders: createReminderStandIn(parts),
     health: createHealthStandIn(parts),
     camera: createCameraStandIn(parts),
-    push: createPushStandIn(parts),
     background: createBackgroundStandIn(),
   };
   const ports: Ports = {
@@ -45,7 +44,7 @@ export async function createBrowserPhone() {
     files,
     health: standIns.health.port,
     photoPicker: createPhotoPicker(switches),
-    push: standIns.push.port,
+    push: createNativePushGateway(parts.serverUrl),
     reminders: standIns.reminders.port,
     secrets: createSecrets(name, switches),
     storage,

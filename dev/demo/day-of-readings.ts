@@ -13,6 +13,7 @@ import {
 } from '@daykeel/domain';
 import { dice, type Dice } from './dice';
 import type { Persona } from './persona';
+import { watchExternalId } from './watch-ids';
 
 type Sample = Pick<Reading, 'type' | 'value1'> & Partial<Reading> & { minute: number };
 
@@ -156,7 +157,7 @@ export function dayOfReadings(
   return samples.flatMap(({ minute, ...sample }, index) => {
     const at = midnight + Math.round(minute) * MINUTE;
     if (at > end) return [];
-    const externalId = sample.source && `sample:${sample.type}:${at}`;
+    const externalId = sample.source && watchExternalId(sample.type, at);
     const id = externalId
       ? importedReadingId(patientId, externalId)
       : derivedId(patientId, date, index);
