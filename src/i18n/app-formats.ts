@@ -3,41 +3,18 @@ import {
   DAY,
   daysBetween,
   HOUR,
-  latinDigits,
   localDateOf,
   localTimeOf,
   MINUTE,
-  type Formats,
   type Instant,
   type LocalDate,
   type Zone,
 } from '@daykeel/domain';
 import type { TFunction } from 'i18next';
 
-const ARABIC_INDIC_NUMBER = /[\u0660-\u0669\u066b\u066c]+/g;
-
-/**
- * Meters, medicine boxes and typed strengths use Latin digits, so Arabic does too, in every
- * country. The output is rewritten because Hermes on iOS cannot be asked for a numbering system.
- */
-function withLatinDigits({ date, weekday, time, hour, number, percent }: Formats): Formats {
-  const latin =
-    <Values extends unknown[]>(write: (...values: Values) => string) =>
-    (...values: Values) =>
-      write(...values).replace(ARABIC_INDIC_NUMBER, latinDigits);
-  return {
-    date: latin(date),
-    weekday,
-    time: latin(time),
-    hour: latin(hour),
-    number: latin(number),
-    percent: latin(percent),
-  };
-}
-
 /** The domain's formats, and those that need the app's own words. */
 export function createAppFormats(locale: string, hour12: boolean, t: TFunction<'common'>) {
-  const formats = withLatinDigits(createFormats(locale, hour12));
+  const formats = createFormats(locale, hour12);
 
   const timeAt = (instant: Instant, zone: Zone) => formats.time(localTimeOf(instant, zone));
 

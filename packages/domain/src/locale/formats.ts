@@ -1,3 +1,4 @@
+import { latinDigits } from '../common';
 import { DAY, MINUTE, minuteOfDay, type LocalDate, type LocalTime } from '../time';
 
 const DATE_STYLES = {
@@ -24,6 +25,12 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 /** 4 January 1970 was a Sunday. */
 const FIRST_SUNDAY = 3 * DAY;
+
+/**
+ * Meters, medicine boxes and typed strengths use Latin digits, so Arabic does too, in every
+ * country. The output is rewritten because Hermes on iOS cannot be asked for a numbering system.
+ */
+const latin = (text: string) => text.replace(/[\u0660-\u0669\u066b\u066c]+/g, latinDigits);
 
 /** Making an Intl formatter costs far more than using one. */
 function remembered<K, V>(make: (key: K) => V): (key: K) => V {
@@ -60,19 +67,20 @@ export function createFormats(locale: string, hour12: boolean) {
   const percents = new Intl.NumberFormat(locale, { style: 'percent' });
 
   return {
-    date: (date: LocalDate, style: DateStyle = 'short') => dates(style).format(Date.parse(date)),
+    date: (date: LocalDate, style: DateStyle = 'short') =>
+      latin(dates(style).format(Date.parse(date))),
     /** 1 is Monday. */
     weekday: (weekday: number, style: DateStyle & `weekday${string}` = 'weekday') =>
       dates(style).format(FIRST_SUNDAY + weekday * DAY),
     time: remembered((time: LocalTime) =>
-      clock.format(minuteOfDay(time) * MINUTE).replace(/\s/g, '\u00a0'),
+      latin(clock.format(minuteOfDay(time) * MINUTE)).replace(/\s/g, '\u00a0'),
     ),
     /** A whole hour for an axis: "6 AM" or "06:00". */
-    hour: (time: LocalTime) => hours.format(minuteOfDay(time) * MINUTE),
+    hour: (time: LocalTime) => latin(hours.format(minuteOfDay(time) * MINUTE)),
     /** With exactly `decimals` places, or else with as many as it needs, up to three. */
-    number: (value: number, decimals?: number) => numbers(decimals).format(value),
+    number: (value: number, decimals?: number) => latin(numbers(decimals).format(value)),
     /** Takes a whole percentage, 0 to 100. */
-    percent: (value: number) => percents.format(value / 100),
+    percent: (value: number) => latin(percents.format(value / 100)),
   };
 }
 export type Formats = ReturnType<typeof createFormats>;
