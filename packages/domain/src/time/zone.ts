@@ -7,6 +7,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from './calendar';
+import { zoneClock } from './zone-clock';
 import { DAY, MINUTE, type Instant, type Span } from './durations';
 
 /** A time zone, as the milliseconds that its wall clock is ahead of UTC at an instant. */
@@ -46,15 +47,7 @@ export function isZoneName(name: string): boolean {
 }
 
 function offsetReader(timeZone: string): Zone {
-  const clock = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+  const clock = zoneClock(timeZone);
   return instant => {
     const fields = clock.format(instant).match(/\d+/g) ?? [];
     const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
