@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { startHealthImport } from '../features/connections/start';
 import { startPush } from '../features/notes/start';
 import { startReminders } from '../features/reminders/start';
@@ -17,13 +18,15 @@ export function createApp(ports: Ports) {
   const services = createServices(ports);
   for (const start of [startReminders, startPush, startCareCache, startHealthImport])
     start(services);
-  const openWaitingLink = followLinks(ports);
+  const links = followLinks(ports);
 
   function Root() {
+    // On Android the process outlives its screens, so each new set may have a link of its own.
+    useEffect(() => links.openLaunchLink(), []);
     return (
       <Providers services={services}>
         <CrashNet>
-          <RootStack onReady={openWaitingLink} />
+          <RootStack onReady={links.openWaiting} />
         </CrashNet>
       </Providers>
     );

@@ -29,9 +29,9 @@ const PATHS = {
 
 /**
  * Opens the `daykeel://` links that browsers and notifications send. A link that arrives before
- * the signed-in screens exist waits: call the result whenever they appear.
+ * the signed-in screens exist waits: call `openWaiting` whenever they appear.
  */
-export function followLinks({ device, reminders }: Ports): () => void {
+export function followLinks({ device, reminders }: Ports) {
   let waiting: string | null = null;
 
   function openWaiting() {
@@ -54,6 +54,5 @@ export function followLinks({ device, reminders }: Ports): () => void {
 
   device.onLink(receive);
   reminders.onOpen(receive);
-  void device.launchLink().then(receive);
-  return openWaiting;
+  return { openWaiting, openLaunchLink: () => void device.launchLink().then(receive) };
 }

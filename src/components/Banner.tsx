@@ -5,6 +5,7 @@ import { Glyph } from './Glyph';
 import { Column } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   title: string;
@@ -19,6 +20,8 @@ interface BannerProps {
 
 export function Banner({ title, detail, icon, tone = 'action', action, urgent }: BannerProps) {
   const { colors, largeText } = useLook();
+  useAnnouncement(urgent ? [title, detail].filter(Boolean).join('\n') : undefined);
+  const live = urgent ? 'assertive' : undefined;
   const style = {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,15 +55,11 @@ export function Banner({ title, detail, icon, tone = 'action', action, urgent }:
     </>
   );
   return action ? (
-    <Tappable style={style} onPress={action.onPress}>
+    <Tappable style={style} aria-live={live} onPress={action.onPress}>
       {content}
     </Tappable>
   ) : (
-    <View
-      style={style}
-      role={urgent ? 'alert' : undefined}
-      aria-live={urgent ? 'assertive' : undefined}
-    >
+    <View style={style} role={urgent ? 'alert' : undefined} aria-live={live}>
       {content}
     </View>
   );

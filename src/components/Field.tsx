@@ -8,6 +8,7 @@ import { radius, size, space, themedStyles, useLook } from '../theme';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -21,6 +22,7 @@ export interface FieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap="xs" role="alert" aria-live="polite">
@@ -138,5 +140,6 @@ const useStyles = themedStyles(({ colors, font, direction }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: size.control * 2, textAlignVertical: 'top' },
+  // Longer text scrolls inside the field. Growing on, it would carry the caret under the keyboard.
+  multiline: { minHeight: size.control * 2, maxHeight: size.control * 4, textAlignVertical: 'top' },
 }));

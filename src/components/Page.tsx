@@ -1,8 +1,9 @@
 import { useContext, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '../theme';
+import { FormScroll } from './FormScroll';
 import { BackHeader, TitleHeader, type PageHeaderProps } from './PageHeader';
 import { UnderTabBar, useBottomClearance } from './tab-bar-geometry';
 
@@ -34,13 +35,12 @@ export function Page({ title, footer, ownScroll, children, ...header }: PageProp
         {ownScroll ? (
           <View style={styles.body}>{children}</View>
         ) : (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: footer ? space.md : bottom }]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         )}
         {footer ? <View style={[styles.footer, { paddingBottom: bottom }]}>{footer}</View> : null}
       </View>

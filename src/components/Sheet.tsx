@@ -1,14 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radius, size, space, themedStyles } from '../theme';
+import { Banner } from './Banner';
+import { FormScroll } from './FormScroll';
 import { Directed, Row } from './Layout';
 import { RoundButton } from './RoundButton';
+import { useSaveFailure } from './Snackbar';
 import { Text } from './Text';
+import { useSheetTurn } from './use-sheet-turn';
 
 export interface SheetProps {
   title: string;
@@ -21,6 +26,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const failure = useSaveFailure();
+  if (!useSheetTurn()) return null;
   return (
     <Modal
       transparent
@@ -29,7 +36,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Directed style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+      <Directed
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <Animated.View entering={FadeInDown.duration(motion.quick)} style={styles.sheet}>
@@ -39,12 +50,16 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               </Text>
               <RoundButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            {failure ? (
+              <View style={styles.failure}>
+                <Banner tone="danger" icon={CircleAlert} title={failure} />
+              </View>
+            ) : null}
+            <FormScroll
               contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.lg }]}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           </Animated.View>
         </KeyboardAvoidingView>
       </Directed>
@@ -64,5 +79,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { padding: space.lg, paddingBottom: space.sm },
+  failure: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   body: { gap: space.md, paddingHorizontal: space.lg },
 }));

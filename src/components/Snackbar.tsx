@@ -12,12 +12,19 @@ import { useFailureText } from './use-failure-text';
 export interface Snack {
   message: string;
   action?: { label: string; onPress(): void };
+  /** A save failed. A sheet covers the snackbar, so it repeats such a message. */
+  failed?: boolean;
 }
 
-/** Long enough for an unhurried reader to reach Undo. */
-const SHOWN_MS = { plain: 4000, withAction: 8000 };
+/** Long enough for an unhurried reader to reach Undo, or to learn what went wrong. */
+const SHOWN_MS = { plain: 4000, long: 8000 };
 
 const SnackContext = createContext<(snack: Snack) => void>(() => undefined);
+
+const FailureContext = createContext<string | undefined>(undefined);
+
+/** The message of a save that has just failed. */
+export const useSaveFailure = () => useContext(FailureContext);
 
 /** Shows a short message above the tab bar, and has a screen reader speak it. */
 export const useSnack = () => useContext(SnackContext);
@@ -32,7 +39,7 @@ export function useAttempt() {
         save();
         return true;
       } catch (error) {
-        snack({ message: failureText(error) });
+        snack({ message: failureText(error), failed: true });
         return false;
       }
     },
@@ -49,14 +56,14 @@ export function SnackbarHost({ children }: { children: ReactNode }) {
     device.announce(snack.message);
     const timer = setTimeout(
       () => setSnack(null),
-      snack.action ? SHOWN_MS.withAction : SHOWN_MS.plain,
+      snack.action || snack.failed ? SHOWN_MS.long : SHOWN_MS.plain,
     );
     return () => clearTimeout(timer);
   }, [snack, device]);
 
   return (
     <SnackContext value={setSnack}>
-      {children}
+      <FailureContext value={snack?.failed ? snack.message : undefined}>{children}</FailureContext>
       {snack && <Snackbar {...snack} onDismiss={() => setSnack(null)} />}
     </SnackContext>
   );

@@ -1,5 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLook, type ColorName, type TextVariant, type Weight } from '../theme';
+
+/** iOS mirrors "left" with the layout. Left unset, text would follow the phone's language instead. */
+const START = Platform.OS === 'ios' ? 'left' : undefined;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,11 +27,14 @@ export function Text({
     <NativeText
       // The theme has applied the person's text size already.
       allowFontScaling={false}
+      // Without it, Android ignores the soft hyphens in long words.
+      android_hyphenationFrequency="normal"
       style={[
         font(variant, weight),
         {
           color: colors[color],
           writingDirection: direction,
+          textAlign: START,
           flexShrink: 1,
           minWidth: 0,
           maxWidth: '100%',

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Glyph } from '../components/Glyph';
@@ -17,6 +17,8 @@ export interface TabLook {
 
 /** A letter's average width, as a share of the font size. */
 const LETTER_WIDTH = 0.56;
+/** iOS has no tab trait, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabBar({
   state,
@@ -53,7 +55,7 @@ export function FloatingTabBar({
               tab && (
                 <Tappable
                   key={route.key}
-                  role="tab"
+                  role={TAB_ROLE}
                   aria-selected={open}
                   aria-label={tab.label}
                   style={styles.tab}

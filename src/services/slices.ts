@@ -4,9 +4,18 @@ export type Sliced<T = void> = Generator<void, T, void>;
 const SLICE_MS = 10;
 
 declare const performance: { now(): number };
+declare const requestIdleCallback: ((callback: () => void) => unknown) | undefined;
 
 /** Milliseconds on a clock that nobody can set. */
 export const uptime = (): number => performance.now();
+
+/** Resolves once waiting taps and frames have had their turn. */
+export const nextTurn = () =>
+  new Promise<void>(resume => {
+    setTimeout(resume, 0);
+    // Android stops timers while the app is in the background, but not idle callbacks.
+    if (typeof requestIdleCallback === 'function') requestIdleCallback(() => resume());
+  });
 
 /** Runs the work in short slices, so that taps and frames get through in between. */
 export async function inSlices<T>(work: Sliced<T>): Promise<T> {
@@ -15,7 +24,7 @@ export async function inSlices<T>(work: Sliced<T>): Promise<T> {
     const step = work.next();
     if (step.done) return step.value;
     if (uptime() - sliceStart > SLICE_MS) {
-      await new Promise<void>(resume => setTimeout(resume, 0));
+      await nextTurn();
       sliceStart = uptime();
     }
   }

@@ -230,6 +230,16 @@ test('a Take that cannot be saved says so and leaves the dose due', async ({ wor
   await expect(phone.button(TAKE_METFORMIN)).toBeVisible();
 });
 
+test('a save that fails inside a sheet says so in the sheet', async ({ world }) => {
+  const phone = await phoneWith(world, '08:05', [METFORMIN]);
+  await phone.button(/^Skip Metformin.*08:00/).click();
+  await phone.button('Add a reason').click();
+  await phone.page.getByRole('radio', { name: 'Side effects' }).click();
+  await phone.flip({ diskFull: true });
+  await phone.button('Save').click();
+  await expect(phone.page.getByRole('dialog')).toContainText('could not be saved on this phone');
+});
+
 test('in German at 200% on a small phone, Take and Skip stack and stay whole', async ({
   world,
 }) => {

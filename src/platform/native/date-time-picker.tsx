@@ -20,6 +20,7 @@ function AndroidDialog(question: DateTimeDialogProps) {
       is24Hour: !hour12,
       onValueChange: (_, date) => question.onClose(read(date)),
       onDismiss: () => question.onClose(null),
+      onError: () => question.onClose(null),
     });
   });
   useEffect(() => open(), []);

@@ -1,8 +1,9 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { AccessibilityInfo, AppState, Dimensions, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { Device } from '../device';
+import { foreground } from './foreground';
 
 const remover = (watch: { remove(): void }) => () => watch.remove();
 
@@ -21,9 +22,8 @@ export const device: Device = {
   }),
   textScale: () => Dimensions.get('window').fontScale,
   onTextScale: listener => remover(Dimensions.addEventListener('change', listener)),
-  isForeground: () => AppState.currentState === 'active',
-  onForeground: listener =>
-    remover(AppState.addEventListener('change', state => listener(state === 'active'))),
+  isForeground: foreground.getState,
+  onForeground: listener => foreground.subscribe(now => listener(now)),
   announce: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
   copyText: text => Clipboard.setString(text),
   openSettings: () => Linking.openSettings(),

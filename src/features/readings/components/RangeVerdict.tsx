@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlagPill } from '../../../components/FlagPill';
 import { Column } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { useRanges } from '../hooks/use-ranges';
 
 /** Says of each number whether it is outside the patient's safe range. */
@@ -17,13 +18,11 @@ export function RangeVerdict({ reading, pulse }: { reading: Measurement; pulse?:
     ['diastolic', second],
     ['pulse', pulse === undefined ? 'normal' : flagOf({ value1: pulse }, ranges.pulse)],
   ] as const;
-  const pills = parts.flatMap(([part, flag]) =>
-    flag === 'normal' ? (
-      []
-    ) : (
-      <FlagPill key={part} flag={flag} label={t(`verdict.${part}.${flag}`)} />
-    ),
+  const flagged = parts.flatMap(([part, flag]) =>
+    flag === 'normal' ? [] : { flag, label: t(`verdict.${part}.${flag}`) },
   );
+  useAnnouncement(flagged.map(({ label }) => label).join('\n'));
+  const pills = flagged.map(pill => <FlagPill key={pill.label} {...pill} />);
   if (!limits && pills.length === 0) return null;
   return (
     <Column gap="xs" align="center" aria-live="polite" style={{ alignSelf: 'stretch' }}>

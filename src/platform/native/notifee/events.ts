@@ -5,6 +5,7 @@ import { ACTION_PRESS, DELIVERED, PRESS, type Notifee } from './library';
 import { targetOf } from './notifications';
 
 const BUTTONS = Object.values(BUTTON_SETS).flat();
+const buttonOf = (pressed?: { id: string }) => BUTTONS.find(id => id === pressed?.id);
 
 /** Hands values to listeners, and holds those that come before there is one. */
 function createRelay<T>() {
@@ -38,7 +39,7 @@ export function listenTo(
 
   async function handle({ type, detail: { notification, pressAction } }: Event) {
     const target = notification && targetOf(notification);
-    const button = BUTTONS.find(id => id === pressAction?.id);
+    const button = buttonOf(pressAction);
     if (type === PRESS) open(notification);
     if (type === DELIVERED) await events.send({ kind: 'delivered' });
     if (type === ACTION_PRESS && button && target)
@@ -47,9 +48,12 @@ export function listenTo(
 
   notifee.onBackgroundEvent(handle);
   notifee.onForegroundEvent(event => void handle(event));
-  // iOS reports the tap that started the app as an event.
-  if (os === 'android')
-    void notifee.getInitialNotification().then(initial => open(initial?.notification));
+  // iOS reports the tap that started the app as an event. A button starts it too, but opens nothing.
+  if (os === 'android') {
+    void notifee.getInitialNotification().then(initial => {
+      if (!buttonOf(initial?.pressAction)) open(initial?.notification);
+    });
+  }
 
   return { onOpen: links.listen, onEvent: events.listen };
 }

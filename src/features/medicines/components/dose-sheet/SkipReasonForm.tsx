@@ -1,9 +1,9 @@
 import type { Dose } from '@daykeel/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../../components/ActionButton';
 import { useAnswers } from '../../hooks/use-answers';
 import { PhraseField } from '../PhraseField';
-import { SaveAnswerButton } from './SaveAnswerButton';
 
 const ANY_REASONS = ['unwell', 'advised', 'notNeeded'] as const;
 const MEDICINE_REASONS = ['sideEffects', 'ranOut', ...ANY_REASONS] as const;
@@ -22,10 +22,10 @@ export function SkipReasonForm({ dose, onDone }: { dose: Dose; onDone(): void })
         value={reason}
         onChange={setReason}
       />
-      <SaveAnswerButton
+      <ActionButton
+        height="main"
         label={t(dose.status === 'skipped' ? 'common:save' : 'dose.skip')}
-        save={() => answers.skip(dose, reason.trim())}
-        onSaved={onDone}
+        onPress={() => answers.skip(dose, reason.trim()) && onDone()}
       />
     </>
   );

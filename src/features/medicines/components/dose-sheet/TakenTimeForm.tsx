@@ -10,6 +10,7 @@ import {
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../../components/ActionButton';
 import { Banner } from '../../../../components/Banner';
 import { useDateTimePrompt } from '../../../../components/DateTimePrompt';
 import { FieldError } from '../../../../components/Field';
@@ -22,7 +23,6 @@ import { usePorts } from '../../../../services/services-context';
 import { useAnswers } from '../../hooks/use-answers';
 import { useNextDoseText } from '../../hooks/use-next-dose-text';
 import { useToday } from '../../hooks/use-today';
-import { SaveAnswerButton } from './SaveAnswerButton';
 
 /** Keeps the next dose in view, so that a missed one is not made up for on top of it. */
 function NextDoseNotice({ medicineId }: { medicineId: string }) {
@@ -78,11 +78,11 @@ export function TakenTimeForm({ dose, onDone }: { dose: Dose; onDone(): void }) 
       {dose.status === 'missed' && dose.medicine && (
         <NextDoseNotice medicineId={dose.medicine.id} />
       )}
-      <SaveAnswerButton
+      <ActionButton
+        height="main"
         label={dose.status === 'taken' ? t('common:save') : recordLabel}
         disabled={problem !== undefined}
-        save={() => answers.takeAt(dose, takenAt)}
-        onSaved={onDone}
+        onPress={() => answers.takeAt(dose, takenAt) && onDone()}
       />
       {dialog}
     </>
