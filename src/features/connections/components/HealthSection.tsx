@@ -3,14 +3,16 @@ import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { ActionButton } from '../../../components/ActionButton';
 import { GlyphTile } from '../../../components/Glyph';
 import { RowGroup } from '../../../components/Panel';
 import { Placeholder } from '../../../components/Placeholder';
+import { Sheet } from '../../../components/Sheet';
 import { useAttempt, useSnack } from '../../../components/Snackbar';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useFailureText } from '../../../components/use-failure-text';
-import { size, useLook } from '../../../theme';
+import { useLook } from '../../../theme';
 import { barredTypes } from '../health/health-state';
 import { useHealthConnection } from '../hooks/use-health-connection';
 import { HealthBanners } from './HealthBanners';
@@ -18,8 +20,6 @@ import { HealthStatus } from './HealthStatus';
 import { HealthUnavailable } from './HealthUnavailable';
 import { KeepOrRemove } from './KeepOrRemove';
 import { TypeSwitches } from './TypeSwitches';
-import { Sheet } from '../../../components/Sheet';
-import { ActionButton } from '../../../components/ActionButton';
 
 export function HealthSection() {
   const { t } = useTranslation('connections');
@@ -56,7 +56,7 @@ export function HealthSection() {
         <>
           <RowGroup>
             <SwitchRow
-              leading={!largeText && <GlyphTile icon={Watch} size={size.control} />}
+              leading={!largeText && <GlyphTile icon={Watch} />}
               title={t('health.name')}
               detail={t('health.purpose')}
               on={settings.on}

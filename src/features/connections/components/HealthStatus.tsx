@@ -8,14 +8,14 @@ import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { useAccount } from '../../../services/session/use-session';
 import { useNow } from '../../../services/use-now';
-import { space, useLook } from '../../../theme';
+import { space } from '../../../theme';
 import { hasWholeHistory } from '../health/health-syncer';
 import { useHealthConnection } from '../hooks/use-health-connection';
 
 /** When Health Connect was last read and what that brought, with Sync now. */
 export function HealthStatus() {
   const { t } = useTranslation('connections');
-  const [format, now, { largeText }] = [useFormat(), useNow(), useLook()];
+  const [format, now] = [useFormat(), useNow()];
   const { connection, settings } = useHealthConnection();
   const { syncing, tally } = useStore(connection.activity);
   const ready = useStore(useAccount().sync.status, hasWholeHistory);
@@ -34,11 +34,10 @@ export function HealthStatus() {
     return t(syncing ? 'health.looking' : 'health.nothingNew');
   }
 
-  const Line = largeText ? Column : Row;
   return (
     <Column gap="sm" style={{ paddingVertical: space.md }}>
-      <Line gap="md">
-        <Column fill={!largeText} gap="xxs">
+      <Row wrap gap="md">
+        <Column gap="xxs" style={{ flexGrow: 1, flexBasis: '45%' }}>
           <Text variant="label" weight="SemiBold" role="status">
             {headline()}
           </Text>
@@ -54,7 +53,7 @@ export function HealthStatus() {
           busy={syncing}
           onPress={() => void connection.sync()}
         />
-      </Line>
+      </Row>
       {syncing && <Meter label={t('health.syncing')} share={tally?.progress ?? 0} />}
       {tally !== null && tally.invalid > 0 && (
         <Text variant="caption" color="caution">

@@ -4,6 +4,7 @@ import {
   barredTypes,
   changeSettings,
   healthSettings,
+  noteGrants,
   recordConnection,
   type HealthSettings,
 } from './health-state';
@@ -20,11 +21,11 @@ function createHealthConnection(ports: HealthPorts, account: Account) {
     void syncer.sync();
   }
 
-  /** Resolves to the types that were refused. */
+  /** Resolves to the types that were refused, or could not be asked for. */
   async function ask(types: readonly HealthType[]) {
-    const { types: granted, background } = await health.requestPermissions(types);
-    changeSettings(account, { granted, background });
-    return types.filter(type => !granted.includes(type));
+    const grants = await health.requestPermissions(types).catch(() => null);
+    if (grants) noteGrants(account, grants);
+    return types.filter(type => !grants?.types.includes(type));
   }
 
   return {

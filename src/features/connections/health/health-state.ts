@@ -7,7 +7,7 @@ import {
   type HealthType,
   type Instant,
 } from '@daykeel/domain';
-import type { Bookmarks } from '../../../platform/health-sync';
+import type { Bookmarks, HealthGrants } from '../../../platform/health-sync';
 import type { Account } from '../../../services/session/session';
 import { storedValue } from '../../../services/stored-value';
 
@@ -38,6 +38,9 @@ export function changeSettings({ store }: Account, change: Partial<HealthSetting
   const settings = healthSettings(store);
   settings.set({ ...settings.getState(), ...change });
 }
+
+export const noteGrants = (account: Account, { types, background }: HealthGrants): void =>
+  changeSettings(account, { granted: types, background });
 
 export const readableTypes = ({ on, types, granted }: HealthSettings): HealthType[] =>
   on ? types.filter(type => granted.includes(type)) : [];

@@ -7,10 +7,11 @@ import {
   barredTypes,
   changeSettings,
   healthSettings,
+  noteGrants,
   readableTypes,
   recordConnection,
 } from './health-state';
-import { importPages, type Tally } from './import-pages';
+import { importPages, type Counts } from './import-pages';
 
 export type HealthPorts = Pick<Ports, 'clock' | 'device' | 'health'>;
 
@@ -19,7 +20,7 @@ export interface HealthActivity {
   availability: HealthAvailability | null;
   syncing: boolean;
   /** Of the running sync, or else of the last one. */
-  tally: Tally | null;
+  tally: (Counts & { progress: number }) | null;
   trouble: 'busy' | 'failed' | 'storage' | null;
 }
 
@@ -38,6 +39,8 @@ export function createHealthSyncer({ clock, device, health }: HealthPorts, accou
   }));
   let running: Promise<void> | undefined;
   let askedAgain = false;
+  // Syncs that follow each other directly are one to the patient, and share their counts.
+  let counts = { added: 0, invalid: 0 };
   let current = new AbortController();
 
   async function isAvailable() {
@@ -49,7 +52,7 @@ export function createHealthSyncer({ clock, device, health }: HealthPorts, accou
   /** False if Health Connect did not answer. */
   async function refreshGrants() {
     const grants = await health.grants().catch(() => null);
-    if (grants) changeSettings(account, { granted: grants.types, background: grants.background });
+    if (grants) noteGrants(account, grants);
     return grants !== null;
   }
 
@@ -58,10 +61,8 @@ export function createHealthSyncer({ clock, device, health }: HealthPorts, accou
     const mayRead = device.isForeground() || settings().background;
     if (signal.aborted || !mayRead || readableTypes(settings()).length === 0) return null;
 
-    activity.setState({ syncing: true, tally: null, trouble: null });
-    const failures = await importPages(health, account, signal, tally =>
-      activity.setState({ tally }),
-    );
+    activity.setState({ syncing: true, tally: { ...counts, progress: 0 }, trouble: null });
+    const failures = await importPages(health, account, { signal, counts, onProgress: progress => activity.setState({ tally: { ...counts, progress } }) });
     if (signal.aborted) return null;
     // A read is also refused when the app has just left the screen; only the grants tell which.
     if (failures.some(({ failure }) => failure === 'permission')) await refreshGrants();
@@ -85,6 +86,7 @@ export function createHealthSyncer({ clock, device, health }: HealthPorts, accou
   }
 
   async function attemptUntilCaughtUp() {
+    counts = { added: 0, invalid: 0 };
     do {
       askedAgain = false;
       current = new AbortController();

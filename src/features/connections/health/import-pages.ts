@@ -1,13 +1,17 @@
 import type { HealthType } from '@daykeel/domain';
 import type { HealthFailure, HealthPage, HealthSync } from '../../../platform/health-sync';
+import type { ImportCounts } from '../../../services/records/imports';
 import type { Account } from '../../../services/session/session';
 import { changeSettings, healthSettings, readableTypes } from './health-state';
 
-export interface Tally {
+export type Counts = Pick<ImportCounts, 'added' | 'invalid'>;
+
+interface Run {
+  signal: AbortSignal;
+  /** Raised as readings are stored. */
+  counts: Counts;
   /** From 0 to 1. */
-  progress: number;
-  added: number;
-  invalid: number;
+  onProgress(progress: number): void;
 }
 
 const BATCH = 2000;
@@ -31,8 +35,7 @@ function* batchesOf<T>(items: Iterable<T>): Generator<T[]> {
 export async function importPages(
   health: HealthSync,
   account: Account,
-  signal: AbortSignal,
-  report: (tally: Tally) => void,
+  { signal, counts, onProgress }: Run,
 ): Promise<HealthFailure[]> {
   const { imports, store } = account;
   const settings = healthSettings(store).getState;
@@ -41,7 +44,6 @@ export async function importPages(
   const progress = new Map(readableTypes(settings()).map(type => [type, 0]));
   const unfinished = () =>
     [...progress].flatMap(([type, share]) => (share < 1 && isWanted(type) ? type : []));
-  const counts = { added: 0, invalid: 0 };
   const failures: HealthFailure[] = [];
 
   async function storePage({ type, readings, replaces, bookmark }: HealthPage) {
@@ -70,7 +72,7 @@ export async function importPages(
       else await storePage(page);
       progress.set(page.type, 'failure' in page ? 1 : page.progress);
       const done = [...progress.values()].reduce((sum, share) => sum + share, 0);
-      report({ ...counts, progress: done / progress.size });
+      onProgress(done / progress.size);
     }
   }
   return failures;
