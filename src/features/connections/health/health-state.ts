@@ -39,14 +39,19 @@ export function changeSettings({ store }: Account, change: Partial<HealthSetting
   settings.set({ ...settings.getState(), ...change });
 }
 
-export const noteGrants = (account: Account, { types, background }: HealthGrants): void =>
+export function noteGrants(account: Account, { types, background }: HealthGrants): void {
+  const known = healthSettings(account.store).getState();
+  if (known.granted.join() === types.join() && known.background === background) return;
   changeSettings(account, { granted: types, background });
+}
 
-export const readableTypes = ({ on, types, granted }: HealthSettings): HealthType[] =>
+type Access = Pick<HealthSettings, 'on' | 'types' | 'granted'>;
+
+export const readableTypes = ({ on, types, granted }: Access): HealthType[] =>
   on ? types.filter(type => granted.includes(type)) : [];
 
 /** The types that are switched on, but whose permission has been removed. */
-export const barredTypes = ({ on, types, granted }: HealthSettings): HealthType[] =>
+export const barredTypes = ({ on, types, granted }: Access): HealthType[] =>
   on ? types.filter(type => !granted.includes(type)) : [];
 
 function statusOf(settings: HealthSettings): DataConnection['status'] {

@@ -12,6 +12,7 @@ import { usePatientZone } from '../../../services/records/use-records';
 import { usePorts } from '../../../services/services-context';
 import { useHasRecentRecords } from '../../../services/sync/use-sync-status';
 import { useNow } from '../../../services/use-now';
+import { PermissionRemovedBanner } from '../../connections/components/PermissionRemovedBanner';
 import { NotesBell } from '../../notes/components/NotesBell';
 import { LatestReadings } from '../../readings/components/LatestReadings';
 import { ReminderBanner } from '../../reminders/components/ReminderBanner';
@@ -84,6 +85,7 @@ export function TodayScreen() {
         {hasRecords && isToday && (
           <>
             <LowSupplyBanners />
+            <PermissionRemovedBanner />
             <LatestReadings />
           </>
         )}
