@@ -20,12 +20,15 @@ export async function startWorkbench(
   port = 0,
 ): Promise<Workbench> {
   const lines = phoneLines(server.url);
+  const seeded = new Set(server.mailbox.messages());
+  const newMail = () =>
+    server.mailbox
+      .messages()
+      .slice(0, MAILS_SHOWN)
+      .filter(mail => !seeded.has(mail));
   const controls = Router()
     .use(express.json())
-    .get(
-      '/mail',
-      (_, response) => void response.json(server.mailbox.messages().slice(0, MAILS_SHOWN)),
-    )
+    .get('/mail', (_, response) => void response.json(newMail()))
     .get('/clock', (_, response) => void response.json({ offset: server.clock.offset() }))
     .put('/clock', (request, response) => {
       const { instant } = request.body as { instant: number | null };

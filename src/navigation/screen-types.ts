@@ -13,7 +13,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 /** A feature's screens, by the names of its routes. */
 export type ScreenTable<Own> = {
-  [Name in keyof Own & keyof Routes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Own & keyof Routes]: ComponentType<ScreenProps<Name>>;
 };
 
 /** The root stack, with `replace` and `popTo`, for a component that is not itself a screen. */
