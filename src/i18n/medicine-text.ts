@@ -1,28 +1,6 @@
-import { directionOf, EVERY_WEEKDAY, type Dose, type Medicine, type Timing } from '@daykeel/domain';
+import { createScheduleText, isDoseUnit, type Dose } from '@daykeel/domain';
+import { keptInOrder } from './placeholders';
 import type { Wording } from './wording';
-
-/** The units that the editor offers, as they are stored. Any other unit is shown as it is. */
-export const DOSE_UNITS = [
-  'tablet',
-  'capsule',
-  'unit',
-  'mL',
-  'mg',
-  'mcg',
-  'puff',
-  'drop',
-  'injection',
-  'patch',
-  'sachet',
-  'spray',
-  'application',
-  'dose',
-] as const;
-export type DoseUnit = (typeof DOSE_UNITS)[number];
-
-export type UsualDose = Pick<Medicine, 'doseAmount' | 'doseUnit'>;
-
-const isDoseUnit = (unit: string): unit is DoseUnit => DOSE_UNITS.includes(unit as DoseUnit);
 
 /** Facts on one line, leaving out those that are absent. */
 export const dotted = (...facts: (string | false | null | undefined)[]): string =>
@@ -32,67 +10,14 @@ export const dotted = (...facts: (string | false | null | undefined)[]): string 
 export function createMedicineText({ i18n, format, choices }: Wording) {
   const t = i18n.getFixedT(null, 'medicines');
   const together = (phrases: string[]) => phrases.join(i18n.t('list.separator'));
-  const dayCount = (count: number) => t('when.days', { count });
-
-  /** Amid right-to-left text, "500 mg" would come apart unless it is isolated. */
-  const strength = (typed: string): string =>
-    typed && directionOf(choices.language) === 'rtl' ? `\u2068${typed}\u2069` : typed;
-
-  function amount(count: number, unit: string): string {
-    const figure = { amount: format.number(count) };
-    return isDoseUnit(unit)
-      ? t(`amounts.${unit}`, { ...figure, count })
-      : t('otherAmount', { ...figure, unit });
-  }
-
-  /** One phrase for each rule that leaves days out. */
-  function dayLimits({ weekdays, cycle, monthDays }: Timing): string[] {
-    const limits: string[] = [];
-    if (cycle?.on === 1) limits.push(t('when.everyDays', { count: cycle.off + 1 }));
-    else if (cycle)
-      limits.push(t('when.cycle', { on: dayCount(cycle.on), off: dayCount(cycle.off) }));
-    if (monthDays) {
-      const days = format.list(monthDays.map(day => format.number(day)));
-      limits.push(t('when.monthDays', { days, count: monthDays.length }));
-    }
-    const names = format.list(weekdays.map(day => format.weekday(day)));
-    if (weekdays.length === 1) limits.push(t('when.weekly', { weekday: names }));
-    else if (weekdays.length < EVERY_WEEKDAY.length)
-      limits.push(t('when.weekdays', { weekdays: names }));
-    return limits;
-  }
-
-  function when(timing: Timing, times: string): string {
-    if (timing.times.length === 0) return t('when.asNeeded');
-    const limits = dayLimits(timing);
-    return timing.everyHours
-      ? together([t('when.everyHours', { count: timing.everyHours, time: times }), ...limits])
-      : t('when.atTimes', { days: together(limits) || t('when.everyDay'), times });
-  }
-
-  function phrase(timing: Timing, dose?: UsualDose): string {
-    const plain = when(timing, format.list(timing.times.map(({ time }) => format.time(time))));
-    if (!dose) return plain;
-    const amountOr = (own?: number | null) => amount(own ?? dose.doseAmount, dose.doseUnit);
-    if (timing.steps) {
-      const steps = timing.steps
-        .map((step): string =>
-          t('when.step', { amount: amountOr(step.amount), days: dayCount(step.days) }),
-        )
-        .reduce((earlier, step) => t('when.thenStep', { steps: earlier, step }));
-      return t('when.taper', { when: plain, steps });
-    }
-    if (timing.times.every(entry => !entry.amount)) {
-      return t('when.withAmount', { amount: amountOr(), when: plain });
-    }
-    const timesWithAmounts = timing.times.map(entry =>
-      t('when.timeWithAmount', { time: format.time(entry.time), amount: amountOr(entry.amount) }),
-    );
-    return when(timing, format.list(timesWithAmounts));
-  }
+  const { amount, schedule } = createScheduleText({
+    t: (key, values) => t(key, { ...values }),
+    format,
+    together,
+  });
+  const strength = (typed: string) => keptInOrder(typed, choices.language);
 
   return {
-    /** "2 tablets". */
     amount,
     strength,
     /** "tablet". */
@@ -106,11 +31,7 @@ export function createMedicineText({ i18n, format, choices }: Wording) {
     /** "Metformin, 500 mg", for a screen reader. */
     spokenName: (dose: Pick<Dose, 'name' | 'strength'>): string =>
       together([dose.name, dose.strength].filter(Boolean)),
-    /** "1 tablet every day at 08:00 and 20:00". A task has no `dose`. */
-    schedule(timing: Timing, dose?: UsualDose): string {
-      const sentence = phrase(timing, dose);
-      return sentence.charAt(0).toUpperCase() + sentence.slice(1);
-    },
+    schedule,
   };
 }
 export type MedicineText = ReturnType<typeof createMedicineText>;

@@ -1,5 +1,6 @@
 import { newId } from '@daykeel/domain';
 import sharp from 'sharp';
+import { importFile } from '../transfer/requests';
 import { aNote, link } from './care-team';
 import { aMedicine, aReading, aSchedule, aTakenDose } from './changes';
 import type { TestServer } from './server';
@@ -21,6 +22,8 @@ export async function fullAccount(server: TestServer, password?: string) {
   const fromFastClock = aReading(now, { value1: 150, updatedAt: '2099-01-01T00:00:00Z' });
   await phone.store([medicine, schedule, dose, fromFastClock]);
   await patient.put(photoPath, await plainImage(8, 8).jpeg().toBuffer(), 'image/jpeg');
+
+  await importFile(patient, 'Date,Pulse\n2020-01-01,64');
 
   await link(patient, doctor);
   await doctor.post('/notes', aNote(patient));

@@ -43,7 +43,7 @@ export class ChartsService {
     return latestTimesOf((await Promise.all(latest)).flat());
   }
 
-  private async factsFor(patientId: string, needs: Needs): Promise<PatientFacts> {
+  async factsFor(patientId: string, needs: Needs): Promise<PatientFacts> {
     const [series, doses, ranges, goals] = await Promise.all([
       Promise.all(needs.types.map(type => this.readings.seriesOf(patientId, type, needs.samples))),
       this.records.doseSourceOf(patientId, needs.doses),

@@ -29,7 +29,8 @@ const optionsFor = (url: string, poolSize?: number): DataSourceOptions => ({
   extra: {
     Client: SurvivingClient,
     // Compiling a query that looks up thousands of patients takes longer than running it.
-    options: '-c jit=off',
+    // Syncs that wait for a long import give up before the phone retries, or they would fill the pool.
+    options: '-c jit=off -c lock_timeout=14s',
   },
 });
 

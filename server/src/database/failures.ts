@@ -1,7 +1,7 @@
 import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
-/** Socket errors, and PostgreSQL's codes for a database that is away, full, closed or deadlocked. */
-const LOST_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|3D|40|53|55000|57P)/;
+/** Socket errors, and PostgreSQL's codes for a database that is away, full, closed or locked. */
+const LOST_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|3D|40|53|55000|55P03|57P)/;
 /** The driver gives these no code. */
 const LOST_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client .* not queryable)/;

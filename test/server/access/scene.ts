@@ -62,6 +62,11 @@ export async function setScene(server: TestServer) {
     await formerMember.post('/notes', aNote(patient, { body: SECRET })),
     await patient.delete(`/links/${ended.id}`),
     await patient.post('/links/code'),
+    await patient.post(
+      '/imports?timeZone=UTC',
+      `Date,Pulse,Note\n2020-01-01,64,${SECRET}`,
+      'text/csv',
+    ),
   ];
   assert.deepEqual(
     replies.filter(({ status }) => status >= 300),
@@ -76,6 +81,7 @@ export async function setScene(server: TestServer) {
     records: { medicine, schedule, reading },
     sessionId: (await patient.get('/account/sessions')).body.items[0].id,
     messageId: (await patient.get('/push/messages')).body.items[0].id,
+    importId: (await patient.get('/imports')).body.items[0].id,
     noteId: note.id,
     linkId,
     photoId,

@@ -13,5 +13,6 @@ export * from './problems';
 export { isPaused, lastDateOf, latestRevision, timingOf } from './revisions';
 export * from './schedule';
 export * from './schedule-edits';
+export * from './schedule-text';
 export * from './stock-change';
 export * from './supply';

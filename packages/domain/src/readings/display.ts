@@ -17,6 +17,8 @@ function hoursAndMinutes(totalMinutes: number, { number }: NumberFormats): strin
 /** Sensors stop reading near 40 and 400 mg/dL, so which side of this a value lies on tells which. */
 const MID_SENSOR_SCALE = 200;
 
+export const beyondSignOf = (limit: number) => (limit < MID_SENSOR_SCALE ? '<' : '>');
+
 /** "128/82", "5.6", "<40" or, for sleep, "7:05": the figure in `unitOf` its type, without the unit. */
 export function formatMeasurement(
   { type, value1, value2, beyondLimit }: Measurement & { beyondLimit?: boolean | null },
@@ -26,6 +28,6 @@ export function formatMeasurement(
   if (type === 'sleep') return hoursAndMinutes(value1, formats);
   const unit = unitOf(type, choices);
   const first = formatStored(value1, unit, formats);
-  if (beyondLimit) return `${value1 < MID_SENSOR_SCALE ? '<' : '>'}${first}`;
+  if (beyondLimit) return beyondSignOf(value1) + first;
   return value2 == null ? first : `${first}/${formatStored(value2, unit, formats)}`;
 }

@@ -89,9 +89,14 @@ export const safeRangeSchema = (type: ReadingType) =>
 /** The shortest calendar day, when the clocks go forward. */
 const WHOLE_DAY_MINUTES = 23 * 60;
 
+interface Stretched {
+  type: ReadingType;
+  spanMinutes?: number | null;
+}
+
+export const isPartOfDayCount = ({ type, spanMinutes }: Stretched): boolean =>
+  type === 'steps' && (spanMinutes ?? Infinity) < WHOLE_DAY_MINUTES;
+
 /** The limits that judge a reading. A range for steps is for whole days, not an hour's count. */
-export const limitsFor = (
-  { type, spanMinutes }: { type: ReadingType; spanMinutes?: number | null },
-  ranges: RangeTable,
-): RangeLimits | undefined =>
-  type === 'steps' && (spanMinutes ?? Infinity) < WHOLE_DAY_MINUTES ? undefined : ranges[type];
+export const limitsFor = (reading: Stretched, ranges: RangeTable): RangeLimits | undefined =>
+  isPartOfDayCount(reading) ? undefined : ranges[reading.type];

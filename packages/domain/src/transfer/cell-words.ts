@@ -24,7 +24,7 @@ export const MEAL_WORDS: Record<MealTag, string[]> = {
     'antes de comer',
     'avant un repas, avant le repas',
     'vor dem essen',
-    'भोजन से पहले',
+    'खाने से पहले, भोजन से पहले',
     'قبل الوجبة, قبل الأكل',
   ],
   after_meal: [
@@ -32,7 +32,7 @@ export const MEAL_WORDS: Record<MealTag, string[]> = {
     'después de comer',
     'après un repas, après le repas',
     'nach dem essen',
-    'भोजन के बाद',
+    'खाने के बाद, भोजन के बाद',
     'بعد الوجبة, بعد الأكل',
   ],
   bedtime: [
@@ -48,7 +48,7 @@ export const MEAL_WORDS: Record<MealTag, string[]> = {
 /** What a sensor shows for a value beyond its limits. */
 export const BEYOND_WORDS = {
   low: ['low, lo', 'bajo, nivel bajo', 'bas', 'niedrig', 'कम', 'منخفض'],
-  high: ['high, hi', 'alto, nivel alto', 'haut, élevé', 'hoch', 'उच्च', 'مرتفع'],
+  high: ['high, hi', 'alto, nivel alto', 'haut, élevé', 'hoch', 'ज़्यादा, उच्च', 'مرتفع'],
 };
 
 /** A sensor's events that carry a glucose value and are not its readings. */

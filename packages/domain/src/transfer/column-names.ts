@@ -66,7 +66,7 @@ export const COLUMN_NAMES = {
     'fréquence cardiaque, rythme cardiaque',
     'herzfrequenz, herzschlag',
     'हृदय गति',
-    'معدل ضربات القلب, معدل نبض القلب',
+    'نبضات القلب, معدل ضربات القلب, معدل نبض القلب',
   ],
   glucose: [
     'glucose, blood glucose, blood sugar, sugar, bg, strip glucose',

@@ -1,5 +1,6 @@
 import { readHeading, typeOfColumn, type Heading } from './column';
 import type { ColumnKind } from './column-names';
+import { readFileUnit } from './written-value';
 
 interface Column extends Heading {
   index: number;
@@ -94,4 +95,19 @@ export function readHeader(cells: readonly string[]): SheetLayout | undefined {
     values,
     unused: names.filter((name, index) => name && !used.has(index)),
   };
+}
+
+/** The layout with the units that a row beneath the header gives, if it is such a row. */
+export function withUnitsRow(
+  layout: SheetLayout,
+  cells: readonly string[],
+): SheetLayout | undefined {
+  const values = layout.values.map(column => {
+    const [type, unit] = [
+      typeOfColumn(column.kind),
+      cells[column.index]?.replace(/[\s()[\]]/g, ''),
+    ];
+    return type && unit && readFileUnit(type, unit) ? { ...column, unit } : column;
+  });
+  return values.some(column => !layout.values.includes(column)) ? { ...layout, values } : undefined;
 }

@@ -5,6 +5,9 @@ const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u093c|[\u061c\u200e\u20
 const BETWEEN_WORDS = /[^a-z0-9ß\u0621-\u064a\u0900-\u0963]+/;
 const ARABIC_ARTICLE = /^ال/;
 
+/** Full-width signs, no-break spaces and the ordinal that Spanish keyboards have for a degree. */
+export const standardSigns = (text: string): string => text.replace('º', '°').normalize('NFKC');
+
 export const plainText = (text: string): string =>
   latinDigits(text).normalize('NFKD').replace(OPTIONAL_MARKS, '').toLowerCase();
 

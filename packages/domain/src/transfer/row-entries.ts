@@ -2,7 +2,13 @@ import { readingProblems, STORED_UNITS, type ReadingType } from '../readings';
 import { minuteOfDay, MINUTE } from '../time';
 import { SENSOR_EVENTS } from './cell-words';
 import { partsOfDay, readHeading, typeOfColumn, type Heading } from './column';
-import { readHeader, type Companion, type SheetLayout, type ValueColumn } from './header';
+import {
+  readHeader,
+  withUnitsRow,
+  type Companion,
+  type SheetLayout,
+  type ValueColumn,
+} from './header';
 import { FILE_UNITS } from './import-api';
 import { phraseBook, plainWords } from './phrases';
 import { transferProblems as problems } from './problems';
@@ -37,6 +43,8 @@ const sensorEvents = phraseBook(SENSOR_EVENTS);
 
 export const dateCellOf = (cell: Cell): string => cell('date') || cell('time');
 
+const isReadable = ({ dmy, mdy }: WrittenDate) => Boolean(dmy ?? mdy);
+
 function momentOf(cell: Cell): Entry['moment'] | CellProblem {
   const timeText = holdsNothing(cell('time')) ? '' : cell('time');
   const partOfDay = /^\D+$/.test(timeText) && partsOfDay.meaningOf(plainWords(timeText));
@@ -45,9 +53,11 @@ function momentOf(cell: Cell): Entry['moment'] | CellProblem {
 
   const date = day.date ?? time.date;
   if (!date && !cell('date')) return { problem: problems.rowHasNoDate, cell: '' };
-  if (!date?.dmy && !date?.mdy) return { problem: problems.unreadableDate, cell: dateCellOf(cell) };
+  if (!date || !isReadable(date))
+    return { problem: problems.unreadableDate, cell: dateCellOf(cell) };
   const clock = time.clock ?? day.clock;
-  if (Number.isNaN(clock) || (day.date && timeText && time.clock === undefined)) {
+  const isNoTime = time.clock === undefined || (time.date && !isReadable(time.date));
+  if (Number.isNaN(clock) || (day.date && timeText && isNoTime)) {
     return { problem: problems.unreadableTime, cell: timeText || cell('date') };
   }
   return day.zone && !Number.isNaN(day.clock) ? { ...day, date } : { date, clock, zone: time.zone };
@@ -131,7 +141,7 @@ export function createEntryReader(firstLayout: SheetLayout) {
   return (cells: readonly string[]): Entry[] | CellProblem => {
     const entries = entriesOf(cells);
     const mayBeHeader = 'problem' in entries && !cells.some(cell => /^\s*\d/.test(cell));
-    const header = mayBeHeader && readHeader(cells);
+    const header = mayBeHeader && (readHeader(cells) ?? withUnitsRow(layout, cells));
     if (header) layout = header;
     return header ? [] : entries;
   };

@@ -10,7 +10,7 @@ import {
 } from '../readings';
 import { BEYOND_WORDS } from './cell-words';
 import type { FileUnit } from './import-api';
-import { phraseBook, plainWords } from './phrases';
+import { phraseBook, plainWords, standardSigns } from './phrases';
 
 /** A cell's numbers as they are written, with the unit if the cell itself gives one. */
 export interface WrittenValue extends Measurement {
@@ -52,7 +52,7 @@ function readOtherForm(type: ReadingType, text: string): WrittenValue | Problem 
 /** Only steps reach the thousands, so in any other measure a point or a comma marks decimals. */
 export function readWrittenValue(type: ReadingType, cell: string): WrittenValue | Problem {
   if (cell.length > LONGEST_VALUE) return { problem: commonProblems.notANumber };
-  const text = latinDigits(cell);
+  const text = latinDigits(standardSigns(cell));
   if (type === 'steps') {
     const steps = readTypedNumber(text.replace(/steps?$/i, ''), { whole: true });
     return steps.value === undefined ? { problem: steps.problem } : { type, value1: steps.value };

@@ -1,1 +1,3 @@
-export const transferMigrations = [];
+import { Imports1790000000170 } from './1790000000170-imports';
+
+export const transferMigrations = [Imports1790000000170];

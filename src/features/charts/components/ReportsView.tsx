@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Panel } from '../../../components/Panel';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Text } from '../../../components/Text';
+import { ShareReportButton } from '../../transfer/components/ShareReportButton';
 import { useChartContext } from '../hooks/chart-context';
 import { usePeriodChoice } from '../hooks/use-period-choice';
 import { MedicineChanges } from '../insights/MedicineChanges';
@@ -16,15 +17,21 @@ import type { ChartSource } from '../source/chart-source';
 import { PeriodPager } from './PeriodPager';
 import { PeriodScope } from './PeriodScope';
 
-function ReportBody({ report }: { report: PeriodReport }) {
+function ReportBody({ report, patientId }: { report: PeriodReport; patientId?: string }) {
   const { t } = useTranslation(['reports', 'charts', 'common']);
   const { own } = useChartContext();
   const { measures, period, ranges } = report;
   return (
     <>
+      <ShareReportButton patientId={patientId} period={period} />
       <AdherenceCard report={report} />
       {measures.map(measure => (
-        <MeasureCard key={measure.type} measure={measure} period={period} limits={ranges[measure.type]} />
+        <MeasureCard
+          key={measure.type}
+          measure={measure}
+          period={period}
+          limits={ranges[measure.type]}
+        />
       ))}
       {measures.length === 0 && (
         <Panel>
@@ -32,7 +39,9 @@ function ReportBody({ report }: { report: PeriodReport }) {
             icon={FileText}
             title={t(`charts:empty.title.${period.length}`)}
             message={t('empty')}
-            action={own && { label: t('charts:links.log'), icon: Plus, onPress: () => own.logReading() }}
+            action={
+              own && { label: t('charts:links.log'), icon: Plus, onPress: () => own.logReading() }
+            }
           />
         </Panel>
       )}
@@ -58,7 +67,7 @@ export function ReportsView({ source }: { source: ChartSource }) {
         onChange={length => choice.show({ length, date: choice.date })}
       />
       <PeriodPager choice={choice} query={source.report(choice.period)}>
-        {report => <ReportBody report={report} />}
+        {report => <ReportBody report={report} patientId={source.patientId} />}
       </PeriodPager>
     </PeriodScope>
   );

@@ -23,6 +23,8 @@ export interface OwnActions {
 
 /** Where one patient's charts and reports come from: this phone, or the server. */
 export interface ChartSource {
+  /** Only where the patient is someone else. */
+  patientId?: string;
   zone: Zone;
   chart(type: ChartType, period: Period): UseQueryOptions<Chart>;
   report(period: Period): UseQueryOptions<PeriodReport>;

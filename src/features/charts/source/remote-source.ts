@@ -14,6 +14,7 @@ export function useRemoteChartSource(patientId: string, zone: Zone): ChartSource
         (await api.get<T>(`/patients/${patientId}/${resource}`, { params, signal })).data,
     });
     return {
+      patientId,
       zone,
       chart: (type, { length, first }) => fetched<Chart>('chart', { type, length, first }),
       report: ({ length, first }) => fetched<PeriodReport>('report', { length, first }),

@@ -1,4 +1,4 @@
-import type { DoseUnit } from '../../../i18n/medicine-text';
+import type { DoseUnit } from '@daykeel/domain';
 
 const QUANTITY = String.raw`[\d.]+(?:%| (?:mg|mcg|g|mEq|units))(?:/(?:[\d.]+ )?(?:mL|puff))?`;
 const NAME_THEN_STRENGTH = new RegExp(`^(.+?) (${QUANTITY}(?: / ${QUANTITY})*)$`);

@@ -1,4 +1,5 @@
 import assistant from './assistant.json';
 import mail from './mail.json';
+import report from './report.json';
 
-export const ar = { assistant, mail };
+export const ar = { assistant, mail, report };

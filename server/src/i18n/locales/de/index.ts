@@ -1,4 +1,5 @@
 import assistant from './assistant.json';
 import mail from './mail.json';
+import report from './report.json';
 
-export const de = { assistant, mail };
+export const de = { assistant, mail, report };

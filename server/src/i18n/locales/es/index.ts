@@ -1,4 +1,5 @@
 import assistant from './assistant.json';
 import mail from './mail.json';
+import report from './report.json';
 
-export const es = { assistant, mail };
+export const es = { assistant, mail, report };

@@ -1,3 +1,4 @@
+import { DOSE_UNITS } from '@daykeel/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { FormField } from '../../../../components/Field';
 import { Grid } from '../../../../components/Grid';
 import { PickerField } from '../../../../components/PickerField';
 import { useMedicineText } from '../../../../components/use-medicine-text';
-import { DOSE_UNITS } from '../../../../i18n/medicine-text';
 import type { MedicineForm } from '../../forms/medicine-form';
 
 export function DosageFields({ form }: { form: MedicineForm }) {

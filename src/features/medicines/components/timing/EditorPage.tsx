@@ -5,6 +5,7 @@ import {
   previewNextDue,
   type Schedule,
   type Timing,
+  type UsualDose,
 } from '@daykeel/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -15,7 +16,6 @@ import { ActionButton } from '../../../../components/ActionButton';
 import { Banner } from '../../../../components/Banner';
 import { Page } from '../../../../components/Page';
 import { useMedicineText } from '../../../../components/use-medicine-text';
-import type { UsualDose } from '../../../../i18n/medicine-text';
 import { useFormat } from '../../../../i18n/WordingProvider';
 import { useDoseSource } from '../../../../services/doses/use-doses';
 import { useNow } from '../../../../services/use-now';
