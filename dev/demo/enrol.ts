@@ -37,7 +37,19 @@ export async function enrol(
   );
 }
 
-/** Sends records through POST /sync, as the patient's phone would. */
+/** One batch is made while the server checks another and PostgreSQL stores a third. */
+const BATCHES_AT_ONCE = 3;
+
+function* batchesOf(groups: Iterable<Change[]>): Generator<Change[], undefined> {
+  const waiting: Change[] = [];
+  for (const group of groups) {
+    waiting.push(...group);
+    while (waiting.length >= MAX_SYNC_CHANGES) yield waiting.splice(0, MAX_SYNC_CHANGES);
+  }
+  if (waiting.length > 0) yield waiting;
+}
+
+/** Sends records through POST /sync. Only the first batch is sure to arrive before the others. */
 export async function upload(
   { api }: Client,
   timeZone: string,
@@ -45,12 +57,9 @@ export async function upload(
 ): Promise<void> {
   const deviceId = newId();
   let cursor: string | null = null;
-  const waiting: Change[] = [];
 
-  async function send() {
-    const changes = waiting
-      .splice(0, MAX_SYNC_CHANGES)
-      .map(change => ({ changeId: newId(), ...change }));
+  async function send(batch: Change[] = []) {
+    const changes = batch.map(change => ({ changeId: newId(), ...change }));
     const { data } = await api.post<SyncResponse>('/sync', { deviceId, timeZone, cursor, changes });
     const refused = data.results.find(({ status }) => status === 'rejected');
     if (refused)
@@ -58,9 +67,11 @@ export async function upload(
     cursor = data.cursor;
   }
 
-  for (const group of groups) {
-    waiting.push(...group);
-    while (waiting.length >= MAX_SYNC_CHANGES) await send();
-  }
-  await send();
+  const batches = batchesOf(groups);
+  await send(batches.next().value);
+  await Promise.all(
+    Array.from({ length: BATCHES_AT_ONCE }, async () => {
+      for (const batch of batches) await send(batch);
+    }),
+  );
 }

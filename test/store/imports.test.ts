@@ -31,6 +31,22 @@ test('a record whose time changed at its source moves, however far', async () =>
   assert.deepEqual(records.series('heart_rate', EVER).times, [NOON - 700 * DAY]);
 });
 
+test('a record moves among hundreds of new ones, whether it came before the first such import or in it', async () => {
+  const { imports, records } = (await offlinePhone()).account;
+  const dayOfRecords = start =>
+    Array.from({ length: 200 }, (_, i) =>
+      heartRate(start + i * MINUTE, { externalId: `hc:${newId()}` }),
+    );
+  const moved = draft => ({ ...draft, takenAt: toIso(Date.parse(draft.takenAt) - 700 * DAY) });
+  const lone = heartRate(NOON, { externalId: `hc:${newId()}` });
+  const [first, second] = [dayOfRecords(NOON - DAY), dayOfRecords(NOON - 2 * DAY)];
+  await imports.upsert([lone]);
+  await imports.upsert([moved(lone), ...first]);
+  await imports.upsert([moved(first[0]), ...second]);
+  const { times } = records.series('heart_rate', EVER);
+  assert.deepEqual([times.length, times[0], times[1]], [401, NOON - 701 * DAY, NOON - 700 * DAY]);
+});
+
 test('wherever the app dies while an import moves a reading, it is there once afterwards', async () => {
   for (let writes = 0; writes < 8; writes++) {
     const phone = await offlinePhone();

@@ -44,11 +44,9 @@ export class ChartsService {
   }
 
   async factsFor(patientId: string, needs: Needs): Promise<PatientFacts> {
-    const [series, doses, ranges, goals] = await Promise.all([
+    const [series, { doses, ranges, goals }] = await Promise.all([
       Promise.all(needs.types.map(type => this.readings.seriesOf(patientId, type, needs.samples))),
-      this.records.doseSourceOf(patientId, needs.doses),
-      this.records.listedOf('safe_range', patientId),
-      this.records.listedOf('goal', patientId),
+      this.records.planOf(patientId, needs.doses),
     ]);
     return { series, doses, ranges: effectiveRanges(ranges), goals };
   }

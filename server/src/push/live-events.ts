@@ -20,6 +20,7 @@ import {
 } from 'rxjs';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { Caller } from '../auth/caller';
+import { prepared } from '../database/prepared';
 import { SETTINGS, type Settings } from '../settings';
 import { listenTo } from './channel-listener';
 
@@ -39,6 +40,16 @@ interface PublishOptions extends Pick<Dispatch, 'exceptSession'> {
   manager?: EntityManager;
 }
 
+/** The people that a query finds for its parameter $1. They are found and told in one statement. */
+export const audience = (name: string, query: string) =>
+  prepared(
+    name,
+    `SELECT pg_notify('${LIVE_CHANNEL}', json_build_array(id, $2::json)::text)
+     FROM (${query}) people (id)`,
+  );
+
+const LISTED = audience('tell listed', 'SELECT unnest($1::uuid[])');
+
 /** Carries events to people's open apps, whichever copy of the server each is connected to. */
 @Injectable()
 export class LiveEvents implements OnModuleInit, OnModuleDestroy {
@@ -53,15 +64,17 @@ export class LiveEvents implements OnModuleInit, OnModuleDestroy {
     private readonly database: DataSource,
   ) {}
 
-  async publish(
-    userIds: string[],
+  publish(userIds: string[], event: StreamEvent, options: PublishOptions) {
+    return this.publishTo(LISTED, userIds, event, options);
+  }
+
+  async publishTo(
+    tell: ReturnType<typeof audience>,
+    parameter: unknown,
     event: StreamEvent,
     { manager = this.database.manager, exceptSession }: PublishOptions,
   ) {
-    await manager.query(
-      `SELECT pg_notify($1, json_build_array(id, $3::json)::text) FROM unnest($2::uuid[]) AS id`,
-      [LIVE_CHANNEL, userIds, { event, exceptSession } satisfies Dispatch],
-    );
+    await tell(manager, [parameter, { event, exceptSession } satisfies Dispatch]);
   }
 
   streamFor({ id, sessionId }: Caller) {

@@ -4,6 +4,7 @@ import {
   timelineZone,
   type DoseSource,
   type Entity,
+  type Goal,
   type Instant,
   type Records,
   type SafeRange,
@@ -16,12 +17,18 @@ import { DataSource, type EntityManager } from 'typeorm';
 
 type ListedEntity = Exclude<Entity, 'occurrence' | 'reading'>;
 
-export interface SyncState {
-  /** Rises with every change to the patient's records; with `mark`, a key for caches. */
-  seq: number;
-  mark: number;
-  lastSyncAt: Date | null;
+interface Found<E extends Entity> {
+  lists: { [K in E]: Records[K][] };
   firstZone: string;
+}
+
+/** All but the readings that a chart, report or roster row is made from. */
+export interface CarePlan {
+  doses: DoseSource;
+  /** Where the patient has lived: at least one stay. */
+  stays: ZoneStay[];
+  ranges: SafeRange[];
+  goals: Goal[];
 }
 
 /** Listed entities have no time of their own, and are all filed under 0. */
@@ -32,58 +39,46 @@ const UNTIMED: Span = { from: 0, to: 1 };
 export class RecordQueries {
   constructor(private readonly database: DataSource) {}
 
-  listed<E extends ListedEntity>(entity: E, patientIds: readonly string[]) {
-    return this.within(entity, patientIds, UNTIMED);
-  }
-
   async listedOf<E extends ListedEntity>(entity: E, patientId: string): Promise<Records[E][]> {
-    return (await this.listed(entity, [patientId])).get(patientId)!;
-  }
-
-  async syncStates(patientIds: readonly string[]): Promise<Map<string, SyncState>> {
-    const rows = await this.database.query<(SyncState & { id: string })[]>(
-      `SELECT id, coalesce(seq, 0) AS seq, coalesce(mark, 0) AS mark, last_sync_at AS "lastSyncAt",
-              coalesce(first_zone, 'UTC') AS "firstZone"
-       FROM unnest($1::uuid[]) id LEFT JOIN change_counters ON patient_id = id`,
-      [patientIds],
-    );
-    return new Map(rows.map(row => [row.id, row]));
-  }
-
-  /** Where each patient has lived: at least one stay. */
-  async stays(patientIds: readonly string[]): Promise<Map<string, ZoneStay[]>> {
-    const [changes, states] = await Promise.all([
-      this.listed('zone_change', patientIds),
-      this.syncStates(patientIds),
-    ]);
-    return mapOf(patientIds, id => {
-      const stays = changes.get(id)!.map(({ timeZone, since }) => ({ timeZone, since }));
-      return stays.length > 0 ? stays : [firstStay(states.get(id)!.firstZone)];
-    });
+    const all = await this.within([patientId], { [entity]: UNTIMED } as Record<E, Span>);
+    return all.get(patientId)!.lists[entity];
   }
 
   async zoneOf(patientId: string): Promise<Zone> {
-    return timelineZone((await this.stays([patientId])).get(patientId)!, 'UTC');
+    const all = await this.within([patientId], { zone_change: UNTIMED });
+    return timelineZone(staysIn(all.get(patientId)!), 'UTC');
   }
 
-  /** What `dosesIn` needs for that span. */
-  async doseSources(patientIds: readonly string[], span: Span): Promise<Map<string, DoseSource>> {
-    const [medicines, schedules, answers, stays] = await Promise.all([
-      this.listed('medicine', patientIds),
-      this.listed('schedule', patientIds),
-      this.within('occurrence', patientIds, answerSpan(span)),
-      this.stays(patientIds),
-    ]);
-    return mapOf(patientIds, id => ({
-      medicines: medicines.get(id)!,
-      schedules: schedules.get(id)!,
-      zone: timelineZone(stays.get(id)!, 'UTC'),
-      answers: () => answers.get(id)!,
-    }));
+  /** Each plan has the answers that `dosesIn` needs for the span. */
+  async plans(patientIds: readonly string[], span: Span): Promise<Map<string, CarePlan>> {
+    const all = await this.within(patientIds, {
+      medicine: UNTIMED,
+      schedule: UNTIMED,
+      zone_change: UNTIMED,
+      safe_range: UNTIMED,
+      goal: UNTIMED,
+      occurrence: answerSpan(span),
+    });
+    const plans = new Map<string, CarePlan>();
+    for (const [id, { lists, firstZone }] of all) {
+      const stays = staysIn({ lists, firstZone });
+      const doses = {
+        medicines: lists.medicine,
+        schedules: lists.schedule,
+        zone: timelineZone(stays, 'UTC'),
+        answers: () => lists.occurrence,
+      };
+      plans.set(id, { doses, stays, ranges: lists.safe_range, goals: lists.goal });
+    }
+    return plans;
+  }
+
+  async planOf(patientId: string, span: Span): Promise<CarePlan> {
+    return (await this.plans([patientId], span)).get(patientId)!;
   }
 
   async doseSourceOf(patientId: string, span: Span): Promise<DoseSource> {
-    return (await this.doseSources([patientId], span)).get(patientId)!;
+    return (await this.planOf(patientId, span)).doses;
   }
 
   /** The time of each patient's latest reading or taken dose up to `until`. Tasks do not count. */
@@ -114,17 +109,24 @@ export class RecordQueries {
     );
   }
 
-  private async within<E extends Entity>(kind: E, patientIds: readonly string[], span: Span) {
-    const rows = await this.database.query<{ id: string; records: string | null }[]>(
-      `SELECT patient AS id, (
-         SELECT string_agg(record, ',') FROM (
-           SELECT coalesce(history, body) AS record FROM records
-           WHERE patient_id = patient AND kind = $2 AND at >= $3 AND at < $4 ORDER BY at, id) found
-       ) AS records FROM unnest($1::uuid[]) patient`,
-      [patientIds, kind, span.from, span.to],
+  /** Each entity's records in its span, in one query however many are asked for. */
+  private async within<E extends Entity>(patientIds: readonly string[], spans: Record<E, Span>) {
+    const bounds = Object.values<Span>(spans);
+    const rows = await this.database.query<{ id: string; firstZone: string; lists: string }[]>(
+      `SELECT patient AS id,
+         coalesce((SELECT first_zone FROM change_counters WHERE patient_id = patient), 'UTC')
+           AS "firstZone",
+         (SELECT string_agg(concat('"', wanted.kind, '":[', (
+            SELECT string_agg(record, ',') FROM (
+              SELECT coalesce(history, body) AS record FROM records
+              WHERE patient_id = patient AND kind = wanted.kind AND at >= since AND at < until
+              ORDER BY at, id) found), ']'), ',')
+          FROM unnest($2::text[], $3::bigint[], $4::bigint[]) wanted (kind, since, until)) AS lists
+       FROM unnest($1::uuid[]) patient`,
+      [patientIds, Object.keys(spans), bounds.map(({ from }) => from), bounds.map(({ to }) => to)],
     );
-    return new Map<string, Records[E][]>(
-      rows.map(({ id, records }) => [id, JSON.parse(`[${records ?? ''}]`)]),
+    return new Map<string, Found<E>>(
+      rows.map(({ id, firstZone, lists }) => [id, { lists: JSON.parse(`{${lists}}`), firstZone }]),
     );
   }
 }
@@ -134,5 +136,7 @@ export const firstStay = (timeZone: string): ZoneStay => ({
   since: new Date(0).toISOString(),
 });
 
-const mapOf = <T>(ids: readonly string[], valueOf: (id: string) => T) =>
-  new Map(ids.map(id => [id, valueOf(id)]));
+function staysIn({ lists, firstZone }: Found<'zone_change'>): ZoneStay[] {
+  const stays = lists.zone_change.map(({ timeZone, since }) => ({ timeZone, since }));
+  return stays.length > 0 ? stays : [firstStay(firstZone)];
+}

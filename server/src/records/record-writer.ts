@@ -121,8 +121,8 @@ export class RecordWriter {
     if (written.length === 0) return;
     const { patientId } = counter;
     const entities = new Set(written.map(({ entity }) => entity));
-    const origin = { now: this.clock.now(), device: sender?.device };
-    Object.assign(counter, await saveEntries(manager, counter, written, origin));
+    const saving = { now: this.clock.now(), device: sender?.device, allNew: stored.length === 0 };
+    Object.assign(counter, await saveEntries(manager, counter, written, saving));
     if (entities.has('reading')) await repackDays(manager, patientId, [...stored, ...written]);
     this.events.note(manager, { patientId, entities, sessionId: sender?.sessionId });
   }

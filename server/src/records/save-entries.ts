@@ -46,8 +46,7 @@ function indexedOf({ entity, record, history }: LedgerEntry): Indexed {
 const asLines = <T>(rows: readonly T[], cell: (row: T) => unknown) => rows.map(cell).join('\n');
 const lines = (parameter: string) => `string_to_array(${parameter}, chr(10), '')`;
 
-const upsertAndCount = prepared<Head>(
-  'save entries',
+const saveAndCount = (onConflict: string) =>
   `WITH saved AS (
      INSERT INTO records (patient_id, seq, device, id, entity, alias, restored, history, body,
                           photo_uri, kind, at, dose_taken_at, value1, value2, detail)
@@ -60,26 +59,42 @@ const upsertAndCount = prepared<Head>(
        ${lines('$19')}::float8[], ${lines('$20')}
      ) WITH ORDINALITY AS entry (id, entity, alias, restored, amended, history, body, photo_uri,
                                  kind, at, dose_taken_at, value1, value2, detail, n)
-     ON CONFLICT (patient_id, id, entity) WHERE id IS NOT NULL DO UPDATE SET
+     ${onConflict}
+   ), passed AS (INSERT INTO past_marks VALUES ($1, $2, $3, $4))
+   UPDATE change_counters SET seq = seq + $5, mark = random() * 2e9 WHERE patient_id = $1
+   RETURNING seq, mark`;
+
+const insertAndCount = prepared<Head>('add entries', saveAndCount(''));
+
+const upsertAndCount = prepared<Head>(
+  'save entries',
+  saveAndCount(
+    `ON CONFLICT (patient_id, id, entity) WHERE id IS NOT NULL DO UPDATE SET
        seq = excluded.seq, device = excluded.device, alias = excluded.alias,
        restored = excluded.restored, history = excluded.history, body = excluded.body,
        photo_uri = excluded.photo_uri, kind = excluded.kind, at = excluded.at,
        dose_taken_at = excluded.dose_taken_at, value1 = excluded.value1, value2 = excluded.value2,
-       detail = excluded.detail
-   ), passed AS (INSERT INTO past_marks VALUES ($1, $2, $3, $4))
-   UPDATE change_counters SET seq = seq + $5, mark = random() * 2e9 WHERE patient_id = $1
-   RETURNING seq, mark`,
+       detail = excluded.detail`,
+  ),
 );
+
+interface Saving {
+  now: Instant;
+  device?: string;
+  /** None of the entries is stored yet, which spares PostgreSQL a second search for each. */
+  allNew: boolean;
+}
 
 /** Stores the entries under the counter's next numbers, and returns where that leaves it. */
 export async function saveEntries(
   manager: EntityManager,
   { patientId, seq, mark }: ChangeCounter,
   entries: readonly LedgerEntry[],
-  { now, device }: { now: Instant; device?: string },
+  { now, device, allNew }: Saving,
 ): Promise<Head> {
   const indexed = entries.map(indexedOf);
-  const [head] = await upsertAndCount(manager, [
+  const save = allNew ? insertAndCount : upsertAndCount;
+  const [head] = await save(manager, [
     patientId,
     seq,
     mark,

@@ -1,4 +1,5 @@
 import {
+  ATTENTION_WINDOW,
   CLOCK_LEEWAY,
   effectiveRanges,
   READING_TYPES,
@@ -22,12 +23,11 @@ export class DigestBuilder {
   async build(patientIds: string[], now: Instant): Promise<TriageDigest[]> {
     const span = triageSpan(now);
     const taken = { from: span.from, to: now + CLOCK_LEEWAY + 1 };
-    const [doses, activity, setRanges] = await Promise.all([
-      this.records.doseSources(patientIds, span),
+    const [plans, activity] = await Promise.all([
+      this.records.plans(patientIds, { ...span, from: now - ATTENTION_WINDOW }),
       this.records.lastActivity(patientIds, taken.to),
-      this.records.listed('safe_range', patientIds),
     ]);
-    const rangesOf = (id: string) => effectiveRanges(setRanges.get(id)!);
+    const rangesOf = (id: string) => effectiveRanges(plans.get(id)!.ranges);
     const seriesByType = await Promise.all(
       READING_TYPES.flatMap(type => {
         const judged = patientIds.filter(id => rangesOf(id)[type]);
@@ -37,7 +37,7 @@ export class DigestBuilder {
     return patientIds.map(id =>
       triageDigestOf(
         {
-          doses: doses.get(id)!,
+          doses: plans.get(id)!.doses,
           ranges: rangesOf(id),
           series: seriesByType.flatMap(byPatient => byPatient.get(id) ?? []),
           lastActivityAt: activity.get(id) ?? null,

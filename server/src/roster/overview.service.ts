@@ -30,12 +30,10 @@ export class OverviewService {
   async of(member: Caller, patientId: string): Promise<PatientOverview> {
     const now = this.clock.now();
     const span = { from: now - Math.max(...CARE_ADHERENCE_DAYS) * DAY, to: now + DAY };
-    const [triage, link, doses, stays, ranges, latest] = await Promise.all([
+    const [triage, link, { doses, stays, ranges }, latest] = await Promise.all([
       this.roster.one(member.id, patientId),
       this.links.find(member, { patientId }),
-      this.records.doseSourceOf(patientId, span),
-      this.records.stays([patientId]),
-      this.records.listedOf('safe_range', patientId),
+      this.records.planOf(patientId, span),
       Promise.all(
         READING_TYPES.map(async type =>
           latestWithoutEchoes(type, await this.readings.latest(patientId, type, RECENT_READINGS)),
@@ -46,7 +44,7 @@ export class OverviewService {
       ...triage,
       asOf: toIso(now),
       link,
-      stays: stays.get(patientId)!,
+      stays,
       medicines: doses.medicines,
       schedules: doses.schedules,
       answers: doses.answers(answerSpan(span)),

@@ -1,9 +1,13 @@
 import type { Instant, TriageDigest } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { DataSource } from 'typeorm';
 import { DigestBuilder } from './digest-builder';
 
-const BATCH = 100;
+const BATCH = 50;
+
+/** PostgreSQL reads for some batches while another is worked out, and connections remain for syncs. */
+const BATCHES_AT_ONCE = 3;
 
 /** Changes whenever the patient's records do. */
 const VERSION = `concat(counter.seq, ':', counter.mark, ':', counter.first_zone)`;
@@ -55,24 +59,27 @@ export class TriageDigests {
     await this.fill(stale, now);
   }
 
-  /** Each version was read before the records, so a change in between only causes another rebuild. */
   private async fill(rows: Row[], now: Instant) {
-    for (let start = 0; start < rows.length; start += BATCH) {
-      const batch = rows.slice(start, start + BATCH);
-      const digests = await this.builder.build(
-        batch.map(row => row.id),
-        now,
-      );
-      batch.forEach((row, index) => (row.digest = digests[index]!));
-      await this.database.query(
-        `INSERT INTO triage_digests
-         SELECT id, version, int8range($2, (digest ->> 'expiresAt')::bigint), digest
-         FROM json_to_recordset($1) built (id uuid, version text, digest json) JOIN users USING (id)
-         ORDER BY id FOR KEY SHARE OF users
-         ON CONFLICT (patient_id) DO UPDATE
-           SET version = excluded.version, valid = excluded.valid, digest = excluded.digest`,
-        [JSON.stringify(batch), now],
-      );
-    }
+    const inTurn = pLimit(BATCHES_AT_ONCE);
+    const batches = Array.from({ length: Math.ceil(rows.length / BATCH) }, (_, index) =>
+      rows.slice(index * BATCH, (index + 1) * BATCH),
+    );
+    await Promise.all(batches.map(batch => inTurn(() => this.fillBatch(batch, now))));
+  }
+
+  /** Each version was read before the records, so a change in between only causes another rebuild. */
+  private async fillBatch(batch: Row[], now: Instant) {
+    const patientIds = batch.map(row => row.id);
+    const digests = await this.builder.build(patientIds, now);
+    batch.forEach((row, index) => (row.digest = digests[index]!));
+    await this.database.query(
+      `INSERT INTO triage_digests
+       SELECT id, version, int8range($2, (digest ->> 'expiresAt')::bigint), digest
+       FROM json_to_recordset($1) built (id uuid, version text, digest json) JOIN users USING (id)
+       ORDER BY id FOR KEY SHARE OF users
+       ON CONFLICT (patient_id) DO UPDATE
+         SET version = excluded.version, valid = excluded.valid, digest = excluded.digest`,
+      [JSON.stringify(batch), now],
+    );
   }
 }

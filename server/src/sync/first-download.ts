@@ -37,19 +37,9 @@ export interface SentRow {
 /** What Today needs has been sent: all of the recent days but their samples. */
 export const isBackfilling = ({ stage }: Download) => stage >= FIRST_STAGES.length - SAMPLED.length;
 
-export async function startDownload(
-  manager: EntityManager,
-  patientId: string,
-  upTo: number,
-  now: Instant,
-): Promise<Download | undefined> {
-  if (upTo === 0) return undefined;
-  const [{ count }] = await manager.query<[{ count: number }]>(
-    'SELECT count(*) FROM records WHERE patient_id = $1 AND kind IS NOT NULL',
-    [patientId],
-  );
-  return { upTo, recentFrom: now - RECENT, stage: 0, left: count };
-}
+/** The count of changes stands for that of records, which would take seconds to find. */
+export const startDownload = (upTo: number, now: Instant): Download | undefined =>
+  upTo > 0 ? { upTo, recentFrom: now - RECENT, stage: 0, left: upTo } : undefined;
 
 /** Up to `limit` more records, and where to go on from; nowhere once all have been sent. */
 export async function continueDownload(

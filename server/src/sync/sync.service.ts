@@ -64,7 +64,7 @@ export class SyncService {
     const continues = cursor && (await wentThrough(manager, before, cursor.head));
     const { seen, download } = continues
       ? cursor
-      : { seen: before.seq, download: await startDownload(manager, patientId, before.seq, now) };
+      : { seen: before.seq, download: startDownload(before.seq, now) };
     const isCaughtUp = seen + storedAsSent === after.seq;
     const position = { seen: isCaughtUp ? after.seq : seen, download };
     const { rows, next } = await pull(manager, after, device, position);

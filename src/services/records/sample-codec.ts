@@ -62,13 +62,13 @@ export function encodeSamples(samples: readonly Sample[]): Uint8Array {
   return out.finish().slice();
 }
 
-export function hasAnyPrint(bytes: Uint8Array, prints: ReadonlySet<number>): boolean {
-  const input = new Pbf(bytes);
-  for (let left = input.readVarint(); left > 0; left--) {
-    if (prints.has(input.readSFixed32())) return true;
-  }
-  return false;
+function readPrints(input: Pbf): number[] {
+  const prints: number[] = [];
+  for (let left = input.readVarint(); left > 0; left--) prints.push(input.readSFixed32());
+  return prints;
 }
+
+export const decodePrints = (bytes: Uint8Array): number[] => readPrints(new Pbf(bytes));
 
 type PointVisitor = (time: number, value: number, shape: string, state: SampleState) => void;
 
@@ -92,7 +92,7 @@ export function visitPoints(bytes: Uint8Array, visit: PointVisitor): void {
 
 export function decodeSamples(bytes: Uint8Array): Sample[] {
   const input = new Pbf(bytes);
-  const prints = Array.from({ length: input.readVarint() }, () => input.readSFixed32());
+  const prints = readPrints(input);
   const samples: Sample[] = [];
   readPoints(input, prints.length, (time, value, shape, state) => {
     samples.push({ time, value, stamp: 0, print: prints[samples.length]!, uuid: '', shape, state });

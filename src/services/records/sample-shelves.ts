@@ -3,6 +3,7 @@ import { groupBy } from '../collections';
 import type { Sliced } from '../slices';
 import { readJson, type BucketStore } from './bucket-store';
 import { ALL_TIME, dayOf, openDayList } from './day-list';
+import { createPrintSieve, type PrintSieve } from './print-sieve';
 import {
   externalIdOf,
   isUnsent,
@@ -11,10 +12,13 @@ import {
   type ImportedReading,
   type Sample,
 } from './sample';
-import { decodeSamples, encodeSamples, hasAnyPrint } from './sample-codec';
+import { decodePrints, decodeSamples, encodeSamples } from './sample-codec';
 
 const UNSENT_KEY = 'sample/unsent';
 const CACHED_BUCKETS = 8;
+
+/** A search for this many ids is part of a download or a long import, so more will follow. */
+const BULK_SEARCH = 100;
 
 /** One type's samples on one day. */
 export type SampleBucket = `${ReadingType}/${number}`;
@@ -39,6 +43,9 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
   const unsent = new Map(readJson<[SampleBucket, Unsent][]>(store, UNSENT_KEY, []));
   const cache = new Map<SampleBucket, readonly Sample[]>();
   const bytesOf = (bucket: SampleBucket) => store.getBytes(`sample/${bucket}`);
+  /** It holds every print of the `sievedTypes`, and of all that was written since it was made. */
+  let sieve: PrintSieve | undefined;
+  const sievedTypes = new Set<ReadingType>();
 
   function remember(bucket: SampleBucket, samples: readonly Sample[]) {
     if (cache.size >= CACHED_BUCKETS) cache.clear();
@@ -75,6 +82,7 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
     }
     for (const [bucket, samples] of contents) {
       samples.sort((a, b) => a.time - b.time || a.print - b.print);
+      if (sieve) for (const { print } of samples) sieve.add(print);
       if (samples.length > 0) store.set(`sample/${bucket}`, encodeSamples(samples));
       else store.remove(`sample/${bucket}`);
       remember(bucket, samples);
@@ -90,18 +98,37 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
     return new Map(matches.map(sample => [externalIdOf(sample), sample]));
   }
 
+  function printsIn(bucket: SampleBucket): number[] {
+    const bytes = bytesOf(bucket);
+    return bytes ? decodePrints(bytes) : [];
+  }
+
+  /** Reads each type once, or each page of a download would search all the pages before it. */
+  function* mayHoldAny(prints: number[], types: ReadingType[]): Sliced<boolean> {
+    const { add, mayHave } = (sieve ??= createPrintSieve());
+    for (const type of types.filter(one => !sievedTypes.has(one))) {
+      for (const bucket of within(type, ALL_TIME)) {
+        printsIn(bucket).forEach(add);
+        yield;
+      }
+      sievedTypes.add(type);
+    }
+    return prints.some(mayHave);
+  }
+
   /** Looks through the prints, the latest day first, until every id is found. */
-  function* locate(ids: readonly string[], types: Iterable<ReadingType>): Sliced<Located[]> {
+  function* locate(ids: readonly string[], [...types]: Iterable<ReadingType>): Sliced<Located[]> {
     const [missing, prints] = [new Set(ids), new Set(ids.map(printOf))];
     const found: Located[] = [];
     if (missing.size === 0) return found;
-    const latestFirst = [...types]
+    if (missing.size >= BULK_SEARCH && !(yield* mayHoldAny([...prints], types))) return found;
+    const latestFirst = types
       .flatMap(type => days.within(type, ALL_TIME).map(day => ({ type, day })))
       .sort((a, b) => b.day - a.day);
     for (const { type, day } of latestFirst) {
       const bucket: SampleBucket = `${type}/${day}`;
-      const bytes = bytesOf(bucket);
-      for (const sample of bytes && hasAnyPrint(bytes, prints) ? read(bucket) : []) {
+      const hasAny = printsIn(bucket).some(print => prints.has(print));
+      for (const sample of hasAny ? read(bucket) : []) {
         const id = prints.has(sample.print) && sampleIdOf(sample, patientId);
         if (id && missing.delete(id)) found.push({ bucket, id, externalId: externalIdOf(sample) });
       }

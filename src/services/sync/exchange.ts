@@ -59,6 +59,14 @@ function newestStampHeld(batch: Batch, reply: SyncResponse): string {
   return [...held.values()].reduce((a, b) => (a > b ? a : b), toIso(0));
 }
 
+/** A page that has waited longer is dropped: its `serverTime` would put the stamps out. */
+const LONGEST_WAIT = 2 * SECOND;
+
+interface PageAhead {
+  cursor: string;
+  arrival: Promise<{ reply: SyncResponse; at: number } | null>;
+}
+
 interface ExchangeParts {
   api: AxiosInstance;
   store: KeyValueStore;
@@ -74,10 +82,13 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
   const [progress, deviceId] = [syncProgress(store), deviceIdValue(store)];
   const unannounced = new Set<Entity>();
   let announcedAt = 0;
+  let ahead: PageAhead | undefined;
 
-  async function post({ changes }: Batch): Promise<SyncResponse> {
+  async function post(
+    { changes }: Batch,
+    cursor = progress.getState().cursor,
+  ): Promise<SyncResponse> {
     if (!deviceId.getState()) deviceId.set(newId());
-    const { cursor } = progress.getState();
     const request: SyncRequest = {
       deviceId: deviceId.getState(),
       timeZone: clock.timeZone(),
@@ -88,6 +99,20 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
     if (typeof data?.cursor !== 'string' || data.results.length < changes.length)
       throw notFromServer();
     return data;
+  }
+
+  /** Lets the next page travel while this one is filed. It sends nothing, so it can be dropped. */
+  function askAhead({ cursor }: SyncResponse) {
+    const arrival = post(NOTHING, cursor).then(reply => ({ reply, at: clock.now() }));
+    ahead = { cursor, arrival: arrival.catch(() => null) };
+  }
+
+  async function replyTo(batch: Batch): Promise<SyncResponse> {
+    const asked = ahead;
+    ahead = undefined;
+    const fits = batch.changes.length === 0 && asked?.cursor === progress.getState().cursor;
+    const page = fits && (await asked.arrival);
+    return page && Math.abs(clock.now() - page.at) < LONGEST_WAIT ? page.reply : post(batch);
   }
 
   function announce() {
@@ -130,7 +155,7 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
     const [first, second] = batch.changes;
     let reply: SyncResponse;
     try {
-      reply = await post(batch);
+      reply = await replyTo(batch);
     } catch (error) {
       if (!isRefusedContent(error) || !first) throw error;
       if (second) return round(Math.ceil(batch.changes.length / 2));
@@ -140,6 +165,7 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
         { changeId: first.changeId, status: 'rejected', error: { code, message, fields } },
       ];
     }
+    if (reply.hasMore && !first) askAhead(reply);
     await take(batch, reply);
     return reply.hasMore;
   }

@@ -2,7 +2,7 @@ import {
   dateOfDayNumber,
   DAY,
   HOUR,
-  instantOf,
+  instantOfWall,
   MINUTE,
   minuteOfDay,
   type Instant,
@@ -41,7 +41,7 @@ function momentOfJump(wall: number, latest: Instant, zone: Zone): Instant {
  */
 export function clockTimeOn(day: number, time: LocalTime, nextTime: LocalTime, zone: Zone) {
   const wall = day * DAY + minuteOfDay(time) * MINUTE;
-  const at = instantOf(rememberedDate(day), time, zone);
+  const at = instantOfWall(wall, zone);
   if (at + zone(at) - wall <= HOUR) return { dueAt: at, optional: false };
 
   const dueAt = momentOfJump(wall, at, zone) + AFTER_LANDING;

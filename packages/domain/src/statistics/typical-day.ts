@@ -31,7 +31,7 @@ export interface TypicalDay {
 }
 
 function typicalHour(values: number[], hour: number): TypicalHour {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const at = (share: number) => Math.round(quantileOf(sorted, share));
   return { hour, p5: at(0.05), p25: at(0.25), median: at(0.5), p75: at(0.75), p95: at(0.95) };
 }

@@ -84,8 +84,10 @@ export const localDateOf = (instant: Instant, zone: Zone): LocalDate =>
   dateOfDayNumber(localDayOf(instant, zone));
 
 /** Minutes since local midnight, by the wall clock. */
-export const localMinuteOf = (instant: Instant, zone: Zone): number =>
-  Math.floor(((((instant + zone(instant)) % DAY) + DAY) % DAY) / MINUTE);
+export function localMinuteOf(instant: Instant, zone: Zone): number {
+  const wall = instant + zone(instant);
+  return Math.floor((wall - Math.floor(wall / DAY) * DAY) / MINUTE);
+}
 
 export const localTimeOf = (instant: Instant, zone: Zone): LocalTime =>
   timeOfMinute(localMinuteOf(instant, zone));
@@ -94,8 +96,11 @@ export const localTimeOf = (instant: Instant, zone: Zone): LocalTime =>
  * When the wall clock shows `time` on `date`. A time shown twice means the first; a time that the
  * clock jumps over is read with the offset from before the jump.
  */
-export function instantOf(date: LocalDate, time: LocalTime, zone: Zone): Instant {
-  const wall = dayNumber(date) * DAY + minuteOfDay(time) * MINUTE;
+export const instantOf = (date: LocalDate, time: LocalTime, zone: Zone): Instant =>
+  instantOfWall(dayNumber(date) * DAY + minuteOfDay(time) * MINUTE, zone);
+
+/** `instantOf` for a date and time that are given as milliseconds on the wall clock. */
+export function instantOfWall(wall: number, zone: Zone): Instant {
   for (const probe of [wall - DAY, wall, wall + DAY]) {
     const offset = zone(probe);
     if (zone(wall - offset) === offset) return wall - offset;
