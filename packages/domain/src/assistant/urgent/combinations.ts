@@ -8,8 +8,16 @@ type Combination = [means: Meaning, reach: number, first: Meaning, ...others: Me
 
 /** In order: a later line may build on an earlier one. */
 const COMBINATIONS: Combination[] = [
+  ['suicidal', 20, 'hopeless', 'final'],
+
   ['heartAttack', 9, 'chest', 'pain'],
   ['heartAttack', 9, 'chest', 'tight'],
+  ['heartAttack', 5, 'chest', 'severe'],
+  ['heartAttack', 12, 'chest', 'sweat'],
+  ['heartAttack', 5, 'heart', 'pain'],
+  ['heartAttack', 5, 'heart', 'tight'],
+  ['heartAttack', 12, 'heart', 'racing', 'tight'],
+  ['heartAttack', 12, 'heart', 'racing', 'wheeze'],
   ['heartAttack', 14, 'armOrJaw', 'pain', 'sweat'],
 
   ['stroke', 6, 'face', 'droop'],
@@ -18,6 +26,7 @@ const COMBINATIONS: Combination[] = [
   ['stroke', 6, 'oneSide', 'weak'],
   ['stroke', 5, 'weak', 'sudden'],
   ['stroke', 4, 'face', 'weak'],
+  ['stroke', 3, 'speech', 'amiss'],
   ['stroke', 7, 'sightOrBalance', 'sudden'],
 
   ['allergy', 6, 'mouth', 'swelling'],
@@ -27,11 +36,21 @@ const COMBINATIONS: Combination[] = [
   ['allergy', ANYWHERE, 'allergen', 'wheeze'],
   ['allergy', 14, 'allergen', 'vomit'],
 
+  ['seizure', 4, 'shaking', 'stiff'],
+  ['seizure', 10, 'shaking', 'notReacting'],
+  ['seizure', 8, 'shaking', 'fallen'],
+
+  ['breathing', 4, 'breath', 'amiss'],
+  ['fainting', 14, 'fallen', 'notReacting'],
+  ['fainting', 8, 'sweat', 'notReacting'],
+
   ['bleeding', 6, 'blood', 'profuse'],
+  ['bleeding', ANYWHERE, 'fallen', 'bloodThinner', 'headOrBelly'],
   ['bleeding', 2, 'blood', 'severe'],
   ['bleeding', 4, 'blood', 'vomit'],
 
   ['severePain', 5, 'pain', 'unbearable'],
+  ['severePain', 3, 'headOrBelly', 'unbearable'],
   ['severePain', 8, 'pain', 'severe', 'sudden'],
   ['severePain', 5, 'pain', 'severe', 'headOrBelly'],
 
@@ -43,6 +62,7 @@ const COMBINATIONS: Combination[] = [
   ['severeLowSugar', 2, 'lowSugar', 'severe'],
   ['severeLowSugar', ANYWHERE, 'lowSugar', 'drowsy'],
   ['severeLowSugar', ANYWHERE, 'lowSugar', 'confused'],
+  ['severeLowSugar', ANYWHERE, 'diabetes', 'sweat', 'drowsy'],
 
   ['highSugar', 5, 'glucose', 'high'],
   ['ketoacidosis', 4, 'ketones', 'high'],
@@ -50,11 +70,14 @@ const COMBINATIONS: Combination[] = [
   ['ketoacidosis', ANYWHERE, 'ketones', 'nausea'],
   ['ketoacidosis', ANYWHERE, 'diabetes', 'thirst', 'nausea'],
   ['ketoacidosis', ANYWHERE, 'diabetes', 'thirst', 'vomit'],
+  ['ketoacidosis', ANYWHERE, 'diabetes', 'fastBreath', 'vomit'],
+  ['ketoacidosis', ANYWHERE, 'diabetes', 'drowsy', 'vomit'],
   ['ketoacidosis', ANYWHERE, 'highSugar', 'thirst', 'nausea'],
   ['ketoacidosis', ANYWHERE, 'highSugar', 'vomit'],
   ['ketoacidosis', ANYWHERE, 'highSugar', 'fastBreath'],
   ['ketoacidosis', ANYWHERE, 'highSugar', 'drowsy'],
 
+  ['confusion', 10, 'fever', 'notReacting'],
   ['confusion', 3, 'confused', 'seems'],
   ['confusion', 6, 'confused', 'sudden'],
   ['confusion', ANYWHERE, 'confused', 'drowsy'],
@@ -62,6 +85,7 @@ const COMBINATIONS: Combination[] = [
   ['confusion', ANYWHERE, 'confused', 'sweat'],
 
   ['tooMuchMedicine', 4, 'tooMuch', 'medicine'],
+  ['overdose', 8, 'byMistake', 'took', 'medicine'],
   ['overdose', 7, 'tooMuchMedicine', 'took'],
 ];
 

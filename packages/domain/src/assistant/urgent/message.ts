@@ -1,4 +1,6 @@
 import { ar } from './languages/ar';
+import { arLatin } from './languages/ar-latin';
+import { clinical } from './languages/clinical';
 import { de } from './languages/de';
 import { en } from './languages/en';
 import { es } from './languages/es';
@@ -9,6 +11,8 @@ import { phraseFinder, type Stretch } from './phrases';
 import type { Meaning } from './vocabulary';
 import { wordsOf } from './words';
 
+const VOCABULARIES = [en, es, fr, de, hi, hiLatin, ar, arLatin, clinical];
+
 /** The words inside these lose their own meaning: "blood pressure" is no blood and no pressure. */
 const COMPOUNDS: Meaning[] = ['harmless', 'glucose', 'pressure', 'oxygen', 'otherMeasure'];
 
@@ -18,7 +22,7 @@ let findPhrases: ReturnType<typeof phraseFinder<Meaning>> | undefined;
 function meaningsIn(words: string[]): Map<Meaning, Stretch[]> {
   findPhrases ??= phraseFinder<Meaning>([
     ['number', '#'],
-    ...([en, es, fr, de, hi, hiLatin, ar].flatMap(Object.entries) as [Meaning, string][]),
+    ...(VOCABULARIES.flatMap(Object.entries) as [Meaning, string][]),
   ]);
   const found = findPhrases(words);
 

@@ -15,6 +15,15 @@ interface Slot {
 
 const GAP: Slot[] = [{ optional: true }, { optional: true }, { optional: true }];
 
+/** Small words that may slip in anywhere without changing a phrase: "kaum noch Luft". */
+const PARTICLES = new Set(
+  fold(`really just even still quite actually literally honestly simply completely totally
+    ya casi todavia aun muy vraiment presque juste toujours trop
+    noch gar einfach ganz fast überhaupt wirklich nur leider schon
+    bhi bilkul ab भी ही बिल्कुल अब عم عاد خلاص أبدا`).split(/\s+/),
+);
+const MOST_PARTICLES = 3;
+
 const slotsOf = (phrase: string): Slot[] =>
   phrase
     .trim()
@@ -47,13 +56,16 @@ export function phraseFinder<Meaning>(lists: readonly (readonly [Meaning, string
     const known = new Map([...new Set(words)].map(word => [word, spellingsOf(word)]));
     const spellings = words.map(word => known.get(word));
 
-    function endOf(slots: Slot[], index: number, at: number): number | undefined {
+    function endOf(slots: Slot[], index: number, at: number, particles = 0): number | undefined {
       const slot = slots[index];
       if (!slot) return at;
-      const skipped = slot.optional ? endOf(slots, index + 1, at) : undefined;
+      const skipped = slot.optional ? endOf(slots, index + 1, at, particles) : undefined;
       const fits =
         slot.patterns?.some(pattern => spellings[at]?.has(pattern)) ?? !isPunctuation(words[at]);
-      return skipped ?? (fits ? endOf(slots, index + 1, at + 1) : undefined);
+      const end = skipped ?? (fits ? endOf(slots, index + 1, at + 1, particles) : undefined);
+      const slipsIn =
+        !slot.optional && particles < MOST_PARTICLES && PARTICLES.has(words[at] ?? '');
+      return end ?? (slipsIn ? endOf(slots, index, at + 1, particles + 1) : undefined);
     }
 
     const found = new Map<Meaning, Stretch[]>();

@@ -4,7 +4,10 @@ import { numberIn } from './words';
 const SHORTEST_FORGIVEN = 8;
 
 /** Arabic writes "and", "in", "to" and "the" as part of the next word. */
-const ARABIC_PREFIXES = 'و ف ب ل ال وب وال فال بال وبال لل'.split(' ');
+const ARABIC_PREFIXES = 'و ف ب ل ال وب وال فال بال وبال لل عال'.split(' ');
+
+/** Dialects begin "I can" and its like with ب or كن, where the standard has ا. */
+const DIALECT_FIRST_PERSON = /^و?(?:ب|كن)(?=.{3})/;
 
 export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
   const group = groups.get(key);
@@ -18,6 +21,7 @@ const slipsOf = (word: string) =>
 
 const withoutPrefixes = (word: string) => [
   word,
+  word.replace(DIALECT_FIRST_PERSON, 'ا'),
   ...ARABIC_PREFIXES.filter(
     prefix => word.length > prefix.length + 1 && word.startsWith(prefix),
   ).map(prefix => word.slice(prefix.length)),
@@ -33,7 +37,7 @@ export function spellingReader(patterns: ReadonlySet<string>): (word: string) =>
 
   return word => {
     const candidates = Number.isNaN(numberIn(word)) ? [] : ['#'];
-    for (const form of withoutPrefixes(word)) {
+    for (const form of new Set(withoutPrefixes(word))) {
       candidates.push(form);
       for (let length = 1; length <= form.length; length++) {
         candidates.push(`${form.slice(0, length)}*`, `*${form.slice(-length)}`);

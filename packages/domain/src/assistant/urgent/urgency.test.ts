@@ -27,6 +27,21 @@ test('a plain denial is no emergency, in any language', () =>
     ليس لدي ألم في الصدر
     لا أشعر بألم في صدري`));
 
+test('small words inside a phrase do not hide it', () =>
+  allUrgent(`
+    Meine Frau bekommt kaum noch Luft
+    La vida ya no tiene sentido
+    I have not been able to feel my left arm`));
+
+test('Arabic is read with dialect verb forms, and in Latin letters', () => {
+  allUrgent(`
+    ما عم بقدر اخد نفس
+    ما كنقدرش نتنفس
+    ابويا وقع ومبيردش
+    mesh 2ader atnafes`);
+  noneUrgent('معنديش وجع في صدري');
+});
+
 test('a denial of something else, or a doubtful one, hides nothing', () =>
   allUrgent(`
     No fever but my chest hurts

@@ -2,7 +2,7 @@ import type { UnitChoices } from '../../account';
 import { DEFAULT_RANGES, flagOf, urgentValueOf, type UrgentValue } from '../../readings';
 import { COMBINED_SIGNS, combineSigns } from './combinations';
 import { denialTest, topicTest } from './denials';
-import { readMessage } from './message';
+import { readMessage, type Message } from './message';
 import { typedValues } from './typed-values';
 import { EMERGENCIES, type Emergency } from './vocabulary';
 import { numberIn } from './words';
@@ -11,6 +11,22 @@ export type Urgency = Emergency | UrgentValue;
 
 /** A larger number before "tablets" is their strength: "metformin 500 tablets". */
 const isTooManyPills = (count: number) => count >= 8 && count <= 100;
+
+/** Blood ketones in mmol/L. */
+const areHighKetones = (level: number) => level >= 1.5 && level <= 10;
+
+/** Adds what the numbers beside "tablets" and "ketones" say. */
+function weighNumbers(message: Message): void {
+  for (const { start } of message.all('pills')) {
+    const count = message.seek('number', start - 1, -1, 3);
+    if (count && isTooManyPills(numberIn(message.words[count.start])))
+      message.add('tooMuch', count);
+  }
+  for (const { end } of message.all('ketones')) {
+    const level = message.seek('number', end, 1, 4);
+    if (level && areHighKetones(numberIn(message.words[level.start]))) message.add('high', level);
+  }
+}
 
 /**
  * The emergency that a message describes, in any of the app's languages and about anyone; null if
@@ -30,11 +46,7 @@ export function urgencyOf(text: string, glucoseUnit: UnitChoices['glucoseUnit'])
     const flag = flagOf(value, DEFAULT_RANGES.glucose);
     if (flag !== 'normal') message.add(`${flag}Sugar`, value);
   }
-  for (const { start } of message.all('pills')) {
-    const count = message.seek('number', start - 1, -1, 3);
-    if (count && isTooManyPills(numberIn(message.words[count.start])))
-      message.add('tooMuch', count);
-  }
+  weighNumbers(message);
   combineSigns(message);
 
   const described = EMERGENCIES.find(emergency => message.all(emergency).length > 0);

@@ -14,7 +14,7 @@ export const EMERGENCIES = [
   'feverWithStiffNeck',
   'confusion',
   'severePain',
-  /** An emergency by its name, such as "stroke", which people also just ask about. */
+  /** A word such as "stroke" or "ambulance", which people also just ask about. */
   'named',
 ] as const;
 export type Emergency = (typeof EMERGENCIES)[number];
@@ -39,6 +39,7 @@ type Complaint =
   | 'diabetes'
   | 'fever'
   | 'stiff'
+  | 'shaking'
   | 'confused'
   | 'drowsy'
   | 'fastBreath'
@@ -49,10 +50,22 @@ type Complaint =
 type Quality =
   'sudden' | 'severe' | 'unbearable' | 'profuse' | 'seems' | 'low' | 'veryLow' | 'high';
 
-type Intake = 'took' | 'tooMuch' | 'medicine' | 'pills';
+type Intake = 'took' | 'tooMuch' | 'byMistake' | 'medicine' | 'pills' | 'bloodThinner';
+
+/** What people describe when they do not know, or cannot bring themselves to say, what it is. */
+type Scene =
+  | 'heart'
+  | 'racing'
+  | 'breath'
+  | 'speech'
+  | 'amiss'
+  | 'fallen'
+  | 'notReacting'
+  | 'hopeless'
+  | 'final';
 
 /** Means little alone, and an emergency in the right company. */
-export type Sign = BodyPart | Complaint | Quality | Intake;
+export type Sign = BodyPart | Complaint | Quality | Intake | Scene;
 
 /** Says what the next number measures. */
 export type Measure = 'glucose' | 'pressure' | 'diastolic' | 'oxygen' | 'otherMeasure';

@@ -29,6 +29,9 @@ export const fold = (text: string): string =>
 const TOKEN = /\d+(?:[.,:]\d+)?|[\u0900-\u0963\u0621-\u064aa-z]+|[.!?;\n।؟؛,/%]/g;
 const SENTENCE_END = /^[!?;\n।؟؛]$/;
 
+/** From Egypt to Morocco, "not" is written round its verb: مبيردش is ما بيرد. */
+const WRAPPED_NOT = /(^|\s)و?ما? ?([\u0621-\u064a]{3,12})ش(?![\u0621-\u064a])/g;
+
 /** No vocabulary word is longer, and the work for one word grows with its length squared. */
 const LONGEST_WORD = 32;
 
@@ -37,6 +40,11 @@ export function wordsOf(text: string): string[] {
   const plain = fold(text.replace(/[’‘`´]/g, "'"))
     .replace(/\b([cdjlmnst]|qu)'/g, '$1 ')
     .replace(/'/g, '')
+    .replace(WRAPPED_NOT, '$1ما $2')
+    .replace(
+      /\b(?:not|havent|hasnt|isnt|wasnt|longer) (?:ben )?able\b|\b(?:can|could) (?:not|no longer)\b/g,
+      'cant',
+    )
     .replace(/\b(?:sp|sa)?o2\b/g, 'oxygen')
     .replace(/\b(?:hb)?a1c\b/g, 'hba')
     .replace(/mg ?\/? ?dl\b/g, 'mgdl')

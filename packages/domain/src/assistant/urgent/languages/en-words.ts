@@ -1,0 +1,10 @@
+export const CANT = 'cant|cannot|cnt|cnat|couldnt|cudnt|unable|barely|hardly|struggl*|fighting';
+export const NOT = 'not|isnt|wont|doesnt|dosent|dont|dnt|didnt|wasnt|hasnt|arent';
+export const BREATHE = 'breathe|breath|breathing|breathin|breth*|breeth*|brething|braeth*|beathe';
+export const SELF = 'myself|himself|herself|themselves|themself|meself|self';
+export const MY = 'my|his|her|their';
+export const WANT = 'want|wants|wanted|wanting|wanna|wish|wishes|wishing|ready|deserve';
+export const LIMB = 'arm|arms|leg|legs|hand|face|side';
+export const KIN = 'he|she|hes|shes|dad|mom|mum|father|mother|husband|wife|son|daughter|grand*|and';
+export const CHILD = 'child|toddler|baby|kid|son|daughter|grandson|granddaughter|grandchild|old';
+export const PILLS = 'pills|tablets|tabs|capsules|painkillers|aspirins|paracetamols';
