@@ -7,6 +7,7 @@ import {
   newId,
   onlyMedicine,
   refillSupply,
+  revisionsOf,
   saveMedicine,
   saveTask,
   setPaused,
@@ -51,7 +52,10 @@ export function createDoseActions(records: PatientRecords, { now }: Pick<Clock, 
   }
 
   const restoring = (schedules: readonly Schedule[]) =>
-    schedules.map((record): Edit => ({ entity: 'schedule', record }));
+    schedules.map((record): Edit => ({
+      entity: 'schedule',
+      record: { ...record, revisions: revisionsOf(record) },
+    }));
 
   return {
     take: (doses: readonly Dose[]) => answer(doses, dose => takeDose(dose, now())),

@@ -1,7 +1,16 @@
 import { derivedId } from '../common';
-import { HOUR, toIso, type Instant, type LocalDate, type Span, type Zone } from '../time';
+import {
+  HOUR,
+  shiftDays,
+  toIso,
+  type Instant,
+  type LocalDate,
+  type Span,
+  type Zone,
+} from '../time';
 import type { Medicine } from './medicine';
 import type { Occurrence } from './occurrence';
+import { revisionAt } from './revisions';
 import type { Schedule } from './schedule';
 
 export const MISSED_AFTER = 2 * HOUR;
@@ -49,10 +58,16 @@ export const doseKey = (scheduleId: string, position: string): string =>
 
 export const clockPosition = (date: LocalDate, slot: number): string => `${date}/${slot}`;
 
-/** The date and slot of a dose that follows the clock. */
 export function readClockPosition(position: string | null) {
   const [date, slot] = position?.split('/') ?? [];
   return date && slot ? { date, slot: Number(slot) } : undefined;
+}
+
+/** The slot of a dose that follows the clock, and the date on which its time comes round. */
+export function clockPlaceOf({ position, schedule, dueAt }: Dose) {
+  const place = readClockPosition(position);
+  const time = revisionAt(schedule, dueAt).times.find(({ slot }) => slot === place?.slot);
+  return place && time?.dayShift ? { ...place, date: shiftDays(place.date, time.dayShift) } : place;
 }
 
 export const isMedicineDose = (dose: Dose): boolean => dose.schedule.subjectType === 'medicine';

@@ -45,15 +45,16 @@ function answeredDose(
 ): Dose {
   const dueAt = Date.parse(answer.scheduledAt);
   const position = place === answer.id ? null : place;
+  const dosage = answer.amount ? answer : revisionAt(schedule, dueAt);
   return {
     key: doseKey(schedule.id, place),
     position,
     schedule,
     medicine,
     name: medicine?.name ?? schedule.title,
-    amount: answer.amount ?? revisionAt(schedule, dueAt).amount ?? medicine?.doseAmount ?? null,
-    unit: answer.unit ?? medicine?.doseUnit ?? '',
-    strength: answer.strength ?? medicine?.strength ?? '',
+    amount: dosage.amount ?? medicine?.doseAmount ?? null,
+    unit: dosage.unit ?? medicine?.doseUnit ?? '',
+    strength: dosage.strength ?? medicine?.strength ?? '',
     dueAt,
     date: rememberedDate(localDayOf(dueAt, zone)),
     status: answer.status,

@@ -1,4 +1,4 @@
-import { DAY, HOUR, toIso, type Instant, type Zone } from '../time';
+import { DAY, HOUR, toIso, weekdayOf, type Instant, type Zone } from '../time';
 import type { DoseSource } from './dose';
 import { dosesIn } from './generator';
 import { firstIntervalDose, intervalStart } from './pattern';
@@ -8,11 +8,17 @@ import { MAX_INTERVAL_HOURS, type Revision, type Schedule, type Timing } from '.
 
 export type PatientHistory = Pick<DoseSource, 'zone' | 'answers'>;
 
+const HALF_A_WEEK = 3.5 * DAY;
+
+function dosesAround(schedule: Schedule, now: Instant, patient: PatientHistory) {
+  const around = widen({ from: now, to: now }, MAX_INTERVAL_HOURS * HOUR);
+  return dosesIn({ ...patient, medicines: [], schedules: [schedule] }, around, now);
+}
+
 /** When the last dose was due that has come, or that was answered ahead of its time. */
 function lastDueAt(schedule: Schedule, now: Instant, patient: PatientHistory): Instant {
-  const around = widen({ from: now, to: now }, MAX_INTERVAL_HOURS * HOUR);
   let last = -Infinity;
-  for (const dose of dosesIn({ ...patient, medicines: [], schedules: [schedule] }, around, now)) {
+  for (const dose of dosesAround(schedule, now, patient)) {
     if (dose.dueAt > now && !dose.answer) break;
     last = dose.dueAt;
   }
@@ -36,14 +42,19 @@ function continuedNumber(
   return first.number + passed + (replacesNext ? 0 : 1);
 }
 
-const sameInterval = (a: Timing, b: Timing) =>
-  a.everyHours === b.everyHours &&
-  a.startDate === b.startDate &&
-  a.times[0]?.time === b.times[0]?.time;
+/** A new taper brings a start date of its own, which is no reason to shift the doses. */
+const sameInterval = (previous: Timing, next: Timing) =>
+  previous.everyHours === next.everyHours &&
+  previous.times[0]?.time === next.times[0]?.time &&
+  (next.steps && !previous.steps
+    ? previous.startDate <= next.startDate
+    : previous.startDate === next.startDate);
+
+const isWeekly = ({ weekdays, everyHours }: Timing) => weekdays.length === 1 && !everyHours;
 
 /**
- * Slots keep an edit between clock times from doubling a dose. Intervals have no slots, so an edit
- * to or from one starts at least half a gap after the last dose.
+ * Slots keep an edit between clock times from doubling a dose. They do not reach across weekdays,
+ * and intervals have none, so those edits start at least half a gap after the last dose.
  */
 export function handover(
   schedule: Schedule,
@@ -61,6 +72,13 @@ export function handover(
     const at = start + Math.ceil((earliest - start) / gap) * gap;
     const number = continuedNumber(schedule, at, Math.max(now, last), patient.zone);
     return { firstDose: { at: toIso(at), number } };
+  }
+
+  if (isWeekly(previous) && schedule.subjectType === 'medicine') {
+    const taken = dosesAround(schedule, now, patient)
+      .filter(({ status, date }) => status === 'taken' && weekdayOf(date) !== next.weekdays[0])
+      .at(-1);
+    return taken && isWeekly(next) ? { notBefore: toIso(taken.dueAt + HALF_A_WEEK) } : {};
   }
 
   if (!previous.everyHours) return previous.notBefore ? { notBefore: previous.notBefore } : {};

@@ -1,5 +1,5 @@
 import { DAY, dayNumber, HOUR, MINUTE, minuteOfDay, type Instant } from '../time';
-import { readClockPosition, type Dose, type DoseSource } from './dose';
+import { clockPlaceOf, type Dose, type DoseSource } from './dose';
 import { answerSpan } from './generator';
 import { dayFilter } from './pattern';
 import { revisionAt } from './revisions';
@@ -31,7 +31,7 @@ function usualGap(dose: Dose): number {
   const revision = revisionAt(dose.schedule, dose.dueAt);
   if (revision.everyHours) return revision.everyHours * HOUR;
 
-  const place = readClockPosition(dose.position);
+  const place = clockPlaceOf(dose);
   const index = revision.times.findIndex(({ slot }) => slot === place?.slot);
   const [own, previous] = [revision.times[index], revision.times.at(index - 1)];
   if (!place || !own || !previous) return 0;

@@ -33,9 +33,12 @@ export function saveMedicine(source: DoseSource, input: MedicineInput, now: Inst
   } as const;
   const regimen = { ...timing, ...dosageOf(details) };
   const existing = scheduleOfMedicine(source.schedules, id);
+  const schedule = scheduleWith(existing, subject, regimen, now, source);
+  // Saving it again unchanged would undo what another device has done to it meanwhile.
+  const isSame = existing?.title === schedule.title && existing.revisions === schedule.revisions;
   return [
     { entity: 'medicine', record: { ...details, id, active: true } },
-    { entity: 'schedule', record: scheduleWith(existing, subject, regimen, now, source) },
+    ...(isSame ? [] : [{ entity: 'schedule', record: schedule } as const]),
     ...(supplyCount === undefined ? [] : countSupply(id, supplyCount, now)),
   ];
 }

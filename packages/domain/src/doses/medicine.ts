@@ -21,7 +21,7 @@ export const medicineSchema = z.object({
   strength: textSchema(80),
   doseAmount: amountSchema,
   doseUnit: requiredTextSchema(40),
-  photoUri: textSchema(200).nullish(),
+  photoUri: textSchema(1000).nullish(),
   /** False once deleted. The record stays, so that its history keeps a name. */
   active: z.boolean(),
   /** Such as "with food". */

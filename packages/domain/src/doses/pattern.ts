@@ -99,8 +99,8 @@ export function patternDoses(revision: Revision, span: Span, patientZone: Zone):
   const lastDay = localDayOf(span.to, zone);
   for (let day = localDayOf(span.from, zone); day <= lastDay; day++) {
     if (!hasDoses(day)) continue;
-    const date = rememberedDate(day);
-    revision.times.forEach(({ time, slot, amount }, index, times) => {
+    revision.times.forEach(({ time, slot, dayShift, amount }, index, times) => {
+      const date = rememberedDate(day - (dayShift ?? 0));
       const nextTime = times[(index + 1) % times.length]?.time ?? time;
       add(clockPosition(date, slot), clockTimeOn(day, time, nextTime, zone), day, amount);
     });

@@ -14,11 +14,15 @@ const amendedBy = (
   zone: Zone,
 ) => amended(schedule, change, Date.parse(write.updatedAt), { zone, answers: () => [] });
 
-/** The schedule to store when `incoming` wins over `stored`: `incoming` itself if it needs nothing. */
+/**
+ * The schedule to store when `incoming` wins over `stored`: `incoming` itself if it needs nothing.
+ * Its sender may not have heard of the medicine's latest amount, so that is put right too.
+ */
 export function scheduleAfterWrite(
   stored: Schedule | undefined,
   incoming: Schedule,
   zone: Zone,
+  medicine?: Medicine,
 ): Schedule {
   const history = incoming.revisions?.length ? incoming : stored;
   if (!history) return incoming;
@@ -28,6 +32,7 @@ export function scheduleAfterWrite(
     times: timing.times.map(entry => latest.times.find(({ time }) => time === entry.time) ?? entry),
     everyHours: timing.times.length === 1 ? latest.everyHours : null,
     paused: history.archived ? incoming.archived : latest.paused,
+    ...(medicine && latest.amount != null && dosageOf(medicine)),
   };
   const { revisions } = amendedBy(history, change, incoming, zone);
   return revisions === incoming.revisions ? incoming : { ...incoming, revisions };

@@ -1,5 +1,5 @@
 import { DAY, HOUR, localDayOf, MINUTE, type Instant, type Span, type Zone } from '../time';
-import { MISSED_AFTER } from './dose';
+import { isMissedAt, MISSED_AFTER } from './dose';
 import { patternDoses, type PlannedDose } from './pattern';
 import { revisionsOf } from './revisions';
 import { MAX_INTERVAL_HOURS, type Revision, type Schedule } from './schedule';
@@ -19,13 +19,19 @@ const startOf = (revision: Revision): Instant =>
   Math.floor(Date.parse(revision.from) / MINUTE) * MINUTE;
 
 /** Removes the doses that a revision replaces, and returns those that were still owed. */
-function withdraw(doses: Map<string, PlannedDose>, revision: Revision): Set<string> {
-  // Stopping a medicine also withdraws a dose that is due and not yet missed.
-  const keptUntil = startOf(revision) - (revision.paused ? MISSED_AFTER : 0);
+function withdraw(
+  doses: Map<string, PlannedDose>,
+  revision: Revision,
+  next?: Revision,
+): Set<string> {
+  const start = startOf(revision);
+  const resumedAt = next && !next.paused ? startOf(next) : Infinity;
   const owed = new Set<string>();
   for (const { position, dueAt, optional } of doses.values()) {
-    if (optional || dueAt > keptUntil) doses.delete(position);
-    if (!optional && dueAt > keptUntil) owed.add(position);
+    const wouldBeMissed =
+      revision.paused && !isMissedAt(dueAt, start) && isMissedAt(dueAt, resumedAt);
+    if (optional || dueAt > start || wouldBeMissed) doses.delete(position);
+    if (!optional && dueAt > start) owed.add(position);
   }
   return owed;
 }
@@ -33,15 +39,19 @@ function withdraw(doses: Map<string, PlannedDose>, revision: Revision): Set<stri
 function applyRevision(
   doses: Map<string, PlannedDose>,
   revision: Revision,
+  next: Revision | undefined,
   span: Span,
   zone: Zone,
 ) {
   const start = startOf(revision);
-  const owed = withdraw(doses, revision);
+  const owed = withdraw(doses, revision, next);
   // Latest first: of several doses moved into the past, only one may fall due at once.
   for (const dose of patternDoses(revision, span, zone).reverse()) {
-    if (doses.has(dose.position)) continue;
-    if (dose.dueAt >= start) {
+    const kept = doses.get(dose.position);
+    if (kept) {
+      // A dose that is due keeps its time, but is about to be taken in the new amount.
+      if (!isMissedAt(kept.dueAt, start)) Object.assign(kept, { amount: dose.amount, revision });
+    } else if (dose.dueAt >= start) {
       doses.set(dose.position, dose);
     } else if (owed.has(dose.position)) {
       doses.set(dose.position, { ...dose, dueAt: start });
@@ -62,7 +72,7 @@ export function plannedDoses(schedule: Schedule, span: Span, zone: Zone): Planne
     const inForce = { from: startOf(revision), to: next ? startOf(next) : Infinity };
     const reach = widen(inForce, EDIT_REACH);
     const [from, to] = [Math.max(window.from, reach.from), Math.min(window.to, reach.to)];
-    if (from < to) applyRevision(doses, revision, { from, to }, zone);
+    if (from < to) applyRevision(doses, revision, next, { from, to }, zone);
   });
   return [...doses.values()].filter(({ dueAt }) => dueAt >= span.from && dueAt < span.to);
 }

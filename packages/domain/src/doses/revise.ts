@@ -1,7 +1,7 @@
-import { toIso, type Instant, type Zone } from '../time';
+import { localDayOf, toIso, type Instant, type Zone } from '../time';
 import { handover, type PatientHistory } from './handover';
 import type { Medicine } from './medicine';
-import { intervalStart } from './pattern';
+import { dayFilter, intervalStart } from './pattern';
 import { latestRevision, revisionsOf, tidyTiming } from './revisions';
 import { type Dosage, type Revision, type Schedule, type Timing } from './schedule';
 import { assignSlots } from './slots';
@@ -38,14 +38,20 @@ function timingFields(earlier: readonly Revision[], latest: Revision) {
   };
 }
 
-function newRevision(regimen: Regimen, earlier: readonly Revision[], from: Instant): Revision {
-  const tidy = tidyRegimen(regimen);
-  return { ...tidy, times: assignSlots(tidy.times, earlier), from: toIso(from) };
+function newRevision(
+  regimen: Regimen,
+  earlier: readonly Revision[],
+  from: Instant,
+  zone: Zone,
+): Revision {
+  const [tidy, today] = [tidyRegimen(regimen), localDayOf(from, zone)];
+  const nightly = [today, today + 1].every(dayFilter(tidy));
+  return { ...tidy, times: assignSlots(tidy.times, earlier, nightly), from: toIso(from) };
 }
 
 /** The timing fields of a new schedule. */
 export function firstTimingFields(regimen: Regimen, now: Instant, zone: Zone) {
-  const revision = newRevision(regimen, [], now);
+  const revision = newRevision(regimen, [], now, zone);
   if (revision.everyHours)
     revision.firstDose = { at: toIso(intervalStart(revision, zone)), number: 0 };
   return timingFields([], revision);
@@ -64,7 +70,7 @@ export function revised(
   }
   const from = Math.max(now, Date.parse(previous.from));
   const revision = {
-    ...newRevision(regimen, earlier, from),
+    ...newRevision(regimen, earlier, from, patient.zone),
     ...handover(schedule, regimen, from, patient),
   };
   return { ...schedule, ...timingFields(earlier, revision) };

@@ -14,6 +14,7 @@ import { doseProblems } from './problems';
 
 export const MAX_TIMES = 8;
 export const MAX_INTERVAL_HOURS = 72;
+const MAX_REVISIONS = 2000;
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
 /** How much one dose is. Revisions and answers keep their own copy, so history outlives edits. */
@@ -73,16 +74,22 @@ function checkTiming(timing: Timing, context: z.RefinementCtx) {
 
 export const timingSchema = timingParts.superRefine(checkTiming);
 
+const slottedTimeSchema = doseTimeSchema.extend({
+  slot: z.int().min(0).lt(MAX_TIMES),
+  /** Midnights that the time has been moved across. Its doses keep the dates they had before. */
+  dayShift: z.int().min(-MAX_REVISIONS).max(MAX_REVISIONS).nullish(),
+});
+
 /** The timing in force from one moment until the next revision. */
 const revisionSchema = timingParts
   .extend({
     ...dosageFields,
     from: instantSchema,
     /** In clock order. A time keeps its slot when it is moved. */
-    times: z.array(doseTimeSchema.extend({ slot: z.int().min(0).lt(MAX_TIMES) })).max(MAX_TIMES),
+    times: z.array(slottedTimeSchema).max(MAX_TIMES),
     /** With `everyHours`: this revision's first dose, and its number. */
     firstDose: z.object({ at: instantSchema, number: z.int().min(0).max(1e8) }).nullish(),
-    /** Keeps the first doses by the clock clear of the last one by the interval. */
+    /** Keeps its first doses clear of the last one by an interval, or on another weekday. */
     notBefore: instantSchema.nullish(),
     paused: z.boolean().nullish(),
   })
@@ -103,7 +110,7 @@ export const scheduleSchema = z
     startDate: dateSchema,
     endDate: dateSchema.nullish(),
     /** Oldest first. */
-    revisions: z.array(revisionSchema).max(2000).nullish(),
+    revisions: z.array(revisionSchema).max(MAX_REVISIONS).nullish(),
     /** Deleted by the patient, and kept for its history. */
     archived: z.boolean().nullish(),
   })

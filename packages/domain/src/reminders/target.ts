@@ -1,8 +1,8 @@
 import {
   answerSpan,
+  clockPlaceOf,
   dosesIn,
   latestRevision,
-  readClockPosition,
   type Dose,
   type DoseSource,
 } from '../doses';
@@ -33,7 +33,7 @@ export type ReminderTarget = DatedTarget | RepeatingTarget;
 
 /** The date and slot of a dose that moves with the phone's clock, as a repeat does. */
 const localPlace = (dose: Dose) =>
-  latestRevision(dose.schedule).homeZone ? undefined : readClockPosition(dose.position);
+  latestRevision(dose.schedule).homeZone ? undefined : clockPlaceOf(dose);
 
 /** Names a dose without its date. */
 export const slotName = (dose: Dose): string =>

@@ -10,6 +10,7 @@ import { typedText } from './typed-text';
 
 export const PACES = ['clock', 'interval', 'asNeeded'] as const;
 export const DAY_RULES = ['weekdays', 'everyDays', 'monthDays', 'cycle'] as const;
+export type DayRule = (typeof DAY_RULES)[number];
 export const AMOUNT_RULES = ['same', 'perTime', 'taper'] as const;
 
 export const PRESET_TIMES = {
@@ -29,7 +30,9 @@ export interface TimingDraft {
   /** Never empty. An interval starts from the first. */
   times: { time: LocalTime; amount: string }[];
   everyHours: string;
-  dayRule: (typeof DAY_RULES)[number];
+  dayRule: DayRule;
+  /** A saved timing may combine rules. The others stay in force until one is chosen. */
+  furtherDayRules: DayRule[];
   weekdays: number[];
   everyDays: string;
   monthDays: number[];
@@ -61,9 +64,12 @@ function paceOf({ times, everyHours }: Timing): TimingDraft['pace'] {
   return everyHours ? 'interval' : 'clock';
 }
 
-function dayRuleOf({ cycle, monthDays }: Timing): TimingDraft['dayRule'] {
-  if (cycle) return cycle.on === 1 ? 'everyDays' : 'cycle';
-  return monthDays ? 'monthDays' : 'weekdays';
+function dayRulesOf({ cycle, monthDays, weekdays }: Timing): DayRule[] {
+  const rules: DayRule[] = [];
+  if (cycle) rules.push(cycle.on === 1 ? 'everyDays' : 'cycle');
+  if (monthDays) rules.push('monthDays');
+  if (weekdays.length < EVERY_WEEKDAY.length) rules.push('weekdays');
+  return rules;
 }
 
 function amountRuleOf({ steps, times }: Timing): TimingDraft['amountRule'] {
@@ -73,7 +79,7 @@ function amountRuleOf({ steps, times }: Timing): TimingDraft['amountRule'] {
 
 export function draftOfTiming(timing: Timing): TimingDraft {
   const { startDate, cycle, steps } = timing;
-  const dayRule = dayRuleOf(timing);
+  const [dayRule = 'weekdays', ...furtherDayRules] = dayRulesOf(timing);
   const { times } = timing.times.length > 0 ? timing : firstTiming(startDate);
   const onAndOff = (dayRule === 'cycle' && cycle) || { on: 21, off: 7 };
   const blankStep = { amount: null, days: 7 };
@@ -82,6 +88,7 @@ export function draftOfTiming(timing: Timing): TimingDraft {
     times: times.map(({ time, amount }) => ({ time, amount: typedText(amount) })),
     everyHours: typedText(timing.everyHours ?? 8),
     dayRule,
+    furtherDayRules,
     weekdays: timing.weekdays,
     everyDays: typedText(cycle?.on === 1 ? cycle.off + 1 : 2),
     monthDays: timing.monthDays ?? [],
@@ -140,25 +147,3 @@ export function amountRulesFor({ pace }: TimingDraft): TimingDraft['amountRule']
 
 export const amountRuleInForce = (draft: TimingDraft): TimingDraft['amountRule'] =>
   amountRulesFor(draft).includes(draft.amountRule) ? draft.amountRule : 'same';
-
-const countsFromStart = (draft: TimingDraft) =>
-  draft.pace === 'interval' ||
-  draft.dayRule === 'everyDays' ||
-  draft.dayRule === 'cycle' ||
-  draft.amountRule === 'taper';
-
-/**
- * The draft after a change. A taper, cycle or interval given to a medicine that began long ago
- * counts from today: from the old start date, a taper would be over before it began.
- */
-export function changedDraft(
-  draft: TimingDraft,
-  part: Partial<TimingDraft>,
-  saved: TimingDraft,
-  today: LocalDate,
-): TimingDraft {
-  const next = { ...draft, ...part };
-  const beginsCounting =
-    countsFromStart(next) && !countsFromStart(draft) && !countsFromStart(saved);
-  return beginsCounting && next.startDate < today ? { ...next, startDate: today } : next;
-}

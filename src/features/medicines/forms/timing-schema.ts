@@ -7,7 +7,7 @@ import {
   type Timing,
 } from '@daykeel/domain';
 import { z } from 'zod';
-import { amountRuleInForce, type TimingDraft } from './timing-draft';
+import { amountRuleInForce, type DayRule, type TimingDraft } from './timing-draft';
 
 export const typedAmount = typedNumberSchema().pipe(amountSchema);
 const typedWhole = typedNumberSchema({ whole: true });
@@ -38,9 +38,9 @@ function timesOf(draft: TimingDraft, read: NumberReader): Pick<Timing, 'times' |
     : { times };
 }
 
-function daysOf(draft: TimingDraft, read: NumberReader): Partial<Timing> {
+function daysByRule(rule: DayRule, draft: TimingDraft, read: NumberReader): Partial<Timing> {
   const days = (field: 'everyDays' | 'daysOn' | 'daysOff') => read(typedDays, draft[field], field);
-  switch (draft.dayRule) {
+  switch (rule) {
     case 'weekdays':
       return { weekdays: draft.weekdays };
     case 'monthDays':
@@ -53,6 +53,12 @@ function daysOf(draft: TimingDraft, read: NumberReader): Partial<Timing> {
     }
   }
 }
+
+const daysOf = (draft: TimingDraft, read: NumberReader) =>
+  [draft.dayRule, ...draft.furtherDayRules].reduce<Partial<Timing>>(
+    (days, rule) => ({ ...days, ...daysByRule(rule, draft, read) }),
+    {},
+  );
 
 const stepsOf = (draft: TimingDraft, read: NumberReader): Timing['steps'] =>
   draft.steps.map(({ amount, days }, index) => ({

@@ -82,7 +82,6 @@ const FIELDS = {
 export function DayFields({ more, ...part }: TimingPartProps & { more: boolean }) {
   const { t } = useTranslation('medicines');
   const { draft, change } = part;
-  const Fields = FIELDS[draft.dayRule];
   const daily = draft.weekdays.length === EVERY_WEEKDAY.length;
   const shortcut = (
     <ActionButton
@@ -101,10 +100,13 @@ export function DayFields({ more, ...part }: TimingPartProps & { more: boolean }
           label={t('timing.days')}
           options={DAY_RULES.map(value => ({ value, label: t(`timing.dayRules.${value}`) }))}
           value={draft.dayRule}
-          onChange={dayRule => change({ dayRule })}
+          onChange={dayRule => change({ dayRule, furtherDayRules: [] })}
         />
       )}
-      <Fields {...part} />
+      {[draft.dayRule, ...draft.furtherDayRules].map(rule => {
+        const Fields = FIELDS[rule];
+        return <Fields key={rule} {...part} />;
+      })}
     </>
   );
 }

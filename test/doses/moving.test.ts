@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dosesOfTarget, namedZone } from '@daykeel/domain';
+import { at, BERLIN, newPatient } from './patient';
+
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [4, 5, 6, 7].map(day => `2027-01-0${day}`);
+
+function takenOnMonday(time, parts = {}) {
+  const patient = newPatient(`${MONDAY} 00:00`);
+  const id = patient.add({ ...at(time), ...parts });
+  patient.goTo(time);
+  patient.take([patient.doses()[0]]);
+  return { patient, id };
+}
+
+const amounts = doses => doses.map(({ amount }) => amount);
+
+test("23:00 moved to 00:30 at noon is tonight's dose, and none falls due at noon", () => {
+  const { patient, id } = takenOnMonday('23:00');
+  patient.goTo(`${TUESDAY} 12:00`);
+  patient.edit(id, at('00:30'));
+  assert.deepEqual([TUESDAY, WEDNESDAY].map(patient.day), [[], ['00:30 pending']]);
+});
+
+test('23:00 taken and then moved to 00:30 is not asked for again that night', () => {
+  const { patient, id } = takenOnMonday('23:00');
+  patient.edit(id, at('00:30'));
+  assert.deepEqual([TUESDAY, WEDNESDAY].map(patient.day), [[], ['00:30 pending']]);
+});
+
+test("00:30 moved to 23:00 keeps tonight's dose, and moving it back adds none", () => {
+  const { patient, id } = takenOnMonday('00:30');
+  patient.goTo('12:00');
+  patient.edit(id, at('23:00'));
+  assert.deepEqual(patient.day(), ['00:30 taken', '23:00 pending']);
+  patient.edit(id, at('00:30'));
+  assert.deepEqual([MONDAY, TUESDAY].map(patient.day), [['00:30 taken'], ['00:30 pending']]);
+});
+
+test('a repeating notification marks its own dose after a move across midnight', () => {
+  const { patient, id } = takenOnMonday('23:00');
+  patient.edit(id, at('00:30'));
+  patient.goTo(`${THURSDAY} 00:40`);
+  const target = { time: '00:30', slots: [`${patient.schedule(id).id}/0`] };
+  patient.take(dosesOfTarget(patient.source(), target, patient.time.now, namedZone(BERLIN)));
+  assert.deepEqual(patient.day(), ['00:30 taken']);
+});
+
+test('a weekly dose taken at 00:30 is not asked for again when it is moved to 23:00', () => {
+  const { patient, id } = takenOnMonday('00:30', { weekdays: [1] });
+  patient.edit(id, at('23:00'));
+  assert.deepEqual(patient.day(), ['00:30 taken']);
+});
+
+test('a weekly dose taken on Monday and moved to Tuesday waits for next week', () => {
+  const { patient, id } = takenOnMonday('08:00', { weekdays: [1] });
+  const dates = () => patient.doses(MONDAY, '2027-01-12').map(({ date }) => date);
+  patient.edit(id, { weekdays: [2] });
+  patient.edit(id, at('09:00'));
+  assert.deepEqual(dates(), [MONDAY, '2027-01-12']);
+  patient.edit(id, { weekdays: [5] });
+  assert.deepEqual(dates(), [MONDAY, '2027-01-08']);
+  patient.edit(id, { weekdays: [2] });
+  patient.edit(id, { weekdays: [1, 2, 3, 4, 5, 6, 7] });
+  assert.deepEqual(patient.day(TUESDAY), ['09:00 pending']);
+});
+
+test('a weekly dose missed on Monday and moved to Tuesday is due on Tuesday', () => {
+  const patient = newPatient();
+  const id = patient.add({ ...at('08:00'), weekdays: [1] });
+  patient.goTo('18:00');
+  patient.edit(id, { weekdays: [2] });
+  assert.deepEqual(patient.day(TUESDAY), ['08:00 pending']);
+});
+
+test('times that move together keep their order, so the morning amount is not given twice', () => {
+  const times = (first, second) => [
+    { time: first, amount: 20 },
+    { time: second, amount: 8 },
+  ];
+  const { patient, id } = takenOnMonday('08:00', { times: times('08:00', '13:00') });
+  patient.edit(id, { times: times('11:00', '18:00') });
+  assert.deepEqual(patient.day(), ['08:00 taken', '18:00 pending']);
+  assert.deepEqual(amounts(patient.doses()), [20, 8]);
+});
+
+test('a new amount reaches the dose that is due, but none that is missed or taken', () => {
+  const patient = newPatient();
+  const id = patient.add(at('08:00', '11:00', '12:00', '20:00'), { doseAmount: 10 });
+  patient.goTo('12:10');
+  patient.take([patient.doses()[1]]);
+  patient.edit(id, {}, { doseAmount: 1, strength: '850 mg' });
+  assert.deepEqual(amounts(patient.doses()), [10, 10, 1, 1]);
+  assert.equal(patient.doses()[2].strength, '850 mg');
+  assert.equal(patient.day()[2], '12:00 pending');
+});
+
+test('a pause that is taken back at once leaves the due dose due', () => {
+  const patient = newPatient();
+  const id = patient.add(at('23:00'));
+  patient.goTo(`${TUESDAY} 00:10`);
+  for (const paused of [true, false]) patient.setPaused(patient.schedule(id), paused);
+  assert.deepEqual(patient.day(MONDAY), ['23:00 pending']);
+});
+
+test('a taper given to an every-8-hours medicine keeps its rhythm', () => {
+  const { patient, id } = takenOnMonday('22:00', { everyHours: 8 });
+  patient.goTo(`${WEDNESDAY} 09:00`);
+  patient.edit(id, { startDate: WEDNESDAY, steps: [{ days: 3, amount: 2 }] });
+  assert.deepEqual(patient.day(), ['06:00 missed', '14:00 pending', '22:00 pending']);
+});
