@@ -8,6 +8,8 @@ import { careContract } from './care';
 import { historyContract } from './history';
 import { importsContract } from './imports';
 import { lookUpsContract } from './look-ups';
+import { outsideDosesContract } from './outside-doses';
+import { outsideReadingsContract } from './outside-readings';
 import { syncContract } from './sync';
 
 const servers = {
@@ -27,5 +29,7 @@ for (const [name, useServer] of Object.entries(servers)) {
     historyContract(server);
     careContract(server);
     lookUpsContract(server);
+    outsideDosesContract(server);
+    outsideReadingsContract(server);
   });
 }

@@ -25,7 +25,7 @@ const sentReadingSchema = z.object({
   takenAt: instantSchema,
   source: z.enum(READING_SOURCES),
   externalId: textSchema(200).nullish(),
-  photoUri: textSchema(200).nullish(),
+  photoUri: textSchema(1000).nullish(),
   note: textSchema(READING_NOTE_LENGTH).nullish(),
   mealTag: z.enum(MEAL_TAGS).nullish(),
   /**

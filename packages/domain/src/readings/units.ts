@@ -13,7 +13,7 @@ interface UnitRule {
 }
 
 const UNITS = {
-  mmHg: { shown: 0, kept: 0, spellings: /^(mm\[?hg\]?)?$/ },
+  mmHg: { shown: 0, kept: 0, spellings: /^(mm[/_[]?hg\]?)?$/ },
   bpm: { shown: 0, kept: 0, spellings: /^(bpm|(beats|\{beats\}|count|1)?(\/|per)min(ute)?)?$/ },
   'mg/dL': { shown: 0, kept: 0, spellings: /^mg[/_]?dl$/ },
   'mmol/L': { shown: 1, kept: 0, factor: 18.016, spellings: /^mmol([/_]?l)?$/ },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { commonProblems, idSchema, recordFields, type ApiErrorBody } from '../common';
+import { commonProblems, derivedId, idSchema, recordFields, type ApiErrorBody } from '../common';
 import { isTakenInFuture } from '../readings';
 import { SECOND, toIso, type Instant } from '../time';
 import { recordSchemas, type RecordChange, type WritableEntity } from './entities';
@@ -68,6 +68,10 @@ export function checkChange(
   return { changeId, entry: identified({ entity, record, restore } as Version, patientId) };
 }
 
+/** The same for a change and its retry, but not for another change under a reused `changeId`. */
+export const retryKey = (changeId: string, { record }: Version): string =>
+  derivedId('change', changeId, JSON.stringify({ ...record, updatedAt: null }));
+
 /**
  * Merges a device's batch into the ledger. A stamp from the future is replaced, and the server
  * must keep the `clamps` that this returns: a retry that got a later stamp would undo newer edits.
@@ -85,10 +89,10 @@ export function acceptChanges(
     const { changeId } = change;
     if ('error' in change) return { changeId, status: 'rejected', error: change.error };
     const { entry } = change;
-    let stamp = earlierClamps.get(changeId);
+    let stamp = earlierClamps.size > 0 ? earlierClamps.get(retryKey(changeId, entry)) : undefined;
     if (!stamp && entry.record.updatedAt > latestStamp) {
       stamp = stampAfter(ledger.find(entry), now);
-      clamps.set(changeId, stamp);
+      clamps.set(retryKey(changeId, entry), stamp);
     }
     const status = ledger.merge(stamp ? restamped(entry, stamp) : entry);
     return status === 'full'

@@ -8,14 +8,14 @@ import {
 import { importedReadingId } from '../readings';
 import { timelineZone, toIso, type Instant } from '../time';
 import type { Entity, Records } from './entities';
-import { overrules, type Version } from './precedence';
+import { overrules, overrulesStored, undoesAnswer, type Version } from './precedence';
 
 export type LedgerEntry = Version & {
   /** A second id of an imported reading, when a client did not derive its id as Daykeel does. */
   alias?: string;
   /** The timing of a deleted schedule, without which its doses would drop out of adherence. */
   history?: Schedule;
-  /** It is not stored as it was sent, so its sender needs a copy too. */
+  /** What was sent has been changed, so its sender needs a copy too. */
   amended?: boolean;
 };
 
@@ -105,16 +105,20 @@ export function createLedger(stored: Iterable<LedgerEntry>, fallbackZone: string
   /** Other clients may leave out revisions and positions, which keep past doses as they were. */
   function withHistory(entry: LedgerEntry): LedgerEntry {
     const { entity, record } = entry;
-    const orAmended = (kept: object) => (kept === record ? entry : withFields(entry, kept));
+    const completed = (kept: object) => ({ ...entry, record: kept }) as LedgerEntry;
     if (entity === 'schedule') {
       const before = one('schedule', record.id);
-      if (!('deleted' in record)) return orAmended(scheduleAfterWrite(before, record, zone()));
+      if (!('deleted' in record)) {
+        const medicine = one('medicine', record.medicineId ?? '');
+        const kept = scheduleAfterWrite(before, record, zone(), medicine);
+        return kept !== record && record.revisions ? withFields(entry, kept) : completed(kept);
+      }
       const ended = before && archivedSchedule(before, Date.parse(record.updatedAt), zone());
       return { ...entry, history: ended && { ...ended, title: '' } };
     }
     if (!('scheduleId' in record && dependsOnPlan(entry))) return entry;
     const schedule = one('schedule', record.scheduleId);
-    return schedule ? orAmended(matchOccurrence(record, schedule, zone())) : entry;
+    return schedule ? completed(matchOccurrence(record, schedule, zone())) : entry;
   }
 
   function carryToSchedules({ entity, record }: LedgerEntry) {
@@ -140,9 +144,10 @@ export function createLedger(stored: Iterable<LedgerEntry>, fallbackZone: string
   function succeeding(rival: LedgerEntry, incoming: LedgerEntry): LedgerEntry {
     let entry: LedgerEntry = { ...incoming, alias: rival.alias ?? incoming.alias };
     if (rival.restore && !('deleted' in rival.record)) entry.restore = true;
+    if (undoesAnswer(entry, rival)) entry.restore = true;
     if (entry.record.id !== rival.record.id) entry = withFields(entry, { id: rival.record.id });
     const needsRaising =
-      entry.record.updatedAt <= rival.record.updatedAt && overrules(entry, rival);
+      entry.record.updatedAt <= rival.record.updatedAt && overrulesStored(entry, rival);
     return needsRaising ? restamped(entry, stampAfter(rival, -Infinity)) : entry;
   }
 

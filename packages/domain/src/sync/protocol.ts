@@ -21,7 +21,7 @@ export interface SyncRequest {
 
 /** Its content is checked apart, so that one bad change does not refuse the whole batch. */
 const uncheckedChangeSchema = z.object({
-  changeId: requiredTextSchema(200),
+  changeId: z.string().min(1).max(200),
   entity: z.unknown().optional(),
   record: z.unknown().optional(),
   restore: z.boolean().optional(),
