@@ -61,6 +61,8 @@ test('a removed permission can be fixed, and Disconnect can remove what was impo
 }) => {
   const phone = await connectSteps(world);
   await setHealthConnect(phone, { granted: [] });
+  await phone.restart();
+  await phone.button('Health Connect Permission removed Fix').click();
   await phone.button(/^Permission removed.*Fix$/).click();
   await phone.button('Allow').click();
   await expect(phone.text('Permission removed')).toHaveCount(0);

@@ -14,7 +14,9 @@ import { at, BERLIN, hourOfSteps, NOW, sample } from './samples';
 const server = useTestServer();
 beforeEach(() => server.clock.set(NOW));
 
-const manyGlucose = Array.from({ length: 2500 }, (_, index) => sample('glucose', NOW - (index + 1) * 3 * MINUTE, 90 + (index % 50)));
+const manyGlucose = Array.from({ length: 2500 }, (_, index) =>
+  sample('glucose', NOW - (index + 1) * 3 * MINUTE, 90 + (index % 50)),
+);
 
 test('2,500 records in three pages import once, however often they are synced', async () => {
   const { connect, health, write, values, phone } = await healthPhone(server);
@@ -28,7 +30,10 @@ test('2,500 records in three pages import once, however often they are synced', 
   await phone.sync();
 
   assert.equal(values('glucose').length, 2500);
-  const [{ count }] = await server.sql(`SELECT count(*) FROM records WHERE patient_id = $1 AND entity = 'reading'`, [phone.me.id]);
+  const [{ count }] = await server.sql(
+    `SELECT count(*) FROM records WHERE patient_id = $1 AND entity = 'reading'`,
+    [phone.me.id],
+  );
   assert.equal(count, 2500);
 });
 
@@ -50,7 +55,9 @@ test('an import that the app’s death cuts short goes on from its page', async 
 test('3,000 steps from the phone and 3,100 from the watch in one hour are 3,100, and empty hours store nothing', async () => {
   const { connect, write, system, readings } = await healthPhone(server);
   const [fromWatch] = write(hourOfSteps(at('06:00'), 3100));
-  system.records.put([{ ...fromWatch, count: 3000, metadata: { id: 'phone', dataOrigin: 'android' } }]);
+  system.records.put([
+    { ...fromWatch, count: 3000, metadata: { id: 'phone', dataOrigin: 'android' } },
+  ]);
   await connect(['steps']);
   assert.deepEqual(
     readings('steps').map(({ takenAt, value1, spanMinutes }) => [takenAt, value1, spanMinutes]),
@@ -63,15 +70,25 @@ test('hours of steps begin on the patient’s own hour where the zone is half an
   phone.travelTo('Asia/Kolkata');
   write(hourOfSteps(Date.parse('2027-01-06T18:30:00Z'), 400));
   await connect(['steps']);
-  assert.deepEqual(readings('steps').map(({ takenAt }) => takenAt), ['2027-01-06T18:30:00.000Z']);
+  assert.deepEqual(
+    readings('steps').map(({ takenAt }) => takenAt),
+    ['2027-01-06T18:30:00.000Z'],
+  );
 });
 
 test('three sleep records from 23:00 are 7 h 05 min on the waking date', async () => {
   const { connect, write, series } = await healthPhone(server);
   const bed = at('23:00', '2027-01-06');
-  write(...['01:18', '03:40', '06:05'].map(woke => sample('sleep', at(woke), (at(woke) - bed) / MINUTE)));
+  write(
+    ...['01:18', '03:40', '06:05'].map(woke =>
+      sample('sleep', at(woke), (at(woke) - bed) / MINUTE),
+    ),
+  );
   await connect(['sleep']);
-  assert.deepEqual(sleepByDay(series('sleep'), BERLIN).map(({ date, total }) => [date, total]), [['2027-01-07', 425]]);
+  assert.deepEqual(
+    sleepByDay(series('sleep'), BERLIN).map(({ date, total }) => [date, total]),
+    [['2027-01-07', 425]],
+  );
 });
 
 test('each type arrives in its stored unit, and sleep without the time awake', async () => {
@@ -109,7 +126,12 @@ test('changed records update their rows, and deleted ones take theirs away', asy
   write(sample('weight', at('06:00'), 78), beat);
   system.records.remove(doomed);
   await health.sync();
-  assert.deepEqual(['weight', 'heart_rate', 'glucose', 'steps'].map(values), [[78], [60], [], [200]]);
+  assert.deepEqual(['weight', 'heart_rate', 'glucose', 'steps'].map(values), [
+    [78],
+    [60],
+    [],
+    [200],
+  ]);
 });
 
 test('when Health Connect clears itself after three months, the history stays', async () => {
@@ -159,10 +181,16 @@ test('a tablet’s own Health Connect neither lowers nor removes the phone’s s
 
 test('connecting does not double the demo patient’s samples', async () => {
   const all = demoDevices(BERLIN);
-  const since = at('00:00', '2027-01-05');
-  const devices = (type, { from, to }) => all(type, { from: Math.max(from, since), to: Math.min(to, NOW) });
+  const since = at('00:01', '2027-01-05');
+  const devices = (type, { from, to }) => all(type, { from: Math.max(from, since), to });
   const { connect, readings, phone } = await healthPhone(server, { devices });
-  await seedHistory(clientFor(server.url, phone.me), { persona: WELL_EQUIPPED, days: 2, now: NOW, timeZone: 'Europe/Berlin', seed: DEMO_LOGINS.patient.email });
+  await seedHistory(clientFor(server.url, phone.me), {
+    persona: WELL_EQUIPPED,
+    days: 2,
+    now: NOW,
+    timeZone: 'Europe/Berlin',
+    seed: DEMO_LOGINS.patient.email,
+  });
   await phone.sync();
   const worn = HEALTH_TYPES.filter(type => type !== 'bp' && type !== 'weight');
   const counts = () => worn.map(type => readings(type).length);

@@ -25,9 +25,8 @@ export function createRecordStore(now: () => Instant, devices: Devices) {
 
   function fromDevices(recordType: string, { from, to }: Span) {
     const type = HEALTH_TYPES.find(each => RECORD_TYPES[each] === recordType)!;
-    // An hour's steps are written when it ends; its heart-rate record grows as it passes.
-    const writtenBy = type === 'steps' ? now() - HOUR : now();
-    const span = { from: from - (from % HOUR) - HOUR, to: Math.min(to + DAY, writtenBy + 1) };
+    // The margins keep an hour's heart-rate record and a night's sleep whole.
+    const span = { from: from - (from % HOUR) - HOUR, to: Math.min(to + DAY, now() + 1) };
     return recordsOf(devices(type, span)).filter(({ metadata }) => !edits.has(metadata.id));
   }
 

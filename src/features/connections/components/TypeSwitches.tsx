@@ -1,4 +1,5 @@
 import type { ReadingType } from '@daykeel/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphTile } from '../../../components/Glyph';
 import { MEASURES } from '../../../components/measures';
@@ -15,6 +16,10 @@ interface TypeSwitchesProps<Type> {
   onSwitch(type: Type, on: boolean): void;
 }
 
+const MeasureTile = memo(({ type }: { type: ReadingType }) => (
+  <GlyphTile {...MEASURES[type]} size={space.xxl} />
+));
+
 export function TypeSwitches<Type extends ReadingType>({
   offered,
   chosen,
@@ -29,11 +34,7 @@ export function TypeSwitches<Type extends ReadingType>({
       {offered.map(type => (
         <SwitchRow
           key={type}
-          leading={
-            !largeText && (
-              <GlyphTile icon={MEASURES[type].icon} color={MEASURES[type].color} size={space.xxl} />
-            )
-          }
+          leading={!largeText && <MeasureTile type={type} />}
           title={measure.name(type)}
           detail={barred?.includes(type) ? t('health.barred') : undefined}
           on={chosen.includes(type)}

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import type { HealthAvailability } from '../../../platform/health-sync';
 import type { Ports } from '../../../platform/ports';
 import type { Account } from '../../../services/session/session';
+import { nextTurn } from '../../../services/slices';
 import type { SyncStatus } from '../../../services/sync/sync';
 import {
   barredTypes,
@@ -62,7 +63,11 @@ export function createHealthSyncer({ clock, device, health }: HealthPorts, accou
     if (signal.aborted || !mayRead || readableTypes(settings()).length === 0) return null;
 
     activity.setState({ syncing: true, tally: { ...counts, progress: 0 }, trouble: null });
-    const failures = await importPages(health, account, { signal, counts, onProgress: progress => activity.setState({ tally: { ...counts, progress } }) });
+    const failures = await importPages(health, account, {
+      signal,
+      counts,
+      onProgress: progress => activity.setState({ tally: { ...counts, progress } }),
+    });
     if (signal.aborted) return null;
     // A read is also refused when the app has just left the screen; only the grants tell which.
     if (failures.some(({ failure }) => failure === 'permission')) await refreshGrants();
@@ -80,7 +85,9 @@ export function createHealthSyncer({ clock, device, health }: HealthPorts, accou
       changeSettings(account, { removing: false });
     }
     if (!available || !settings().on) return null;
+    await nextTurn();
     const trouble = await importAll(signal);
+    await nextTurn();
     recordConnection(account);
     return trouble;
   }

@@ -2,6 +2,7 @@ import type { HealthType } from '@daykeel/domain';
 import type { HealthFailure, HealthPage, HealthSync } from '../../../platform/health-sync';
 import type { ImportCounts } from '../../../services/records/imports';
 import type { Account } from '../../../services/session/session';
+import { nextTurn } from '../../../services/slices';
 import { changeSettings, healthSettings, readableTypes } from './health-state';
 
 export type Counts = Pick<ImportCounts, 'added' | 'invalid'>;
@@ -15,8 +16,6 @@ interface Run {
 }
 
 const BATCH = 2000;
-
-const letScreenDraw = () => new Promise<void>(resume => setTimeout(resume, 0));
 
 function* batchesOf<T>(items: Iterable<T>): Generator<T[]> {
   let batch: T[] = [];
@@ -49,13 +48,13 @@ export async function importPages(
   async function storePage({ type, readings, replaces, bookmark }: HealthPage) {
     const present = new Set<string>();
     for (const batch of batchesOf(readings)) {
-      await letScreenDraw();
+      await nextTurn();
       if (!isWanted(type)) return;
       const { added, invalid } = await imports.upsert(batch);
       counts.added += added;
       counts.invalid += invalid;
       if (replaces.length > 0) batch.forEach(({ externalId }) => present.add(externalId));
-      await letScreenDraw();
+      await nextTurn();
     }
     if (!isWanted(type)) return;
     for (const { idPrefix = '', ...scope } of replaces) {
@@ -73,6 +72,7 @@ export async function importPages(
       progress.set(page.type, 'failure' in page ? 1 : page.progress);
       const done = [...progress.values()].reduce((sum, share) => sum + share, 0);
       onProgress(done / progress.size);
+      await nextTurn();
     }
   }
   return failures;
