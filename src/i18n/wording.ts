@@ -25,9 +25,9 @@ export function createWording(choices: WordingChoices): Wording {
   const locale = [language, country].filter(Boolean).join('-');
   const format = createAppFormats(locale, hour12, i18n.getFixedT(null, 'common'));
   void i18n.use(placeholderFormatter(language, format.number)).init({
-    resources: { en: textsIn.en(), [language]: textsIn[language]() },
+    resources: { [language]: textsIn[language]() },
     lng: language,
-    fallbackLng: 'en',
+    fallbackLng: false,
     defaultNS: 'common',
     initAsync: false,
     // Text is only ever rendered as text, never as markup.
