@@ -28,9 +28,10 @@ export function ActionButton({
   style,
   ...rest
 }: ActionButtonProps) {
-  const { colors } = useLook();
+  const { colors, largeText } = useLook();
   const ink: ColorName = kind === 'filled' ? 'onFill' : tone;
   const grounds = { filled: colors[tone], tinted: colors[tintOf(tone)], plain: undefined };
+  const sides = largeText ? space.md : space.lg;
   return (
     <Tappable
       aria-busy={busy}
@@ -44,8 +45,8 @@ export function ActionButton({
           minHeight: HEIGHTS[height],
           minWidth: size.touch,
           maxWidth: '100%',
-          paddingHorizontal: kind === 'plain' ? space.sm : space.lg,
-          paddingVertical: space.xs,
+          paddingHorizontal: kind === 'plain' ? space.sm : sides,
+          paddingVertical: largeText ? space.sm : space.xs,
           borderRadius: radius.button,
           backgroundColor: grounds[kind],
         },
@@ -56,7 +57,7 @@ export function ActionButton({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Glyph icon={icon} color={ink} />
+        icon && !largeText && <Glyph icon={icon} color={ink} />
       )}
       <Text variant="strong" color={ink} centered>
         {label}

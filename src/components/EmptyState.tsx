@@ -20,7 +20,7 @@ export function EmptyState({ icon, color, title, message, action }: EmptyStatePr
       gap="lg"
       align="center"
       justify="center"
-      style={{ flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.sm }}
+      style={{ flexGrow: 1, paddingVertical: space.xl }}
     >
       <GlyphTile icon={icon} color={color} size={size.hero} />
       <Column gap="xs" style={{ alignSelf: 'stretch' }}>

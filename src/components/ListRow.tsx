@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { size, space, useLook } from '../theme';
 import { Glyph } from './Glyph';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -14,6 +14,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** The current choice, shown at the end. */
   value?: string;
   icon?: LucideIcon;
+  /** Like `icon`, it gives way to large text. */
   leading?: ReactNode;
   /** Takes the chevron's place. */
   trailing?: ReactNode;
@@ -40,21 +41,32 @@ export function ListRow({
       {value}
     </Text>
   );
-  const content = (
+  const titleText = <Text color={danger ? 'danger' : 'text'}>{title}</Text>;
+  const detailText = detail ? (
+    <Text variant="caption" color="quiet">
+      {detail}
+    </Text>
+  ) : null;
+  const end = trailing ?? (onPress && <Glyph icon={ChevronRight} color="quiet" directional />);
+  const content = largeText ? (
+    <Column fill gap="xxs">
+      <Row>
+        <Column fill>{titleText}</Column>
+        {end}
+      </Row>
+      {detailText}
+      {valueText}
+    </Column>
+  ) : (
     <>
       {leading}
-      {icon && !largeText && <Glyph icon={icon} color={danger ? 'danger' : 'action'} />}
+      {icon && <Glyph icon={icon} color={danger ? 'danger' : 'action'} />}
       <Column fill gap="xxs">
-        <Text color={danger ? 'danger' : 'text'}>{title}</Text>
-        {detail ? (
-          <Text variant="caption" color="quiet">
-            {detail}
-          </Text>
-        ) : null}
-        {largeText && valueText}
+        {titleText}
+        {detailText}
       </Column>
-      {!largeText && valueText}
-      {trailing ?? (onPress && <Glyph icon={ChevronRight} color="quiet" directional />)}
+      {valueText}
+      {end}
     </>
   );
   return onPress ? (

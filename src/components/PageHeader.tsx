@@ -17,14 +17,17 @@ export interface PageHeaderProps {
 }
 
 export function TitleHeader({ title, subtitle, actions }: PageHeaderProps) {
+  const { largeText } = useLook();
+  const subtitleText = subtitle ? (
+    <Text variant="subtitle" color="quiet" style={largeText && styles.ownLine}>
+      {subtitle}
+    </Text>
+  ) : null;
   return (
     <Row wrap justify="space-between" style={styles.header}>
+      {largeText && subtitleText}
       <Column style={styles.title}>
-        {subtitle ? (
-          <Text variant="subtitle" color="quiet">
-            {subtitle}
-          </Text>
-        ) : null}
+        {!largeText && subtitleText}
         <Text variant="title" role="heading">
           {title}
         </Text>
@@ -70,5 +73,6 @@ export function BackHeader({ title, subtitle, actions }: PageHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
   title: { maxWidth: '100%' },
+  ownLine: { width: '100%', marginBottom: -space.xs },
   balance: { minWidth: size.touch },
 });

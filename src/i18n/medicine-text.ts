@@ -26,8 +26,14 @@ export function createMedicineText({ i18n, format, choices }: Wording) {
     unitFor: (count: number, unit: string): string =>
       isDoseUnit(unit) ? t(`amounts.${unit}`, { amount: '', count }).trim() : unit,
     /** "500 mg · 1 tablet", or nothing for a task. */
-    dosage: (dose: Pick<Dose, 'strength' | 'amount' | 'unit'>): string =>
-      dotted(strength(dose.strength), dose.amount !== null && amount(dose.amount, dose.unit)),
+    dosage(dose: Pick<Dose, 'strength' | 'amount' | 'unit'>): string {
+      const parts = [
+        strength(dose.strength),
+        dose.amount !== null && amount(dose.amount, dose.unit),
+      ];
+      // Right to left, that order would set the two numbers side by side, as "1 · 5 mg".
+      return dotted(...(directionOf(choices.language) === 'rtl' ? parts.reverse() : parts));
+    },
     /** "Metformin, 500 mg", for a screen reader. */
     spokenName: (dose: Pick<Dose, 'name' | 'strength'>): string =>
       together([dose.name, dose.strength].filter(Boolean)),

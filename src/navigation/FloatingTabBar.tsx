@@ -7,7 +7,7 @@ import { Glyph } from '../components/Glyph';
 import { FLOATING_BAR_HEIGHT, useBottomMargin } from '../components/tab-bar-geometry';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
-import { radius, size, space, themedStyles, useLook } from '../theme';
+import { radius, size, space, themedStyles, useLook, widthOfLetters } from '../theme';
 import { BottomFade } from './BottomFade';
 
 export interface TabLook {
@@ -15,8 +15,6 @@ export interface TabLook {
   icon: LucideIcon;
 }
 
-/** A letter's average width, as a share of the font size. */
-const LETTER_WIDTH = 0.56;
 /** iOS has no tab trait, so VoiceOver would read a tab as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -32,9 +30,9 @@ export function FloatingTabBar({
   if (useKeyboardState(keyboard => keyboard.isVisible)) return null;
 
   // Where the labels cannot all fit, only the open tab shows its own.
-  const letter = font('axis').fontSize * LETTER_WIDTH;
+  const { fontSize } = font('axis');
   const needed = tabs.reduce(
-    (sum, tab) => sum + Math.max(size.touch, tab.label.length * letter + space.xs),
+    (sum, tab) => sum + Math.max(size.touch, widthOfLetters(tab.label.length, fontSize) + space.xs),
     0,
   );
   const allLabelled = needed <= width - 2 * (space.lg + space.sm);

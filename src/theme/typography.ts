@@ -41,3 +41,10 @@ export function typeface(language: Language, textScale: number) {
     };
   };
 }
+
+/** A letter's average width, as a share of the font size. */
+const LETTER_WIDTH = 0.55;
+
+/** An estimate, for a layout that must be chosen before anything is measured. */
+export const widthOfLetters = (count: number, fontSize: number): number =>
+  count * LETTER_WIDTH * fontSize;

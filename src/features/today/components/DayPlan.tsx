@@ -46,6 +46,7 @@ export function DayPlan({ date, now, banners, onPick }: DayPlanProps) {
   const next = isFree && isToday ? nextDose(source, now) : undefined;
   const progress = !isUnstarted && (
     <ProgressCard
+      key="progress"
       source={source}
       date={date}
       progress={adherenceOf(doses.filter(dose => dose.date === date))}

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'flex-start',
     justifyContent: 'space-between',
+    columnGap: space.sm,
   },
   part: { maxWidth: '100%', minHeight: size.touch, alignContent: 'center' },
   buttons: { marginHorizontal: -space.sm, minHeight: 0 },

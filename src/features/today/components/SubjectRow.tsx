@@ -2,21 +2,21 @@ import type { Medicine, Schedule } from '@daykeel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/Layout';
+import { longestWordIn, NameText } from '../../../components/NameText';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { size, space, useLook } from '../../../theme';
+import { size, space, useLook, widthOfLetters } from '../../../theme';
 import { SubjectTile } from '../../medicines/components/SubjectTile';
 import { Steady } from './Steady';
 
-const ACTIONS_WIDTH = 136;
-/** A letter's average width, as a share of the font's size. */
-const LETTER_WIDTH = 0.55;
+const ANSWER_WIDTH = 136;
+const TILE_ROOM = size.iconTile + space.md;
 const FEWEST_LETTERS = 10;
 
 /** The room that a name needs beside its tile, so that no word of it is broken. */
 function roomFor(name: string, fontSize: number): number {
-  const letters = Math.max(FEWEST_LETTERS, ...name.split(/\s+/).map(word => word.length));
-  return size.iconTile + space.md + letters * LETTER_WIDTH * fontSize;
+  const letters = Math.max(FEWEST_LETTERS, longestWordIn(name));
+  return TILE_ROOM + widthOfLetters(letters, fontSize);
 }
 
 interface SubjectRowProps {
@@ -24,7 +24,7 @@ interface SubjectRowProps {
   schedule: Schedule;
   /** Empty for a task. */
   dosage: string;
-  /** The buttons have given way to the answer. */
+  /** The buttons have given way to the answer. Left out where they never do. */
   answered?: boolean;
   /** A line under the name and the buttons. */
   footnote?: ReactNode;
@@ -38,7 +38,7 @@ export function SubjectRow({
   medicine,
   schedule,
   dosage,
-  answered = false,
+  answered,
   footnote,
   onOpen,
   children,
@@ -46,16 +46,16 @@ export function SubjectRow({
   const { largeText, font } = useLook();
   const name = medicine?.name ?? schedule.title;
   const detail = [dosage, medicine?.instruction].filter(Boolean).join('\n');
+  const hasTile = !largeText || Boolean(medicine?.photoUri);
+  const buttonRow = [styles.buttonRow, answered === false && styles.roomForAnswer];
   const beside = [styles.greedy, { flexBasis: roomFor(name, font('strong').fontSize) }];
   return (
-    <Steady hold={answered} style={styles.frame}>
+    <Steady hold={Boolean(answered)} style={styles.frame}>
       <View style={largeText ? styles.stack : styles.wrap}>
         <Tappable style={[styles.subject, !largeText && beside]} onPress={onOpen}>
-          {(!largeText || Boolean(medicine?.photoUri)) && (
-            <SubjectTile medicine={medicine} schedule={schedule} />
-          )}
+          {hasTile && <SubjectTile medicine={medicine} schedule={schedule} />}
           <Column fill>
-            <Text variant="strong">{name}</Text>
+            <NameText name={name} beside={hasTile ? TILE_ROOM : 0} />
             {detail ? (
               <Text variant="caption" color="quiet">
                 {detail}
@@ -64,9 +64,9 @@ export function SubjectRow({
           </Column>
         </Tappable>
         <Steady
-          hold={answered}
+          hold={Boolean(answered)}
           withWidth={!largeText}
-          style={largeText ? styles.buttonStack : styles.buttonRow}
+          style={largeText ? styles.buttonStack : buttonRow}
         >
           {children}
         </Steady>
@@ -95,10 +95,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
-    minWidth: ACTIONS_WIDTH,
     maxWidth: '100%',
     minHeight: size.control,
   },
+  roomForAnswer: { minWidth: ANSWER_WIDTH },
   // The main button comes last in a row, and first in a stack.
   buttonStack: { flexDirection: 'column-reverse', gap: space.xs },
 });
