@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { faded, radius, size as sizes, useLook, type ColorName } from '../theme';
 
@@ -11,14 +12,19 @@ interface GlyphProps {
 }
 
 /** A decorative icon; whatever holds it carries the label. */
-export function Glyph({ icon: Icon, color = 'text', size = sizes.icon, directional }: GlyphProps) {
+export const Glyph = memo(function Glyph({
+  icon: Icon,
+  color = 'text',
+  size = sizes.icon,
+  directional,
+}: GlyphProps) {
   const { colors, direction } = useLook();
   return (
     <View aria-hidden style={directional && direction === 'rtl' && { transform: [{ scaleX: -1 }] }}>
       <Icon color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a rounded tint of its own colour. */
 export function GlyphTile({ icon, color = 'action', size = sizes.iconTile }: GlyphProps) {

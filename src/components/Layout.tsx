@@ -1,5 +1,6 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, useLook, type Space } from '../theme';
+import { variedStyle } from './varied-style';
 
 export interface LayoutProps extends ViewProps {
   gap?: Space;
@@ -10,18 +11,12 @@ export interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, fill, style, ...rest }: LayoutProps) {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && { flex: 1 }, style]} {...rest} />;
+  return <View style={[useFlow(gap, align, justify), fill && styles.fill, style]} {...rest} />;
 }
 
 export function Row({ wrap, style, ...rest }: LayoutProps & { wrap?: boolean }) {
   return (
-    <Column
-      align="center"
-      gap="sm"
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...rest}
-    />
+    <Column align="center" gap="sm" style={[styles.row, wrap && styles.wrap, style]} {...rest} />
   );
 }
 
@@ -30,3 +25,17 @@ export function Directed({ style, ...rest }: ViewProps) {
   const { direction } = useLook();
   return <View {...{ dir: direction }} style={[{ flex: 1, direction }, style]} {...rest} />;
 }
+
+const useFlow = variedStyle(
+  (_theme, gap?: Space, align?: LayoutProps['align'], justify?: LayoutProps['justify']) => ({
+    gap: gap && space[gap],
+    alignItems: align,
+    justifyContent: justify,
+  }),
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { radius, size, space, tintOf, useLook, type Tone } from '../theme';
+import { radius, size, space, tintOf, type Tone } from '../theme';
 import { Glyph } from './Glyph';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { variedStyle } from './varied-style';
 
 /** A status in a word or two. */
 export function Pill({
@@ -14,18 +15,8 @@ export function Pill({
   tone?: Tone;
   icon?: LucideIcon;
 }) {
-  const { colors } = useLook();
   return (
-    <Row
-      gap="xs"
-      style={{
-        maxWidth: '100%',
-        paddingHorizontal: space.sm,
-        paddingVertical: space.xxs,
-        borderRadius: radius.field,
-        backgroundColor: colors[tintOf(tone)],
-      }}
-    >
+    <Row gap="xs" style={usePillStyle(tone)}>
       {icon && <Glyph icon={icon} color={tone} size={size.iconSmall} />}
       <Text variant="caption" weight="SemiBold" color={tone}>
         {label}
@@ -33,3 +24,11 @@ export function Pill({
     </Row>
   );
 }
+
+const usePillStyle = variedStyle(({ colors }, tone: Tone) => ({
+  maxWidth: '100%',
+  paddingHorizontal: space.sm,
+  paddingVertical: space.xxs,
+  borderRadius: radius.field,
+  backgroundColor: colors[tintOf(tone)],
+}));

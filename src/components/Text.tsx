@@ -1,5 +1,11 @@
-import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useLook, type ColorName, type TextVariant, type Weight } from '../theme';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import type { ColorName, TextVariant, Weight } from '../theme';
+import { variedStyle } from './varied-style';
 
 /** iOS mirrors "left" with the layout. Left unset, text would follow the phone's language instead. */
 const START = Platform.OS === 'ios' ? 'left' : undefined;
@@ -22,28 +28,32 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const { colors, direction, font } = useLook();
+  const look = useTextStyle(variant, color, weight);
   return (
     <NativeText
       // The theme has applied the person's text size already.
       allowFontScaling={false}
       // Without it, Android ignores the soft hyphens in long words.
       android_hyphenationFrequency="normal"
-      style={[
-        font(variant, weight),
-        {
-          color: colors[color],
-          writingDirection: direction,
-          textAlign: START,
-          flexShrink: 1,
-          minWidth: 0,
-          maxWidth: '100%',
-        },
-        centered && { textAlign: 'center' },
-        tabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      style={[look, centered && styles.centered, tabular && styles.tabular, style]}
       {...rest}
     />
   );
 }
+
+const useTextStyle = variedStyle(
+  ({ colors, direction, font }, variant: TextVariant, color: ColorName, weight?: Weight) => ({
+    ...font(variant, weight),
+    color: colors[color],
+    writingDirection: direction,
+    textAlign: START,
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+  }),
+);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, dosesToday, EVERY_WEEKDAY, HOUR, MINUTE, saveTask, toIso } from '@daykeel/domain';
-import { historyReader, historyRows } from '../../src/features/readings/history';
+import { daysToFill, historyReader, historyRows } from '../../src/features/readings/history';
 import { createReadingActions } from '../../src/features/readings/reading-actions';
 import { findReading, latestFigure } from '../../src/features/readings/reading-lookup';
 import { doseSourceOf } from '../../src/services/doses/dose-source';
@@ -73,6 +73,14 @@ test('the history skips empty years and reads only the days that are asked for',
     historyReader(records, ['weight', 'bp'], last)(count).map(({ date }) => date);
   assert.deepEqual(dates(3), ['2026-03-10', '2026-03-09', '2023-12-31']);
   assert.deepEqual(dates(9, '2025-01-01'), ['2023-12-31', '2023-12-30']);
+});
+
+test('history first reads as many days as fill the list, and stops where they run out', async () => {
+  const { records } = await patient();
+  records.apply([0, 1, 2, 3].map(daysAgo => weight(NOON - daysAgo * DAY)));
+  const readDays = historyReader(records, ['weight']);
+  assert.equal(daysToFill(readDays, 5), 3);
+  assert.equal(readDays(daysToFill(readDays, 50)).length, 4);
 });
 
 test('a day’s watch samples are one row until opened, and each leads to its reading', async () => {

@@ -73,6 +73,14 @@ export function historyReader(
   };
 }
 
+/** How many of the newest days it takes to have `rowCount` rows, or else all that there are. */
+export function daysToFill(readDays: (count: number) => HistoryDay[], rowCount: number): number {
+  for (let count = 1; ; count++) {
+    const days = readDays(count);
+    if (days.length < count || historyRows(days, new Set()).length >= rowCount) return count;
+  }
+}
+
 const isPersonal = ({ source, note }: SampleDetail) =>
   source === 'manual' || source === 'photo' || Boolean(note);
 

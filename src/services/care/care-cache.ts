@@ -1,6 +1,7 @@
 import { DAY, type Instant } from '@daykeel/domain';
 import type { QueryCacheNotifyEvent, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../platform/storage';
+import { readJson } from '../records/bucket-store';
 import { careKeys } from './care-keys';
 
 export const CARE_CACHE_LIFE = 7 * DAY;
@@ -9,16 +10,25 @@ const KEPT = new Set<unknown>(
   [careKeys.links, careKeys.roster, careKeys.everyPatient, careKeys.sentNotes()].flat(),
 );
 
-// A copy's time has a key of its own, so that expiry never reads the copies themselves.
 const COPY = 'care.copy.';
-const SAVED_AT = 'care.savedAt.';
+/** Every copy's time, so that expiry reads neither the copies nor the keys of years of records. */
+const SAVED_AT = 'care.savedAt';
 
 export type CareCache = ReturnType<typeof openCareCache>;
 
+function ifThereIsRoom(write: () => void) {
+  try {
+    write();
+  } catch {
+    // On a full disk the app goes on without the offline copy.
+  }
+}
+
 /** Keeps the care team's queries in the account's encrypted store, for reading offline. */
 export function openCareCache(queries: QueryClient, store: KeyValueStore, now: () => Instant) {
-  const isExpired = (hash: string) =>
-    now() - Number(store.getString(SAVED_AT + hash)) >= CARE_CACHE_LIFE;
+  const savedAt = new Map(readJson<[string, Instant][]>(store, SAVED_AT, []));
+  const saveTimes = () => store.set(SAVED_AT, JSON.stringify([...savedAt]));
+  const isExpired = (hash: string) => now() - (savedAt.get(hash) ?? now()) >= CARE_CACHE_LIFE;
 
   function follow(event: QueryCacheNotifyEvent) {
     const { queryKey, queryHash, state } = event.query;
@@ -35,12 +45,12 @@ export function openCareCache(queries: QueryClient, store: KeyValueStore, now: (
   }
 
   function save(hash: string, data: unknown, fetched: boolean) {
-    try {
-      if (fetched) store.set(SAVED_AT + hash, String(now()));
-      if (store.getString(SAVED_AT + hash)) store.set(COPY + hash, JSON.stringify(data));
-    } catch {
-      // On a full disk the app goes on without this offline copy.
-    }
+    if (fetched) savedAt.set(hash, now());
+    if (!savedAt.has(hash)) return;
+    ifThereIsRoom(() => {
+      saveTimes();
+      store.set(COPY + hash, JSON.stringify(data));
+    });
   }
 
   /** Removes the matching queries from the store, from memory and from any open screen. */
@@ -49,12 +59,12 @@ export function openCareCache(queries: QueryClient, store: KeyValueStore, now: (
       .getQueryCache()
       .findAll({ predicate: query => matches(query.queryKey, query.queryHash) })
       .filter(query => query.state.data !== undefined);
-    for (const key of store.keys().filter(name => name.startsWith(SAVED_AT))) {
-      const hash = key.slice(SAVED_AT.length);
-      if (!matches(JSON.parse(hash) as QueryKey, hash)) continue;
+    const saved = [...savedAt.keys()].filter(hash => matches(JSON.parse(hash) as QueryKey, hash));
+    for (const hash of saved) {
       store.remove(COPY + hash);
-      store.remove(key);
+      savedAt.delete(hash);
     }
+    if (saved.length > 0) ifThereIsRoom(saveTimes);
     void queries.resetQueries({ predicate: query => held.includes(query) });
   }
 

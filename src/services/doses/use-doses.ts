@@ -1,5 +1,5 @@
 import { supplyOf, type DoseSource, type Medicine, type Supply } from '@daykeel/domain';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useRecords } from '../records/use-records';
 import { usePorts } from '../services-context';
 import { useAccount } from '../session/use-session';
@@ -19,13 +19,15 @@ export function useDoseActions(): DoseActions {
   return useMemo(() => createDoseActions(records, clock), [records, clock]);
 }
 
-/** Undefined unless the medicine's supply is tracked. */
+/**
+ * Undefined unless the medicine's supply is tracked. Working it out reads every dose since the last
+ * count, so it follows a moment after a tap has painted.
+ */
 export function useSupply(medicine: Medicine | undefined): Supply | undefined {
-  const source = useDoseSource();
-  const changes = useRecords('stock_change').list('stock_change');
+  const records = useDeferredValue(useRecords(...DOSE_ENTITIES));
   const now = useNow();
   return useMemo(
-    () => medicine && supplyOf(source, medicine, changes, now),
-    [source, medicine, changes, now],
+    () => medicine && supplyOf(doseSourceOf(records), medicine, records.list('stock_change'), now),
+    [records, medicine, now],
   );
 }

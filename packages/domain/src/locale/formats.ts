@@ -32,7 +32,7 @@ const FIRST_SUNDAY = 3 * DAY;
  */
 const latin = (text: string) => text.replace(/[\u0660-\u0669\u066b\u066c]+/g, latinDigits);
 
-/** Making an Intl formatter costs far more than using one. */
+/** Intl formatters are costly to make and, on a phone, to use. */
 function remembered<K, V>(make: (key: K) => V): (key: K) => V {
   const made = new Map<K, V>();
   return key => {
@@ -44,10 +44,11 @@ function remembered<K, V>(make: (key: K) => V): (key: K) => V {
 
 /** Writes wall-clock dates, times and numbers for a BCP 47 locale, on screens and on paper. */
 export function createFormats(locale: string, hour12: boolean) {
-  const dates = remembered(
-    (style: DateStyle) =>
-      new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...DATE_STYLES[style], timeZone: 'UTC' }),
-  );
+  const dates = remembered((style: DateStyle) => {
+    const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
+    const calendar = new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, options);
+    return remembered((midnight: number) => latin(calendar.format(midnight)));
+  });
   const clock = new Intl.DateTimeFormat(locale, {
     hour: hour12 ? 'numeric' : '2-digit',
     minute: '2-digit',
@@ -67,11 +68,10 @@ export function createFormats(locale: string, hour12: boolean) {
   const percents = new Intl.NumberFormat(locale, { style: 'percent' });
 
   return {
-    date: (date: LocalDate, style: DateStyle = 'short') =>
-      latin(dates(style).format(Date.parse(date))),
+    date: (date: LocalDate, style: DateStyle = 'short') => dates(style)(Date.parse(date)),
     /** 1 is Monday. */
     weekday: (weekday: number, style: DateStyle & `weekday${string}` = 'weekday') =>
-      dates(style).format(FIRST_SUNDAY + weekday * DAY),
+      dates(style)(FIRST_SUNDAY + weekday * DAY),
     time: remembered((time: LocalTime) =>
       latin(clock.format(minuteOfDay(time) * MINUTE)).replace(/\s/g, '\u00a0'),
     ),

@@ -12,7 +12,7 @@ import { usePeriodChoice } from '../hooks/use-period-choice';
 import { MedicineChanges } from '../insights/MedicineChanges';
 import { TasksPanel } from '../insights/TasksPanel';
 import { AdherenceCard } from '../report/AdherenceCard';
-import { MeasureCard } from '../report/MeasureCard';
+import { MeasureCards } from '../report/MeasureCards';
 import type { ChartSource } from '../source/chart-source';
 import { PeriodPager } from './PeriodPager';
 import { PeriodScope } from './PeriodScope';
@@ -20,19 +20,12 @@ import { PeriodScope } from './PeriodScope';
 function ReportBody({ report, patientId }: { report: PeriodReport; patientId?: string }) {
   const { t } = useTranslation(['reports', 'charts', 'common']);
   const { own } = useChartContext();
-  const { measures, period, ranges } = report;
+  const { measures, period } = report;
   return (
     <>
       <ShareReportButton patientId={patientId} period={period} />
       <AdherenceCard report={report} />
-      {measures.map(measure => (
-        <MeasureCard
-          key={measure.type}
-          measure={measure}
-          period={period}
-          limits={ranges[measure.type]}
-        />
-      ))}
+      <MeasureCards report={report} />
       {measures.length === 0 && (
         <Panel>
           <EmptyState

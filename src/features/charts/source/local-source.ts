@@ -13,7 +13,7 @@ import {
 } from '@daykeel/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useStack } from '../../../navigation/screen-types';
 import { DOSE_ENTITIES, doseSourceOf } from '../../../services/doses/dose-source';
 import type { PatientRecords } from '../../../services/records/patient-records';
@@ -49,15 +49,23 @@ function useOwnActions(): OwnActions {
 
 const neverChanges = () => () => undefined;
 
+/** When charts were last due to be built. One out of sight must not slow a Take or an import. */
+function useEdition(records: PatientRecords) {
+  const inSight = useIsFocused();
+  const now = useNow();
+  const version = useSyncExternalStore(inSight ? records.subscribe : neverChanges, () =>
+    records.version(CHARTED_ENTITIES),
+  );
+  const [seen, setSeen] = useState({ version, now });
+  if (inSight && (seen.version !== version || seen.now !== now)) setSeen({ version, now });
+  return seen;
+}
+
 /** The patient's own charts, built from this phone's records within the render that asks. */
 export function useLocalChartSource(): ChartSource {
   const { records, userId } = useAccount();
   const own = useOwnActions();
-  const now = useNow();
-  // A chart that is out of sight must not slow a tap on Take, or an import.
-  const version = useSyncExternalStore(useIsFocused() ? records.subscribe : neverChanges, () =>
-    records.version(CHARTED_ENTITIES),
-  );
+  const { version, now } = useEdition(records);
 
   return useMemo(() => {
     const built = <T>(key: unknown[], build: () => T): UseQueryOptions<T> => ({

@@ -1,4 +1,6 @@
 import { limitsFor, localDateOf, type Reading } from '@daykeel/domain';
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { ReadingFlags } from '../../../components/FlagPill';
 import { GlyphTile } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
@@ -15,8 +17,7 @@ import { useNow } from '../../../services/use-now';
 import { space } from '../../../theme';
 import { useRanges } from '../hooks/use-ranges';
 
-/** A measure's newest figure. It opens that measure's chart. */
-export function LatestTile({ reading }: { reading: Reading }) {
+function PlainLatestTile({ reading }: { reading: Reading }) {
   const { type } = reading;
   const stack = useStack();
   const format = useFormat();
@@ -48,3 +49,8 @@ export function LatestTile({ reading }: { reading: Reading }) {
     </TappablePanel>
   );
 }
+
+/** A measure's newest figure. It opens that measure's chart. */
+export const LatestTile = memo(PlainLatestTile, (before, after) =>
+  shallow(before.reading, after.reading),
+);

@@ -44,8 +44,8 @@ export function SampleBundle({ series, ranges, zone, open, onPress }: SampleBund
           low: values.reduce((a, b) => Math.min(a, b)),
           high: values.reduce((a, b) => Math.max(a, b)),
         });
-  const flagged = details.filter((detail, index) => {
-    const sample = { ...detail, type, value1: values[index]! };
+  const flagged = details.filter(({ value2, spanMinutes }, index) => {
+    const sample = { type, value1: values[index]!, value2, spanMinutes };
     return flagOf(sample, limitsFor(sample, ranges)) !== 'normal';
   }).length;
 

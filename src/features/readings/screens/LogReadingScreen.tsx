@@ -2,6 +2,7 @@ import { isScannedType } from '@daykeel/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
+import { AfterPaint } from '../../../components/AfterPaint';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { MEASURE_ORDER } from '../../../components/measures';
 import { useMeasureText } from '../../../components/use-measure-text';
@@ -40,7 +41,9 @@ export function LogReadingScreen({ navigation, route }: ScreenProps<'LogReading'
       }
       onDone={() => navigation.goBack()}
     >
-      <RecentReadings type={type} />
+      <AfterPaint>
+        <RecentReadings type={type} />
+      </AfterPaint>
     </ReadingEditor>
   );
 }
