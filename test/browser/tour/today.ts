@@ -27,7 +27,7 @@ export const stops = [
   ),
   treatedStop('early', [{ ...RAMIPRIL, times: ['23:30'] }], pressing(/^Take Ramipril/)),
   treatedStop('missed', SINCE_YESTERDAY, pressing(/Review/)),
-  treatedStop('record', [METFORMIN], pressing(/^Record Metformin/)),
+  treatedStop('record', [METFORMIN], pressing(/^Record as taken: Metformin/)),
   treatedStop('dose', [RAMIPRIL], pressing(/^Ramipril/)),
   treatedStop('skip-reason', [RAMIPRIL], pressing(/^Ramipril/, 'Skip with a reason')),
 ];
