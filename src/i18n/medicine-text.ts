@@ -1,4 +1,4 @@
-import { createScheduleText, isDoseUnit, type Dose } from '@daykeel/domain';
+import { createScheduleText, directionOf, isDoseUnit, type Dose } from '@daykeel/domain';
 import { keptInOrder } from './placeholders';
 import type { Wording } from './wording';
 
