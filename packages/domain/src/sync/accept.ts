@@ -31,6 +31,12 @@ const deletion = z.object({
   withdrawn: z.boolean().optional(),
 });
 
+const compiled: Partial<Record<WritableEntity, (typeof recordSchemas)[WritableEntity]>> = {};
+
+/** Compiled on first use, so that phones, which never check a batch, do not pay for it. */
+const schemaOf = (entity: WritableEntity) =>
+  (compiled[entity] ??= z.compile(recordSchemas[entity]));
+
 const isWritable = (entity: unknown): entity is WritableEntity =>
   typeof entity === 'string' && Object.prototype.hasOwnProperty.call(recordSchemas, entity);
 
@@ -55,7 +61,7 @@ export function checkChange(
     return { changeId, error, target: id ? { entity, id } : undefined };
   };
 
-  const parsed = (isDeletion(sent) ? deletion : recordSchemas[entity]).safeParse(sent);
+  const parsed = (isDeletion(sent) ? deletion : schemaOf(entity)).safeParse(sent);
   if (!parsed.success) return refused(errorOfIssues(parsed.error.issues));
   const record = parsed.data;
   if (record.patientId) {
