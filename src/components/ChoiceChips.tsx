@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Tappable } from './Tappable';
@@ -14,15 +15,20 @@ export function ChoiceChips<T>({
   wrap,
 }: ChoiceProps<T> & { wrap?: boolean }) {
   const styles = useStyles();
+  const pageWidth = Math.min(useSafeAreaFrame().width, size.readableWidth);
   const scroller = useRef<ScrollView>(null);
   const places = useRef(new Map<T | undefined, LayoutRectangle>());
 
   const reveal = useCallback(
     (animated: boolean) => {
       const place = places.current.get(value);
-      if (place) scroller.current?.scrollTo({ x: Math.max(0, place.x - size.hero), animated });
+      if (place)
+        scroller.current?.scrollTo({
+          x: Math.max(0, place.x + (place.width - pageWidth) / 2),
+          animated,
+        });
     },
-    [value],
+    [value, pageWidth],
   );
   useEffect(() => reveal(true), [reveal]);
 

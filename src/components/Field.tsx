@@ -114,7 +114,7 @@ export function FormField<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = themedStyles(({ colors, font, direction }) => ({
+const useStyles = themedStyles(({ colors, font, direction, largeText }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -133,7 +133,7 @@ const useStyles = themedStyles(({ colors, font, direction }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
-    paddingVertical: space.sm,
+    paddingVertical: largeText ? space.sm : space.xs,
     paddingHorizontal: 0,
     color: colors.text,
     textAlign: direction === 'rtl' ? 'right' : 'left',
@@ -141,5 +141,10 @@ const useStyles = themedStyles(({ colors, font, direction }) => ({
     outlineWidth: 0,
   },
   // Longer text scrolls inside the field. Growing on, it would carry the caret under the keyboard.
-  multiline: { minHeight: size.control * 2, maxHeight: size.control * 4, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: size.control * 2,
+    maxHeight: size.control * 4,
+    paddingVertical: space.sm,
+    textAlignVertical: 'top',
+  },
 }));

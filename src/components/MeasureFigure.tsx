@@ -6,13 +6,14 @@ import { useMeasureText } from './use-measure-text';
 interface MeasureFigureProps {
   measurement: Measurement;
   variant?: TextVariant;
+  centered?: boolean;
 }
 
 /** A value with its numbers in bold and its units small and quiet. */
-export function MeasureFigure({ measurement, variant = 'strong' }: MeasureFigureProps) {
-  const parts = useMeasureText().full(measurement).split(/( )/);
+export function MeasureFigure({ measurement, variant = 'strong', centered }: MeasureFigureProps) {
+  const parts = useMeasureText().full(measurement).split(/(\s)/);
   return (
-    <Text variant={variant} weight="Bold">
+    <Text variant={variant} weight="Bold" centered={centered}>
       {parts.map((part, index) =>
         /\d/.test(latinDigits(part)) ? (
           <Text key={index} variant={variant} weight="Bold">

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { size, space, useLook } from '../theme';
+import { createTheme, size, space, ThemeContext, useLook } from '../theme';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
@@ -14,6 +14,21 @@ export interface PageHeaderProps {
   subtitle?: string;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
+}
+
+const LARGEST_SCALE = 1.3;
+
+/** A header never scrolls away, so its buttons grow no more than its title does. */
+function HeaderSized({ children }: { children: ReactNode }) {
+  const look = useLook();
+  const capped = useMemo(
+    () =>
+      look.textScale > LARGEST_SCALE
+        ? createTheme(look.scheme, look.language, LARGEST_SCALE)
+        : look,
+    [look],
+  );
+  return <ThemeContext value={capped}>{children}</ThemeContext>;
 }
 
 export function TitleHeader({ title, subtitle, actions }: PageHeaderProps) {
@@ -33,7 +48,7 @@ export function TitleHeader({ title, subtitle, actions }: PageHeaderProps) {
         </Text>
       </Column>
       <Row wrap style={styles.title}>
-        {actions}
+        <HeaderSized>{actions}</HeaderSized>
       </Row>
     </Row>
   );
@@ -64,7 +79,7 @@ export function BackHeader({ title, subtitle, actions }: PageHeaderProps) {
         ) : null}
       </Column>
       <Row justify="flex-end" style={!largeText && styles.balance}>
-        {actions}
+        <HeaderSized>{actions}</HeaderSized>
       </Row>
     </Row>
   );

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useLook } from '../theme';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
@@ -16,8 +17,9 @@ interface PagerProps {
 
 /** A day's or period's name between arrows to its neighbours. */
 export function Pager({ title, previousLabel, nextLabel, atEnd, onStep }: PagerProps) {
+  const { largeText } = useLook();
   return (
-    <Row>
+    <Row gap="xxs">
       <RoundButton
         kind="plain"
         directional
@@ -27,7 +29,7 @@ export function Pager({ title, previousLabel, nextLabel, atEnd, onStep }: PagerP
       />
       <Column fill aria-live="polite">
         {typeof title === 'string' ? (
-          <Text variant="strong" centered>
+          <Text variant={largeText ? 'bar' : 'strong'} centered>
             {title}
           </Text>
         ) : (

@@ -4,7 +4,8 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import type { ColorName, TextVariant, Weight } from '../theme';
+import { keptInOrder } from '../i18n/placeholders';
+import { useLook, type ColorName, type TextVariant, type Weight } from '../theme';
 import { variedStyle } from './varied-style';
 
 /** iOS mirrors "left" with the layout. Left unset, text would follow the phone's language instead. */
@@ -26,9 +27,16 @@ export function Text({
   centered,
   tabular,
   style,
+  children,
   ...rest
 }: TextProps) {
   const look = useTextStyle(variant, color, weight);
+  const { direction, language } = useLook();
+  // A note or a name may be in another script than the app's, and keeps its own order.
+  const shown =
+    direction === 'rtl' && typeof children === 'string'
+      ? children.replace(/.+/g, line => keptInOrder(line, language))
+      : children;
   return (
     <NativeText
       // The theme has applied the person's text size already.
@@ -37,7 +45,9 @@ export function Text({
       android_hyphenationFrequency="normal"
       style={[look, centered && styles.centered, tabular && styles.tabular, style]}
       {...rest}
-    />
+    >
+      {shown}
+    </NativeText>
   );
 }
 

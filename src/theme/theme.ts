@@ -7,6 +7,7 @@ import { typeface } from './typography';
 export function createTheme(scheme: 'light' | 'dark', language: Language, textScale: number) {
   return {
     scheme,
+    language,
     colors: palettes[scheme],
     direction: directionOf(language),
     font: typeface(language, textScale),

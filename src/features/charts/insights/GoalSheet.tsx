@@ -49,7 +49,7 @@ export function GoalSheet({ type, initial, onSave, onClose }: GoalSheetProps) {
           onPress={() => setTarget(Math.max(least, target - step))}
         />
         <Column fill align="center" aria-live="polite">
-          <MeasureFigure variant="figure" measurement={{ type, value1: target }} />
+          <MeasureFigure centered variant="figure" measurement={{ type, value1: target }} />
         </Column>
         <RoundButton
           icon={Plus}
@@ -60,7 +60,10 @@ export function GoalSheet({ type, initial, onSave, onClose }: GoalSheetProps) {
       </Row>
       <SegmentSwitch
         label={t('goal.common')}
-        options={COMMON_TARGETS[type].map(value => ({ value, label: measure.value({ type, value1: value }) }))}
+        options={COMMON_TARGETS[type].map(value => ({
+          value,
+          label: measure.value({ type, value1: value }),
+        }))}
         value={target}
         onChange={setTarget}
       />

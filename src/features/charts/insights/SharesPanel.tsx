@@ -14,12 +14,12 @@ import { useChartWords } from '../words/use-chart-words';
 import { Captioned } from './parts';
 
 function useLevelColors(): Record<GlucoseLevel, string> {
-  const { danger, good, weight } = useLook().colors;
+  const { danger, good, sun, weight } = useLook().colors;
   return {
     veryLow: danger,
     low: faded(danger, 0.62),
     inRange: faded(good, 0.85),
-    high: faded(weight, 0.62),
+    high: sun,
     veryHigh: weight,
   };
 }

@@ -59,7 +59,10 @@ export function AdherenceCard({ report }: { report: PeriodReport }) {
       {medicines.length > 0 && <Rule />}
       {medicines.map(medicine => (
         <Column key={medicine.id} gap="sm">
-          <Captioned title={medicine.name} detail={dotted(medicine.strength, countsText(medicine))}>
+          <Captioned
+            title={`${medicine.name} ${medicine.strength}`.trim()}
+            detail={countsText(medicine)}
+          >
             <Text variant="strong" tabular>
               {percentText(medicine)}
             </Text>

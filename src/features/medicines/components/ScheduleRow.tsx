@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Glyph } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
+import { NameText } from '../../../components/NameText';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useMedicineText } from '../../../components/use-medicine-text';
@@ -48,7 +49,7 @@ export function ScheduleRow({
       <Column fill gap="xxs">
         {largeText && Boolean(medicine?.photoUri) && tile}
         <Row wrap align="baseline" style={{ rowGap: 0 }}>
-          <Text variant="strong">{medicine?.name ?? schedule?.title}</Text>
+          <NameText name={medicine?.name ?? schedule?.title ?? ''} />
           {medicine?.strength ? (
             <Text variant="label" color="quiet">
               {text.strength(medicine.strength)}
@@ -63,7 +64,7 @@ export function ScheduleRow({
           {children}
         </Row>
       </Column>
-      {onPress && <Glyph icon={ChevronRight} color="quiet" directional />}
+      {onPress && !largeText && <Glyph icon={ChevronRight} color="quiet" directional />}
     </Row>
   );
   return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Option } from '../../../../components/choice';
 import { Tappable } from '../../../../components/Tappable';
 import { Text } from '../../../../components/Text';
-import { radius, size, space, themedStyles } from '../../../../theme';
+import { radius, size, space, themedStyles, useLook } from '../../../../theme';
 
 interface NumberTogglesProps {
   label: string;
@@ -12,9 +13,16 @@ interface NumberTogglesProps {
   onChange(value: number[]): void;
 }
 
+/** Arabic does not shorten its weekdays, so they need more than a circle. */
+const LETTERS_IN_A_CIRCLE = 5;
+const WIDTH_FOR_SEVEN = 7 * size.touch + 2 * space.xl;
+
 /** Round switches, seven to a line where they fit: weekdays, or days of the month. */
 export function NumberToggles({ label, options, value, onChange }: NumberTogglesProps) {
   const styles = useStyles();
+  const { largeText } = useLook();
+  const circles = useSafeAreaFrame().width < WIDTH_FOR_SEVEN ? styles.oneOfFive : styles.oneOfSeven;
+  const wide = largeText || options.some(option => option.label.length > LETTERS_IN_A_CIRCLE);
   return (
     <View role="group" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -26,7 +34,7 @@ export function NumberToggles({ label, options, value, onChange }: NumberToggles
             role="checkbox"
             aria-checked={on}
             aria-label={option.detail}
-            style={styles.place}
+            style={wide ? styles.oneOfFour : circles}
             onPress={() => onChange(on ? others : [...others, option.value].sort((a, b) => a - b))}
           >
             <View style={[styles.toggle, on && styles.on]}>
@@ -43,9 +51,11 @@ export function NumberToggles({ label, options, value, onChange }: NumberToggles
 
 const useStyles = themedStyles(({ colors, largeText }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.md },
-  place: { minWidth: largeText ? '25%' : '14.28%', alignItems: 'center' },
+  oneOfSeven: { minWidth: '14.28%', alignItems: 'center' },
+  oneOfFive: { minWidth: '20%', alignItems: 'center' },
+  oneOfFour: { minWidth: '25%', paddingHorizontal: space.xxs },
   toggle: {
-    minWidth: largeText ? size.mainButton : size.touch,
+    minWidth: size.touch,
     minHeight: largeText ? size.mainButton : size.touch,
     paddingHorizontal: space.xs,
     alignItems: 'center',
