@@ -62,7 +62,8 @@ test('both sides share a report as a PDF, and are told when they are offline', a
   const { patient, member } = await linkedPair(world.server);
   const [own, doctors] = [await world.phone(patient), await world.phone(member)];
   await own.openTab('Charts');
-  await own.button('Reports').click();
+  // The notice that a doctor has joined lies over the button.
+  await own.button('Reports').press('Enter');
   await doctors.button(/Maria Lopez/).click();
   await doctors.text('Reports').click();
   for (const phone of [own, doctors]) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { beforeEach, test } from 'node:test';
 import { MAX_IMPORT_BYTES, MINUTE, newId, toIso } from '@daykeel/domain';
@@ -133,6 +134,18 @@ test('what the file does not tell gets a 422 that names the line and the paramet
   assert.match(second.body.fields.weightUnit, /unit of weight.*kg or lb/);
   await importFile(patient, file, { dateOrder: 'mdy', weightUnit: 'lb' });
   assert.deepEqual(await valuesOf(patient), [68.04]);
+});
+
+test('a file of unstated length is refused once it passes 50 MB', async () => {
+  const { token } = await server.signUp();
+  const sending = request(`${server.url}/imports?timeZone=UTC`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+  });
+  sending.write(Buffer.alloc(MAX_IMPORT_BYTES + 1));
+  const [{ statusCode }] = await once(sending, 'response');
+  sending.destroy();
+  assert.equal(statusCode, 413);
 });
 
 test('a file over 50 MB is refused before any of it is sent', async () => {

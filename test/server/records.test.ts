@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, importedReadingId, newId } from '@daykeel/domain';
+import { DAY, HOUR, importedReadingId } from '@daykeel/domain';
 import { DataSource } from 'typeorm';
 import { ALL_TIME, ReadingQueries } from '../../server/src/records/reading-queries';
 import { RecordEvents } from '../../server/src/records/record-events';
@@ -86,12 +86,12 @@ test('the last activity is a reading or a taken dose, and not a task', async () 
 
 test("the server's own writes add a sample once, and respect what the patient deleted", async () => {
   const { patient, phone, now } = await twoDevices(server);
-  const [{ manager }, importId] = [server.app.get(DataSource), newId()];
+  const { manager } = server.app.get(DataSource);
   const write = (edits, options?) =>
     server.app.get(RecordWriter).write(manager, patient.id, edits, options);
   const samples = ['a', 'b'].map(externalId => {
     const id = importedReadingId(patient.id, externalId);
-    return aReading(now, { id, externalId, source: 'file', importId });
+    return aReading(now, { id, externalId, source: 'file' });
   });
 
   assert.deepEqual(await write(samples, { dryRun: true }), ['added', 'added']);
@@ -104,7 +104,7 @@ test("the server's own writes add a sample once, and respect what the patient de
   await phone.store([deleted(samples[0], now)]);
   const left = await server.app
     .get(ReadingQueries)
-    .importedIds(manager, patient.id, { source: 'file', importId });
+    .importedIds(manager, patient.id, { source: 'file' });
   await write(
     left.map(id => ({ entity: 'reading', record: { id, deleted: true, withdrawn: true } })),
   );

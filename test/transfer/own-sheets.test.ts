@@ -112,6 +112,11 @@ test('a diary with morning and evening side by side gives both', async () => {
   );
   assert.deepEqual(await readSheet(named), readings);
   assert.deepEqual(await readSheet(timed), readings);
+  const reversed = lines(
+    'Date,Time,Dia,Sys,Time,Dia,Sys,Sys (target)',
+    '2024-03-05,8:00,85,130,20:00,78,122,120',
+  );
+  assert.deepEqual(await readSheet(reversed), readings);
 });
 
 test('each faulty row is refused with its line and its cause, and the others are read', async () => {
@@ -146,6 +151,13 @@ test('each faulty row is refused with its line and its cause, and the others are
 });
 
 test('a file that cannot be read as a whole is refused with the cause', async () => {
+  const strayQuote = lines(
+    'Date,Pulse,Note',
+    '2024-03-05,60,"Oh',
+    '2024-03-06,61,',
+    '2024-03-07,62,"Fine"',
+  );
+  await assert.rejects(readSheet(strayQuote), { code: 'malformed_csv', message: /^Line 2 / });
   await assert.rejects(readSheet(''), { code: 'no_header' });
   await assert.rejects(readSheet('2024-03-05,120,80'), { code: 'no_header' });
   await assert.rejects(readSheet(Buffer.from('Date,Pulse,Note\n2024-03-05,60,café', 'latin1')), {

@@ -11,7 +11,9 @@ export const NOW = Date.parse('2027-01-07T20:00:00Z');
 
 /** What a file gives in Berlin, with each reading as "type value time", and its details if it has any. */
 export async function readSheet(file: string | Buffer, given: ImportAnswers = {}) {
-  const sheet = openSheet(Buffer.from(file));
+  const sheet = await openSheet(async (start, length) =>
+    Buffer.from(file).subarray(start, start + length),
+  );
   const survey = createSurvey(sheet.layout);
   for await (const row of sheet.rows()) survey.add(row);
   const conclusion = survey.conclude(given);

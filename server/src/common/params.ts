@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { idSchema } from '@daykeel/domain';
 import { createParamDecorator, Param, type ExecutionContext } from '@nestjs/common';
 import { raw, type Request } from 'express';
-import { notFound, Refusal } from './refusal';
+import { fileTooLarge, notAFile, notFound } from './refusal';
 
 /** What is not a UUID names nothing, so it gets the 404 of an unknown id. */
 export function pathId(value: unknown): string {
@@ -18,11 +18,8 @@ export const Upload = createParamDecorator(async (maxBytes: number, context: Exe
   const http = context.switchToHttp();
   const request = http.getRequest<Request>();
   // The parser would wait for the whole of an oversized body before refusing it.
-  if (Number(request.headers['content-length']) > maxBytes) {
-    const megabytes = Math.round(maxBytes / 2 ** 20);
-    throw new Refusal(413, 'payload_too_large', `The file is larger than ${megabytes} MB`);
-  }
+  if (Number(request.headers['content-length']) > maxBytes) throw fileTooLarge(maxBytes);
   await promisify(raw({ type: () => true, limit: maxBytes }))(request, http.getResponse());
   if (Buffer.isBuffer(request.body)) return request.body;
-  throw new Refusal(415, 'unsupported_media_type', 'Send the file itself as the request body');
+  throw notAFile();
 });

@@ -26,7 +26,6 @@ export interface PageRequest {
 
 export interface ImportFilter {
   source: ReadingSource;
-  importId?: string;
   externalIdPrefix?: string;
 }
 
@@ -83,18 +82,17 @@ export class ReadingQueries {
     );
   }
 
-  /** The ids of the readings that one import or connection brought. */
+  /** The ids of the readings that one connection brought. */
   async importedIds(manager: EntityManager, patientId: string, filter: ImportFilter) {
-    const { source, importId, externalIdPrefix } = filter;
+    const { source, externalIdPrefix } = filter;
     // Quotes within values are escaped, so these pieces of JSON can match only the fields themselves.
     const pieces = [
       JSON.stringify({ source }).slice(1, -1),
-      JSON.stringify({ importId }).slice(1, -1),
       JSON.stringify({ externalId: externalIdPrefix }).slice(1, -2),
     ];
     const rows = await manager.query<{ id: string }[]>(
       `SELECT id FROM records WHERE patient_id = $1 AND kind IS NOT NULL AND entity = 'reading'
-         AND strpos(body, $2) > 0 AND strpos(body, $3) > 0 AND strpos(body, $4) > 0
+         AND strpos(body, $2) > 0 AND strpos(body, $3) > 0
        ORDER BY kind, at`,
       [patientId, ...pieces],
     );

@@ -1,7 +1,6 @@
 import {
   createLedger,
   DAY,
-  identified,
   restamped,
   sameRecord,
   stampAfter,
@@ -27,7 +26,7 @@ export const HISTORY_MEMORY = 90 * DAY;
 
 const CHUNK = 2000;
 
-/** A valid record or a tombstone, which the writer stamps. */
+/** A valid record or a tombstone, which the writer stamps. An import has its `importedReadingId`. */
 export type ServerEdit = {
   [E in Entity]: {
     entity: E;
@@ -92,8 +91,8 @@ export class RecordWriter {
   ): Promise<WriteOutcome[]> {
     const now = this.clock.now();
     const stamp = { patientId: undefined, updatedAt: toIso(now) };
-    const incoming = edits.map(({ entity, record }) =>
-      identified({ entity, record: { ...record, ...stamp } } as RecordChange, counter.patientId),
+    const incoming = edits.map(
+      ({ entity, record }) => ({ entity, record: { ...record, ...stamp } }) as RecordChange,
     );
     const stored = await loadEntries(manager, counter.patientId, incoming);
     const ledger = createLedger(stored, counter.firstZone);

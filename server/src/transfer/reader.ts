@@ -32,8 +32,7 @@ export function readerFor(caller: Caller, choices: ReaderChoices) {
     temperatureUnit,
   } = { ...caller, ...choices };
   const units: UnitChoices = { glucoseUnit, weightUnit, temperatureUnit };
-  // Without a country, Arabic keeps the Latin digits that meters and the app's screens show.
-  const locale = country && language !== 'ar' ? `${language}-${country}` : language;
+  const locale = country ? `${language}-${country}` : language;
   const t = translator(language, 'report');
   const words = new Map<string, string>();
   const lists = new Intl.ListFormat(locale);

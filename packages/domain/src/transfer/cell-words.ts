@@ -10,6 +10,12 @@ export const FILLER_WORDS = [
   'القياس مستوى الجسم',
 ].join(' ');
 
+/** Words that mark a column as something other than what was measured. */
+export const DERIVED_WORDS = {
+  goal: ['goal, target', 'objetivo, meta', 'objectif, cible', 'ziel', 'लक्ष्य', 'الهدف'],
+  change: ['change, difference, loss', 'cambio', 'écart', 'differenz', 'बदलाव', 'الفرق'],
+};
+
 /** The time that stands for a part of the day, in a cell or in a column's name. */
 export const PARTS_OF_DAY = {
   '08:00': ['morning, am', 'mañana', 'matin', 'morgens, morgen, früh', 'सुबह', 'صباحا, الصباح'],

@@ -1,6 +1,6 @@
 import { READING_TYPES, type MealTag, type ReadingType } from '../readings';
 import type { LocalTime } from '../time';
-import { FILLER_WORDS, MEAL_WORDS, PARTS_OF_DAY } from './cell-words';
+import { DERIVED_WORDS, FILLER_WORDS, MEAL_WORDS, PARTS_OF_DAY } from './cell-words';
 import { COLUMN_NAMES, type ColumnKind } from './column-names';
 import { onFirstUse, phraseBook, plainWords, standardSigns } from './phrases';
 
@@ -18,6 +18,7 @@ const pressureParts = phraseBook({
   systolic: COLUMN_NAMES.systolic,
   diastolic: COLUMN_NAMES.diastolic,
 });
+const derivedWords = phraseBook(DERIVED_WORDS);
 const fillers = onFirstUse(() => new Set(plainWords(FILLER_WORDS)));
 export const mealWords = phraseBook(MEAL_WORDS);
 export const partsOfDay = phraseBook(PARTS_OF_DAY);
@@ -50,7 +51,8 @@ function headingOfWords(words: readonly string[]) {
 }
 
 export function readHeading(cell: string): Heading | undefined {
-  if (cell.length > LONGEST_NAME) return undefined;
+  if (cell.length > LONGEST_NAME || derivedWords.takeFrom(plainWords(cell)).meaning)
+    return undefined;
   const text = standardSigns(cell);
   const spaced = meaningOf(text) ? text : text.replace(/([a-z]{2})([A-Z])/g, '$1 $2');
   const withUnit = spaced.replaceAll('_', ' ');

@@ -57,6 +57,9 @@ function companionOf(value: Column, kind: Companion, columns: readonly Column[])
   const candidates = ofKind(columns, kind).filter(
     ({ partOfDay }) => !partOfDay || !value.partOfDay || partOfDay === value.partOfDay,
   );
+  const alike = ofKind(columns, value.kind);
+  if (candidates.length > 1 && candidates.length === alike.length)
+    return candidates[alike.indexOf(value)];
   const before = candidates.filter(({ index }) => index < value.index).at(-1);
   const after = candidates.find(({ index }) => index > value.index);
   return TRAILING.includes(kind) ? (after ?? before) : (before ?? after);

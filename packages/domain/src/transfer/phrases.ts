@@ -3,13 +3,17 @@ import { latinDigits } from '../common';
 /** Accents, Arabic vowel signs, the Devanagari nukta, and marks of writing direction. */
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u093c|[\u061c\u200e\u200f]/g;
 const BETWEEN_WORDS = /[^a-z0-9ß\u0621-\u064a\u0900-\u0963]+/;
+const ASCII = /^[ -~]*$/;
 const ARABIC_ARTICLE = /^ال/;
 
 /** Full-width signs, no-break spaces and the ordinal that Spanish keyboards have for a degree. */
 export const standardSigns = (text: string): string => text.replace('º', '°').normalize('NFKC');
 
 export const plainText = (text: string): string =>
-  latinDigits(text).normalize('NFKD').replace(OPTIONAL_MARKS, '').toLowerCase();
+  (ASCII.test(text)
+    ? text
+    : latinDigits(text).normalize('NFKD').replace(OPTIONAL_MARKS, '')
+  ).toLowerCase();
 
 export const plainWords = (text: string): string[] =>
   plainText(text)

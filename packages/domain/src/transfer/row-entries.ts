@@ -60,7 +60,7 @@ function momentOf(cell: Cell): Entry['moment'] | CellProblem {
   if (Number.isNaN(clock) || (day.date && timeText && isNoTime)) {
     return { problem: problems.unreadableTime, cell: timeText || cell('date') };
   }
-  return day.zone && !Number.isNaN(day.clock) ? { ...day, date } : { date, clock, zone: time.zone };
+  return day.zone && (day.clock || !timeText) ? { ...day, date } : { date, clock, zone: time.zone };
 }
 
 function valueOf(type: ReadingType, text: string, heading: Heading, cell: Cell) {

@@ -1,9 +1,8 @@
-import { isUtf8 } from 'node:buffer';
 import { finished } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 import { readHeader, type SheetLayout, type SheetRow } from '@daykeel/domain';
 import { CsvError, parse, type Options, type Parser } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
+import type { FileBytes } from './received-file';
 import { malformedCsv, noHeader, notText } from './refusals';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -33,11 +32,31 @@ const linesIn = (cells: readonly string[]) =>
 
 const isGarbled = (cells: readonly string[]) => cells.some(cell => cell.includes('\ufffd'));
 
+/** A stray quotation mark runs on to the next one, and takes whole rows into its cell. */
+const swallowsRows = (cell: string, { delimiter, layout }: Header) =>
+  cell.startsWith('"') &&
+  cell
+    .split(LINE_BREAKS)
+    .some((line, index) => index > 0 && line.split(delimiter).length >= layout.width);
+
+/** Checks a file's slices in turn, between which a character may be split. */
+function utf8Check() {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  return (slice: Buffer): boolean => {
+    try {
+      decoder.decode(slice, { stream: slice.length === SLICE_BYTES });
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
+
 /** The row near the top that names the most measures, under whichever delimiter shows it. */
-function findHeader(file: Buffer) {
+function findHeader(firstSlice: Buffer) {
   const headers = DELIMITERS.flatMap(delimiter => {
     const lastLines: number[] = [];
-    const top = parseAtOnce(file.subarray(0, SLICE_BYTES), {
+    const top = parseAtOnce(firstSlice, {
       ...CSV,
       delimiter,
       to: MOST_TITLE_ROWS,
@@ -56,7 +75,9 @@ function findHeader(file: Buffer) {
 
 type Header = NonNullable<ReturnType<typeof findHeader>>;
 
-async function* rowsBeneath(header: Header, file: Buffer, mayBeGarbled: boolean) {
+async function* rowsBeneath(header: Header, file: FileBytes) {
+  const isUtf8 = utf8Check();
+  let mayBeGarbled = false;
   const rows: SheetRow[] = [];
   let [filledLines, emptyAbove] = [0, 0];
   const nextLine = () => header.line + filledLines + parser.info.empty_lines - emptyAbove;
@@ -68,6 +89,7 @@ async function* rowsBeneath(header: Header, file: Buffer, mayBeGarbled: boolean)
     skip_empty_lines: true,
     on_record(cells) {
       if (mayBeGarbled && isGarbled(cells)) throw notText();
+      if (cells.some(cell => swallowsRows(cell, header))) throw malformedCsv(nextLine());
       if (filledLines === 0) emptyAbove = parser.info.empty_lines;
       else rows.push({ line: nextLine(), cells });
       filledLines += linesIn(cells);
@@ -76,10 +98,12 @@ async function* rowsBeneath(header: Header, file: Buffer, mayBeGarbled: boolean)
   });
   const failure = finished(parser.resume()).catch((error: unknown) => error);
 
-  for (let start = 0; start < file.length && !parser.errored; start += SLICE_BYTES) {
-    parser.write(file.subarray(start, start + SLICE_BYTES));
+  for (let start = 0; !parser.errored; start += SLICE_BYTES) {
+    const slice = await file(start, SLICE_BYTES);
+    if (slice.length === 0) break;
+    mayBeGarbled ||= !isUtf8(slice);
+    parser.write(slice);
     yield* rows.splice(0);
-    await setImmediate();
   }
   parser.end();
   const error = await failure;
@@ -87,8 +111,9 @@ async function* rowsBeneath(header: Header, file: Buffer, mayBeGarbled: boolean)
   yield* rows;
 }
 
-export function openSheet(file: Buffer): CsvSheet {
-  const [header, mayBeGarbled] = [findHeader(file), !isUtf8(file)];
-  if (!header) throw mayBeGarbled ? notText() : noHeader();
-  return { layout: header.layout, rows: () => rowsBeneath(header, file, mayBeGarbled) };
+export async function openSheet(file: FileBytes): Promise<CsvSheet> {
+  const firstSlice = await file(0, SLICE_BYTES);
+  const header = findHeader(firstSlice);
+  if (!header) throw utf8Check()(firstSlice) ? noHeader() : notText();
+  return { layout: header.layout, rows: () => rowsBeneath(header, file) };
 }

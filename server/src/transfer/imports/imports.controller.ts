@@ -1,12 +1,14 @@
-import { HOUR, importQuerySchema, MAX_IMPORT_BYTES } from '@daykeel/domain';
-import { Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { HOUR, importQuerySchema } from '@daykeel/domain';
+import { Controller, Delete, Get, HttpCode, Post, Query, Req } from '@nestjs/common';
 import { ApiConsumes } from '@nestjs/swagger';
 import { Throttle } from '@nestjs/throttler';
+import type { Request } from 'express';
 import { createZodDto } from 'nestjs-zod';
 import { CurrentUser, Roles, type Caller } from '../../auth/caller';
-import { IdParam, Upload } from '../../common/params';
+import { IdParam } from '../../common/params';
 import { ImportHistory } from './import-history';
 import { ImportsService } from './imports.service';
+import { withReceivedFile } from './received-file';
 
 class ImportQueryDto extends createZodDto(importQuerySchema) {}
 
@@ -22,12 +24,8 @@ export class ImportsController {
   @ApiConsumes('text/csv')
   @Throttle({ default: { limit: 300, ttl: HOUR } })
   @HttpCode(200)
-  import(
-    @CurrentUser() patient: Caller,
-    @Query() query: ImportQueryDto,
-    @Upload(MAX_IMPORT_BYTES) file: Buffer,
-  ) {
-    return this.imports.import(patient.id, file, query);
+  import(@CurrentUser() patient: Caller, @Query() query: ImportQueryDto, @Req() request: Request) {
+    return withReceivedFile(request, file => this.imports.import(patient.id, file, query));
   }
 
   @Get()

@@ -15,6 +15,7 @@ import { openSheet, type CsvSheet } from './csv-sheet';
 import { ImportHistory, type ProgressListener } from './import-history';
 import type { ImportKey } from './import.entity';
 import { readingEdit } from './reading-edit';
+import type { FileBytes } from './received-file';
 import { unanswered } from './refusals';
 import { newStagedReadings, stageSheet } from './staging';
 
@@ -51,8 +52,8 @@ export class ImportsService {
     private readonly history: ImportHistory,
   ) {}
 
-  import(patientId: string, file: Buffer, query: ImportQuery): Promise<ImportResult> {
-    const sheet = openSheet(file);
+  async import(patientId: string, file: FileBytes, query: ImportQuery): Promise<ImportResult> {
+    const sheet = await openSheet(file);
     const key = { patientId, id: query.id ?? newId() };
     const run = (onProgress?: ProgressListener) =>
       this.inTurn(() => this.run(key, sheet, query, onProgress));

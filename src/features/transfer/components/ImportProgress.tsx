@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { Row } from '../../../components/Layout';
-import { Meter } from '../../../components/Meter';
-import { Panel } from '../../../components/Panel';
+import { ActivityIndicator, View } from 'react-native';
+import { Column } from '../../../components/Layout';
+import { ProgressRing } from '../../../components/ProgressRing';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/WordingProvider';
-import { useLook } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import { useImportProgress } from '../hooks/use-imports';
 
 interface ImportProgressProps {
@@ -23,24 +22,33 @@ export function ImportProgress({ importId, sentShare }: ImportProgressProps) {
   const onServer = importId ? 'adding' : 'reading';
   const stage = isSent ? onServer : 'sending';
   const [title, share] = [t(`import.working.${stage}`), isSent ? savedShare : sentShare];
+  const percent = stage === 'reading' ? undefined : Math.floor(share * 100);
   return (
-    <Panel>
-      <Row wrap justify="space-between">
-        <Text variant="section" aria-live="polite">
-          {title}
-        </Text>
-        {stage === 'reading' ? (
-          <ActivityIndicator aria-label={title} color={colors.action} />
-        ) : (
-          <Text variant="section" color="action" tabular>
-            {format.percent(Math.floor(share * 100))}
-          </Text>
-        )}
-      </Row>
-      {stage !== 'reading' && <Meter label={title} share={share} />}
-      <Text variant="detail" color="quiet">
+    <Column gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+      >
+        <ProgressRing share={share} diameter={2 * size.hero} thickness={space.md}>
+          {percent === undefined ? (
+            <ActivityIndicator aria-hidden size="large" color={colors.action} />
+          ) : (
+            <Text variant="title" tabular>
+              {format.percent(percent)}
+            </Text>
+          )}
+        </ProgressRing>
+      </View>
+      <Text variant="section" aria-live="polite" centered>
+        {title}
+      </Text>
+      <Text color="quiet" centered>
         {t(importId ? 'import.working.allOrNone' : 'import.working.nothingYet')}
       </Text>
-    </Panel>
+    </Column>
   );
 }

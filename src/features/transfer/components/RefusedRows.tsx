@@ -8,15 +8,16 @@ import { Pill } from '../../../components/Pill';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { dotted } from '../../../i18n/medicine-text';
+import { keptInOrder } from '../../../i18n/placeholders';
 import { useProblemText } from '../../../i18n/use-problem-text';
-import { useFormat } from '../../../i18n/WordingProvider';
+import { useWording } from '../../../i18n/WordingProvider';
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_AT_A_TIME = 25;
 
 export function RefusedRows({ result: { rejected, rejectedCount } }: { result: ImportResult }) {
   const { t } = useTranslation('transfer');
-  const format = useFormat();
+  const { format, choices } = useWording();
   const problemText = useProblemText();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   if (rejectedCount === 0) return null;
@@ -35,7 +36,7 @@ export function RefusedRows({ result: { rejected, rejectedCount } }: { result: I
             key={line}
             title={dotted(
               t('import.preview.line', { line: format.number(line) }),
-              value && `\u2068${value}\u2069`,
+              keptInOrder(value, choices.language),
             )}
             detail={problemText(message)}
           />

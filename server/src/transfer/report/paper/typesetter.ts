@@ -16,7 +16,14 @@ const graphemes = new Intl.Segmenter();
 
 /** Measures, breaks and draws text in any mix of the app's scripts. */
 export function createTypesetter(doc: PDFKit.PDFDocument, direction: Direction) {
-  const runsIn = (text: string, style: TextStyle) => runsOf(text, style.direction ?? direction);
+  const known = new Map<string, TextRun[]>();
+
+  function runsIn(text: string, style: TextStyle): TextRun[] {
+    const key = `${style.direction}:${text}`;
+    if (!known.has(key)) known.set(key, runsOf(text, style.direction ?? direction));
+    return known.get(key)!;
+  }
+
   const select = ({ script }: TextRun, { size, weight }: TextStyle) =>
     doc.font(fontFor(script, weight), size);
 
