@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { SeaGradient } from './SeaGradient';
 import { size as sizes, useLook } from '../theme';
 
 /** A boat sailing level under the sun. */
@@ -10,12 +11,7 @@ export function Logo({ size = sizes.hero }: { size?: number }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 96 96">
-        <Defs>
-          <LinearGradient id={gradient} x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={colors.gaugeStart} />
-            <Stop offset="1" stopColor={colors.gaugeEnd} />
-          </LinearGradient>
-        </Defs>
+        <SeaGradient id={gradient} diagonal />
         <Rect width="96" height="96" rx="26" fill={`url(#${gradient})`} />
         <Circle cx="28" cy="27" r="7" fill={colors.sun} />
         <Path

@@ -41,4 +41,3 @@ export function createHistory() {
     },
   };
 }
-export type History = ReturnType<typeof createHistory>;

@@ -123,4 +123,3 @@ export function newPhone(os: 'android' | 'ios', patient = newPatient()) {
     },
   };
 }
-export type Phone = ReturnType<typeof newPhone>;

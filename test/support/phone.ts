@@ -109,4 +109,3 @@ export function createPhone(options: PhoneOptions = {}) {
   };
   return phone;
 }
-export type Phone = ReturnType<typeof createPhone>;

@@ -154,4 +154,3 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
     unsent: unsent as ReadonlyMap<SampleBucket, Unsent>,
   };
 }
-export type SampleShelves = ReturnType<typeof openSampleShelves>;

@@ -4,7 +4,8 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useId } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { SeaGradient } from '../../../components/SeaGradient';
 import { Glyph } from '../../../components/Glyph';
 import { motion, radius, size, space, themedStyles, useLook } from '../../../theme';
 
@@ -34,12 +35,7 @@ export function SunriseScene() {
   return (
     <View aria-hidden style={styles.scene}>
       <Svg width="100%" height="100%" viewBox="0 -20 360 280" preserveAspectRatio="xMidYMax slice">
-        <Defs>
-          <LinearGradient id={sea} x1="0" y1="0" x2="1" y2="0">
-            <Stop offset="0" stopColor={colors.gaugeStart} />
-            <Stop offset="1" stopColor={colors.gaugeEnd} />
-          </LinearGradient>
-        </Defs>
+        <SeaGradient id={sea} />
         <G fill={colors.sun}>
           <Circle cx="180" cy="182" r="150" opacity={0.1} />
           <Circle cx="180" cy="182" r="118" opacity={0.2} />

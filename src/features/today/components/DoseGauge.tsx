@@ -1,7 +1,8 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import { SeaGradient } from '../../../components/SeaGradient';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { space, useLook } from '../../../theme';
@@ -32,12 +33,7 @@ export function DoseGauge({ taken, total }: { taken: number; total: number }) {
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          <Defs>
-            <LinearGradient id={gradient} x1="0" y1="0" x2="1" y2="0">
-              <Stop offset="0" stopColor={colors.gaugeStart} />
-              <Stop offset="1" stopColor={colors.gaugeEnd} />
-            </LinearGradient>
-          </Defs>
+          <SeaGradient id={gradient} />
           <Path {...STROKE} stroke={colors.line} />
           {taken > 0 && (
             <Path
