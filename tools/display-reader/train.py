@@ -89,7 +89,7 @@ def work(rank: int, options: argparse.Namespace, meeting_point: str) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument('checkpoint', type=Path)
-    parser.add_argument('--steps', type=int, default=14_000)
+    parser.add_argument('--steps', type=int, default=7_100)
     parser.add_argument('--workers', type=int, default=2, help='processes, one core each')
     parser.add_argument('--seed', type=int, default=1)
     options = parser.parse_args()

@@ -29,11 +29,18 @@ def _symbol_index(label: Label, angle: float) -> int:
     return UNKNOWN_SYMBOL
 
 
+def _neighbours(label: Label, angle: float) -> tuple[bool, bool, bool]:
+    """Point after, has previous and has next, as they look from left to right in the image."""
+    if math.cos(angle) < 0:
+        return False, label.has_next, label.has_previous
+    return label.point_after, label.has_previous, label.has_next
+
+
 def _importance(label: Label) -> float:
     """Clocks are many and matter little. Units and decimal points are few and matter most."""
     if label.aside:
         return 0.3
-    return 1.8 if label.point_after or label.symbol in ('mg/dL', 'mmol/L', 'kg', 'lb') else 1
+    return 2 if label.symbol in ('point', 'mg/dL', 'mmol/L', 'kg', 'lb', 'oxygen') else 1
 
 
 def targets_of(scene: Scene) -> Pixels:
@@ -41,9 +48,10 @@ def targets_of(scene: Scene) -> Pixels:
     for label, angle in scene.labels:
         x, y = label.x / channels.STRIDE, label.y / channels.STRIDE
         margin = min(label.x, label.y, SCENE_SIZE - label.x, SCENE_SIZE - label.y)
-        if margin < -8:
-            continue
         is_mark = label.symbol in MARKS
+        # Marks count only when upright, so that finding one shows which way is up.
+        if margin < -8 or (is_mark and abs(angle) > math.pi - 0.5):
+            continue
         distance = (COLUMNS - x) ** 2 + (ROWS - y) ** 2
         spread = max(0.55, 0.11 * label.height / channels.STRIDE)
         nearness = np.exp((distance.min() - distance) / (2 * spread ** 2))
@@ -57,8 +65,7 @@ def targets_of(scene: Scene) -> Pixels:
         maps[own, channels.LOG_HEIGHT:WEIGHT] = [
             math.log(label.height / channels.USUAL_HEIGHT),
             math.cos(2 * angle), math.sin(2 * angle), math.cos(angle), math.sin(angle),
-            label.point_after, label.has_previous, label.has_next, label.aside,
-            _symbol_index(label, angle),
+            *_neighbours(label, angle), label.aside, _symbol_index(label, angle),
         ]
         maps[own, WEIGHT] = nearness[own] / nearness[own].sum() * _importance(label)
         maps[own, IS_CHARACTER] = not is_mark

@@ -2,7 +2,7 @@
 from dataclasses import dataclass
 
 DIGITS = list('0123456789')
-MARKS = ['pulse', 'mg/dL', 'mmol/L', 'kg', 'lb', 'degrees', 'oxygen', 'foreign']
+MARKS = ['pulse', 'mg/dL', 'mmol/L', 'kg', 'lb', 'degrees', 'oxygen', 'foreign', 'point']
 SYMBOLS = [*DIGITS, 'letter', *MARKS]
 
 

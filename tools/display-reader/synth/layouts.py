@@ -80,8 +80,9 @@ def pressure_monitor(screen: Screen) -> None:
 
 def glucose_meter(screen: Screen) -> None:
     chance = screen.chance
-    molar = chance.odds(0.55)
-    text = f'{chance.scale(2, 26):.1f}' if molar else str(round(chance.scale(35, 450)))
+    molar = chance.odds(0.5)
+    level = chance.choice([chance.scale(25, 600), chance.scale(70, 260)])
+    text = f'{level / 18:.1f}' if molar else str(round(level))
     value = screen.put(screen.value(text, last_size=0.7 if molar and chance.odds(0.1) else 1), 0, 0)
     unit, height = 'mmol/L' if molar else 'mg/dL', chance.uniform(8, 17)
     if chance.odds(0.1):
@@ -155,8 +156,8 @@ def oximeter(screen: Screen) -> None:
 
 
 # Each layout with its share of the scenes and how often it uses segments.
-LAYOUTS = [(pressure_monitor, 40, 0.88), (glucose_meter, 23, 0.65), (scale, 14, 0.8),
-           (thermometer, 11, 0.88), (oximeter, 12, 0.45)]
+LAYOUTS = [(pressure_monitor, 35, 0.84), (glucose_meter, 28, 0.62), (scale, 13, 0.75),
+           (thermometer, 10, 0.88), (oximeter, 14, 0.4)]
 
 
 def any_screen(chance: Chance, type_case: TypeCase) -> Screen:

@@ -69,12 +69,16 @@ def number(text: str, face: Typeface, aside: bool = False, last_size: float = 1)
     """A run of characters. Some devices draw the tenths smaller, which is `last_size`."""
     mask = blank(GLYPH_HEIGHT, 80 * len(text))
     labels: list[Label] = []
+    points: list[Label] = []
     x = 0.0
     for place, character in enumerate(text):
         if character in '.:/~':
-            x += _separator(mask, character, x, face)
-            if labels:
-                labels[-1].point_after = character == '.'
+            room = _separator(mask, character, x, face)
+            if labels and character == '.':
+                labels[-1].point_after = True
+                points.append(Label('point', x + (room - face.spacing) / 2,
+                                    GLYPH_HEIGHT - face.dot / 2, GLYPH_HEIGHT / 3))
+            x += room
             continue
         glyph = Piece(face.glyphs[character])
         if place == len(text) - 1 and last_size < 1:
@@ -88,7 +92,7 @@ def number(text: str, face: Typeface, aside: bool = False, last_size: float = 1)
                                 x + (inked[0] + inked[-1] + 1) / 2, GLYPH_HEIGHT - glyph.height / 2,
                                 glyph.height, has_previous=bool(labels), aside=aside))
         x += glyph.width + face.spacing
-    return _slanted(Piece(mask[:, :round(x - face.spacing) + 1], labels), face.slant)
+    return _slanted(Piece(mask[:, :round(x - face.spacing) + 1], labels + points), face.slant)
 
 
 def _slanted(piece: Piece, slant: float) -> Piece:

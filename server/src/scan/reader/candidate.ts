@@ -42,3 +42,10 @@ export const doubted = (figure: Figure, by: number): Figure => ({
   ...figure,
   certainty: figure.certainty * by,
 });
+
+export const figuresOf = ({ value1, value2, pulse }: Candidate): Figure[] =>
+  [value1, value2, pulse].filter(figure => figure !== undefined);
+
+/** How much of a display the candidate explains: up to 1 for each of its numbers. */
+export const senseOf = (candidate: Candidate): number =>
+  sumOf(figuresOf(candidate), ({ certainty }) => certainty);

@@ -12,6 +12,8 @@ export interface Lens {
   tilt: number;
 }
 
+export const PLAIN_LENS: Lens = { digitHeight: 28, stretch: 1, tilt: 0 };
+
 /** The area that holds all of a display's numbers, in heights of its large digits. */
 const ACROSS = 7;
 const DOWN = 6.5;

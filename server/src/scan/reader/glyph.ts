@@ -6,7 +6,17 @@ export const CHARACTERS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '?'
 export const LETTER = '?';
 
 /** Captions and icons. `foreign` is a unit that no reading has, such as kPa or stone. */
-const MARKS = ['pulse', 'mg/dL', 'mmol/L', 'kg', 'lb', 'degrees', 'oxygen', 'foreign'] as const;
+export const MARKS = [
+  'pulse',
+  'mg/dL',
+  'mmol/L',
+  'kg',
+  'lb',
+  'degrees',
+  'oxygen',
+  'foreign',
+  'point',
+] as const;
 export type Mark = (typeof MARKS)[number];
 
 /** In the order of tools/display-reader/synth/labels.py. */

@@ -23,7 +23,7 @@ export const NUMBER_STYLES: NumberStyle[] = [
   { ...GLUCOSE, unit: 'mg/dL', mark: 'mg/dL', decimals: [1, 0, 0], usual: [0, Infinity] },
   { ...GLUCOSE, unit: 'mmol/L', mark: 'mmol/L', decimals: [0, 1, 0], usual: [0, Infinity] },
   { ...WEIGHT, unit: 'kg', mark: 'kg', decimals: [0.06, 1, 0.4], usual: [42, 135] },
-  { ...WEIGHT, unit: 'lb', mark: 'lb', decimals: [0.06, 1, 0.05], usual: [100, 350] },
+  { ...WEIGHT, unit: 'lb', mark: 'lb', decimals: [0.06, 1, 0.2], usual: [100, 350] },
   { ...TEMPERATURE, unit: '°C', decimals: [0, 1, 0.2], usual: [34, 42] },
   { ...TEMPERATURE, unit: '°F', decimals: [0, 1, 0.2], usual: [94, 107] },
 ];

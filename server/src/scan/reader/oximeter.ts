@@ -11,7 +11,9 @@ function oxygenWeight(display: Display, { word, value }: Figure, isFirst: boolea
 
 export function readOximeter(display: Display): Candidate | undefined {
   const headlines = greatestFirst(headlinesOf(display), ({ x, y }) => -x - 1.5 * y);
-  const numbers = headlines.filter(({ aside, text }) => aside < 0.5 && /^\d+$/.test(text));
+  const numbers = headlines.filter(
+    ({ aside, presence, text }) => aside < 0.5 && presence > 0.55 && /^\d+$/.test(text),
+  );
   if (numbers.length > 2) return undefined;
   const options = numbers
     .flatMap(word => wholeNumberOf(word, 'spo2') ?? [])
@@ -26,7 +28,8 @@ export function readOximeter(display: Display): Candidate | undefined {
   const others = display.words.filter(other => other !== word);
   const pulse = pulseAmong(display, others, word);
   // A lone number could as well be the pulse, or another device's.
-  const isOximeter = pulse ? 1 : strengthOf(display, 'oxygen', word);
+  const isOximeter =
+    pulse && pulse.word.height > 0.5 && pulse.word.aside < 0.3 ? 1 : strengthOf(display, 'oxygen');
   const share = best.weight / (0.15 + sumOf(options, ({ weight }) => weight));
   return {
     type: 'spo2',

@@ -1,3 +1,4 @@
+import { VALID_BOUNDS } from '@daykeel/domain';
 import { doubted, wholeNumberOf, type Candidate } from './candidate';
 import { headlinesOf, strengthOf, type Display } from './display';
 import type { Word } from './word';
@@ -12,19 +13,24 @@ const isBelow = (upper: Word, lower: Word) =>
 const isAfter = (first: Word, second: Word) =>
   Math.abs(second.y - first.y) < 0.4 * first.height && second.left > first.right;
 
-function pressureWords(display: Display): [Word, Word] | undefined {
+/** The systolic and the diastolic: large, clear, high on the display, and nearly always stacked. */
+function pressureWords(display: Display) {
   const headlines = headlinesOf(display);
-  const pairs = [isBelow, isAfter].flatMap(isNext =>
-    headlines.flatMap(first => {
-      const second = headlines.find(word => isNext(first, word));
-      return second && first.height > 0.85 * second.height ? [[first, second] as [Word, Word]] : [];
-    }),
+  const pairs = headlines.flatMap(upper =>
+    headlines
+      .filter(lower => isBelow(upper, lower) || isAfter(upper, lower))
+      .filter(lower => upper.height > 0.85 * lower.height)
+      .map(lower => ({ upper, lower })),
   );
-  return greatestFirst(pairs, ([first, second]) => -first.y - second.y)[0];
+  const prominence = ({ height, presence, y }: Word) => height + 3 * presence - y / 2;
+  return greatestFirst(
+    pairs,
+    ({ upper, lower }) => prominence(upper) + prominence(lower) + (isBelow(upper, lower) ? 0.5 : 0),
+  )[0];
 }
 
 export function readPressureMonitor(display: Display): Candidate | undefined {
-  const [upper, lower] = pressureWords(display) ?? [];
+  const { upper, lower } = pressureWords(display) ?? {};
   if (!upper || !lower) return undefined;
   const [systolic, diastolic] = [
     wholeNumberOf(upper, 'systolic'),
@@ -42,12 +48,11 @@ export function readPressureMonitor(display: Display): Candidate | undefined {
     others.filter(word => word.y > lower.y - lower.height / 2),
     lower,
   );
-  const isMonitor =
-    (1 - 0.9 * strengthOf(display, 'oxygen') * (pulse ? 0 : 1)) *
-    ramp(systolic.value - diastolic.value, 2, 16);
+  // Without a pulse, 97 over 64 is more likely an oximeter.
+  if (!pulse && systolic.value <= VALID_BOUNDS.spo2.max) return undefined;
   return {
     type: 'bp',
-    value1: doubted(systolic, isMonitor),
+    value1: doubted(systolic, ramp(systolic.value - diastolic.value, 2, 16)),
     value2: diastolic,
     pulse,
     unit: 'mmHg',

@@ -17,6 +17,7 @@ export function pulseAmong(display: Display, words: Word[], anchor: Word): Figur
     const weight =
       (1.03 - word.aside) *
       ramp(figure.certainty, -0.05, 0.6) *
+      (word.text.length > 1 ? 1 : 0.2) *
       ramp(word.height, 0.15, 0.6) *
       (1 + 3 * strengthOf(display, 'pulse', word)) *
       (1 + 2 * ramp(Math.abs(word.right - anchor.right), 0.9, 0.3));

@@ -1,17 +1,15 @@
 import type { ScanHints } from '@daykeel/domain';
 import type { ScanOutcome } from '../scan-outcome';
-import { closeUp, consensusOf, lookAt, type Lens, type Look } from './close-up';
+import { consensusOf, lookAt, PLAIN_LENS, type Lens, type Look } from './close-up';
 import type { Detector } from './detector';
 import { displayOf, headlinesOf } from './display';
 import type { Pose } from './geometry';
-import { isCharacter, type Glyph } from './glyph';
 import { interpret } from './interpret';
-import { sigmoid, sumOf } from './maths';
 import { pictureOf, type Picture } from './picture';
-import { prominentPoses, searchPhoto } from './search';
+import { searchPhoto } from './search';
 import { placeOf, verdictOn } from './verdict';
+import { certaintyOfWayUp, supportForWayUp } from './way-up';
 
-const PLAIN_LENS: Lens = { digitHeight: 28, stretch: 1, tilt: 0 };
 const QUICK_LENSES: Lens[] = [{ digitHeight: 22, stretch: 1.15, tilt: 0.04 }, PLAIN_LENS];
 const STRONG_LENSES: Lens[] = [
   { digitHeight: 35, stretch: 0.9, tilt: -0.04 },
@@ -19,22 +17,11 @@ const STRONG_LENSES: Lens[] = [
   { digitHeight: 54, stretch: 1.05, tilt: 0.02 },
 ];
 
-/** The large characters' belief that they stand upright, as log-odds. */
-function uprightness(glyphs: Glyph[]): number {
-  const large = glyphs.filter(glyph => isCharacter(glyph) && glyph.height > 0.3);
-  const weight = ({ presence }: Glyph) => presence ** 2;
-  return sumOf(large, glyph => glyph.upright * weight(glyph)) / (sumOf(large, weight) + 0.2);
-}
-
 function understand(looks: Look[], hints: ScanHints) {
   const glyphs = consensusOf(looks);
   const display = displayOf(glyphs);
   const candidate = interpret(display, hints);
-  // Whatever makes sense this way up speaks for it, and that includes E5, which turned is 53.
-  const sense = headlinesOf(display).some(({ text }) => /^\?\d$/.test(text))
-    ? 1
-    : sumOf([candidate?.value1, candidate?.value2, candidate?.pulse], one => one?.certainty ?? 0);
-  return { display, candidate, support: uprightness(glyphs) + 2 * sense };
+  return { display, candidate, support: supportForWayUp(glyphs, display, candidate) };
 }
 
 /** Glances at a display both ways up, then looks closely at the likelier. */
@@ -53,7 +40,7 @@ export async function readDisplay(
   const [{ pose, looks }, other] = one.support > turned.support ? [one, turned] : [turned, one];
   const closer = await lookAt(detect, picture, pose, STRONG_LENSES);
   const { display, candidate, support } = understand([...looks, ...closer], hints);
-  return { pose, display, candidate, upright: sigmoid(support - other.support) };
+  return { pose, display, candidate, upright: certaintyOfWayUp(support, other.support) };
 }
 
 export async function readPhoto(
@@ -64,9 +51,7 @@ export async function readPhoto(
   const picture = await pictureOf(image);
   if (!picture) return 'not_an_image';
 
-  for (const rough of await searchPhoto(detect, picture)) {
-    const [level] = prominentPoses(await detect(picture, closeUp(rough, PLAIN_LENS)));
-    if (!level) continue;
+  for (const level of await searchPhoto(detect, picture)) {
     const { pose, display, candidate, upright } = await readDisplay(detect, picture, level, hints);
     const result = candidate && verdictOn(candidate, upright);
     if (result) return { ...result, place: placeOf(candidate, pose, picture) };

@@ -1,9 +1,10 @@
+import { closeUp, PLAIN_LENS } from './close-up';
 import type { Detector } from './detector';
 import { distance, likeness, type Pose } from './geometry';
 import { beliefIn, isCharacter, LETTER, type Glyph } from './glyph';
 import { greatestFirst, meanOf, ramp, sumOf } from './maths';
 import type { Picture } from './picture';
-import { viewOf } from './view';
+import { viewOf, type View } from './view';
 
 /** The photo is searched with its long side at each of these, to meet digits at every size. */
 const SEARCH_SIDES = [72, 128, 224, 400, 720];
@@ -39,7 +40,7 @@ function groupAround(seed: Glyph, characters: Glyph[]) {
 }
 
 /** The poses of the groups of large, clear characters, the most prominent first. */
-export function prominentPoses(glyphs: Glyph[]): Pose[] {
+function prominentPoses(glyphs: Glyph[]): Pose[] {
   const clear = glyphs.filter(glyph => isCharacter(glyph) && glyph.presence > 0.3);
   const characters = greatestFirst(clear, weightOf).slice(0, MOST_CHARACTERS);
   const groups = characters.map(seed => groupAround(seed, characters));
@@ -55,13 +56,16 @@ export function prominentPoses(glyphs: Glyph[]): Pose[] {
 
 /** Where in the photo a display may be. Which way up it is stays open. */
 export async function searchPhoto(detect: Detector, picture: Picture): Promise<Pose[]> {
+  async function posesIn(views: View[]) {
+    const glyphs = await Promise.all(views.map(view => detect(picture, view)));
+    return prominentPoses(glyphs.flat());
+  }
   const { width, height } = picture;
-  const glyphs: Glyph[] = [];
-  for (const side of SEARCH_SIDES) {
+  const wholePhoto = SEARCH_SIDES.map(side => {
     const zoom = side / Math.max(width, height);
     const framing = { x: width / 2, y: height / 2, angle: 0, zoom, stretch: 1 };
-    const view = viewOf(framing, width + MARGIN / zoom, height + MARGIN / zoom);
-    glyphs.push(...(await detect(picture, view)));
-  }
-  return prominentPoses(glyphs);
+    return viewOf(framing, width + MARGIN / zoom, height + MARGIN / zoom);
+  });
+  const rough = await posesIn(wholePhoto);
+  return posesIn(rough.map(pose => closeUp(pose, PLAIN_LENS)));
 }

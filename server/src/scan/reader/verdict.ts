@@ -1,5 +1,5 @@
 import type { DisplayPlace, ScanResult } from '@daykeel/domain';
-import type { Candidate } from './candidate';
+import { figuresOf, type Candidate } from './candidate';
 import { fromPose, type Pose } from './geometry';
 import type { Picture } from './picture';
 
@@ -27,12 +27,8 @@ export function verdictOn(candidate: Candidate, upright: number): ScanResult | u
   };
 }
 
-export function placeOf(
-  { value1, value2, pulse }: Candidate,
-  pose: Pose,
-  photo: Picture,
-): DisplayPlace {
-  const words = [value1, value2, pulse].flatMap(figure => figure?.word ?? []);
+export function placeOf(candidate: Candidate, pose: Pose, photo: Picture): DisplayPlace {
+  const words = figuresOf(candidate).map(({ word }) => word);
   const left = Math.min(...words.map(word => word.left));
   const right = Math.max(...words.map(word => word.right));
   const top = Math.min(...words.map(word => word.y - word.height / 2));

@@ -15,7 +15,7 @@ import { radius, themedStyles } from '../../../theme';
 
 const FRAME_RATIO = 16 / 9;
 /** How much of the frame's width or height the numbers take. */
-const FILL = 0.62;
+const FILL = 0.74;
 
 /** Brings the numbers, upright, to the middle of a square that holds the whole photo. */
 const closeUpOn = ({ x, y, width, height, angle }: DisplayPlace): ImageStyle => ({
