@@ -89,6 +89,7 @@ const useStyles = themedStyles(({ colors, direction }) => ({
     minHeight: size.touch,
     maxWidth: '100%',
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     justifyContent: 'center',
     borderRadius: radius.sheet,
     backgroundColor: colors.field,

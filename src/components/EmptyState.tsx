@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { size, space, type ColorName } from '../theme';
+import { size, space, useLook, type ColorName } from '../theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { GlyphTile } from './Glyph';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+/** Centred text reads best in short lines. */
+const LINE_LENGTH = 300;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -15,6 +18,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, color, title, message, action }: EmptyStateProps) {
+  const { textScale } = useLook();
   return (
     <Column
       gap="lg"
@@ -23,7 +27,7 @@ export function EmptyState({ icon, color, title, message, action }: EmptyStatePr
       style={{ flexGrow: 1, paddingVertical: space.xl }}
     >
       <GlyphTile icon={icon} color={color} size={size.hero} />
-      <Column gap="xs" style={{ alignSelf: 'stretch' }}>
+      <Column gap="xs" style={{ width: '100%', maxWidth: LINE_LENGTH * textScale }}>
         <Text variant="section" centered>
           {title}
         </Text>

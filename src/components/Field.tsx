@@ -22,11 +22,14 @@ export interface FieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  const styles = useStyles();
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap="xs" role="alert" aria-live="polite">
-      <Glyph icon={CircleAlert} color="danger" size={size.iconSmall} />
+    <Row gap="xs" align="flex-start" role="alert" aria-live="polite">
+      <View style={styles.firstLine}>
+        <Glyph icon={CircleAlert} color="danger" size={size.iconSmall} />
+      </View>
       <Text variant="label" color="danger">
         {message}
       </Text>
@@ -47,7 +50,7 @@ export function Field({
   ...input
 }: FieldProps) {
   const styles = useStyles();
-  const { colors, scheme } = useLook();
+  const { colors, scheme, largeText } = useLook();
   const [focused, setFocused] = useState(false);
   return (
     <Column gap="xs">
@@ -57,7 +60,7 @@ export function Field({
         </Text>
       )}
       <View style={[styles.box, focused && styles.focused, error ? styles.wrong : null]}>
-        {icon && <Glyph icon={icon} color="quiet" />}
+        {icon && !largeText && <Glyph icon={icon} color="quiet" />}
         <TextInput
           aria-label={label}
           allowFontScaling={false}
@@ -125,6 +128,7 @@ const useStyles = themedStyles(({ colors, font, direction, largeText }) => ({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
+  firstLine: { height: font('label').lineHeight, justifyContent: 'center' },
   focused: { borderColor: colors.action },
   wrong: { borderColor: colors.danger },
   input: {

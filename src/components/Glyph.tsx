@@ -37,7 +37,8 @@ export function GlyphTile({ icon, color = 'action', size = sizes.iconTile }: Gly
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: (size * radius.field) / sizes.iconTile,
-        backgroundColor: faded(colors[color], 0.15),
+        // Caution is a brown, which fades to mud.
+        backgroundColor: color === 'caution' ? colors.cautionTint : faded(colors[color], 0.15),
       }}
     >
       <Glyph icon={icon} color={color} size={size / 2} />

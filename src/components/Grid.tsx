@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { useLook, type Space } from '../theme';
 import { Row } from './Layout';
 
+/** A panel that holds "128/82 mmHg" on one line. */
+export const FIGURE_CELL_WIDTH = 152;
+
 interface GridProps {
   /** The least width of a cell at normal text size. Cells share a line, or wrap if they cannot. */
   cellWidth?: number;

@@ -47,7 +47,7 @@ export function TitleHeader({ title, subtitle, actions }: PageHeaderProps) {
           {title}
         </Text>
       </Column>
-      <Row wrap style={styles.title}>
+      <Row wrap style={styles.actions}>
         <HeaderSized>{actions}</HeaderSized>
       </Row>
     </Row>
@@ -87,7 +87,8 @@ export function BackHeader({ title, subtitle, actions }: PageHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
-  title: { maxWidth: '100%' },
+  title: { maxWidth: '100%', minHeight: size.touch, justifyContent: 'center' },
+  actions: { maxWidth: '100%' },
   ownLine: { width: '100%', marginBottom: -space.xs },
   balance: { minWidth: size.touch },
 });

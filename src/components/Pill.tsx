@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { radius, size, space, tintOf, type Tone } from '../theme';
+import { radius, size, space, tintOf, useLook, type Tone } from '../theme';
 import { Glyph } from './Glyph';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -15,9 +15,10 @@ export function Pill({
   tone?: Tone;
   icon?: LucideIcon;
 }) {
+  const iconSize = Math.max(size.iconSmall, useLook().font('caption').fontSize);
   return (
     <Row gap="xs" style={usePillStyle(tone)}>
-      {icon && <Glyph icon={icon} color={tone} size={size.iconSmall} />}
+      {icon && <Glyph icon={icon} color={tone} size={iconSize} />}
       <Text variant="caption" weight="SemiBold" color={tone}>
         {label}
       </Text>

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { dotted } from '../i18n/medicine-text';
 import { radius, size, space, useLook } from '../theme';
 import { ReadingFlags } from './FlagPill';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { MeasureFigure } from './MeasureFigure';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -27,7 +27,7 @@ interface ReadingRowProps {
 
 /** One reading in a list. Its edge is green in range, red outside it and grey without one. */
 export function ReadingRow({ reading, ranges, when, named, onPress }: ReadingRowProps) {
-  const { colors, largeText } = useLook();
+  const { colors } = useLook();
   const text = useMeasureText();
   const limits = limitsFor(reading, ranges);
   const judged = flagOf(reading, limits) === 'normal' ? colors.good : colors.danger;
@@ -37,12 +37,14 @@ export function ReadingRow({ reading, ranges, when, named, onPress }: ReadingRow
     reading.mealTag && text.mealTag(reading.mealTag),
     text.source(reading.source),
   );
-  const flags = <ReadingFlags reading={reading} limits={limits} />;
   const content = (
     <>
       <View style={[styles.edge, { backgroundColor: limits ? judged : colors.outline }]} />
-      <Column fill gap="xxs" align="flex-start">
-        <MeasureFigure measurement={reading} />
+      <Column fill gap="xxs">
+        <Row wrap gap="xs" justify="space-between">
+          <MeasureFigure measurement={reading} />
+          <ReadingFlags reading={reading} limits={limits} />
+        </Row>
         <Text variant="caption" color="quiet">
           {facts}
         </Text>
@@ -51,9 +53,7 @@ export function ReadingRow({ reading, ranges, when, named, onPress }: ReadingRow
             {reading.note}
           </Text>
         ) : null}
-        {largeText && flags}
       </Column>
-      {!largeText && flags}
     </>
   );
   return onPress ? (

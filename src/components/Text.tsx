@@ -1,3 +1,4 @@
+import type { Language } from '@daykeel/domain';
 import {
   Platform,
   StyleSheet,
@@ -5,7 +6,15 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import { keptInOrder } from '../i18n/placeholders';
-import { useLook, type ColorName, type TextVariant, type Weight } from '../theme';
+import {
+  scriptOf,
+  typeface,
+  useLook,
+  type ColorName,
+  type TextVariant,
+  type Theme,
+  type Weight,
+} from '../theme';
 import { variedStyle } from './varied-style';
 
 /** iOS mirrors "left" with the layout. Left unset, text would follow the phone's language instead. */
@@ -20,6 +29,14 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+/** Lets a large email address wrap at its @, and keeps a line in another script in its own order. */
+function typeset(text: string, { direction, language, largeText }: Theme): string {
+  const wrappable = largeText ? text.replace('@', '@\u200b') : text;
+  return direction === 'rtl'
+    ? wrappable.replace(/.+/g, line => keptInOrder(line, language))
+    : wrappable;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -30,13 +47,9 @@ export function Text({
   children,
   ...rest
 }: TextProps) {
-  const look = useTextStyle(variant, color, weight);
-  const { direction, language } = useLook();
-  // A note or a name may be in another script than the app's, and keeps its own order.
-  const shown =
-    direction === 'rtl' && typeof children === 'string'
-      ? children.replace(/.+/g, line => keptInOrder(line, language))
-      : children;
+  const isPlain = typeof children === 'string';
+  const look = useTextStyle(variant, color, weight, isPlain ? scriptOf(children) : undefined);
+  const theme = useLook();
   return (
     <NativeText
       // The theme has applied the person's text size already.
@@ -46,14 +59,20 @@ export function Text({
       style={[look, centered && styles.centered, tabular && styles.tabular, style]}
       {...rest}
     >
-      {shown}
+      {isPlain ? typeset(children, theme) : children}
     </NativeText>
   );
 }
 
 const useTextStyle = variedStyle(
-  ({ colors, direction, font }, variant: TextVariant, color: ColorName, weight?: Weight) => ({
-    ...font(variant, weight),
+  (
+    { colors, direction, language, textScale },
+    variant: TextVariant,
+    color: ColorName,
+    weight?: Weight,
+    script?: Language,
+  ) => ({
+    ...typeface(script ?? language, textScale)(variant, weight),
     color: colors[color],
     writingDirection: direction,
     textAlign: START,

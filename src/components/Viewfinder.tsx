@@ -14,12 +14,14 @@ interface ViewfinderProps {
   hint: string;
   /** Why the camera is needed, and what can be done without it. */
   deniedMessage: string;
+  /** The guide frames a QR code, and not a device. */
+  square?: boolean;
   /** The camera's live view. */
   children: ReactNode;
 }
 
 /** A live view with a framing guide that fills the page, or else why there is none. */
-export function Viewfinder({ access, hint, deniedMessage, children }: ViewfinderProps) {
+export function Viewfinder({ access, hint, deniedMessage, square, children }: ViewfinderProps) {
   const styles = useStyles();
   const { t } = useTranslation(['scan', 'common']);
 
@@ -53,11 +55,13 @@ export function Viewfinder({ access, hint, deniedMessage, children }: Viewfinder
   return (
     <View style={styles.finder}>
       <View style={StyleSheet.absoluteFill}>{access.state === 'granted' && children}</View>
-      <View style={styles.guide}>
-        <Row justify="space-between">{corners}</Row>
-        <Row justify="space-between" style={styles.flipped}>
-          {corners}
-        </Row>
+      <View style={styles.stage}>
+        <View style={[styles.guide, square ? styles.square : styles.tall]}>
+          <Row justify="space-between">{corners}</Row>
+          <Row justify="space-between" style={styles.flipped}>
+            {corners}
+          </Row>
+        </View>
       </View>
       <View style={styles.hint}>
         <Text variant="label" color="white" centered>
@@ -75,14 +79,17 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.black,
   },
-  guide: {
+  stage: {
     flexGrow: 1,
     minHeight: size.hero * 2,
     marginHorizontal: space.xxl,
     marginVertical: size.hero,
-    justifyContent: 'space-between',
+    justifyContent: 'center',
     pointerEvents: 'none',
   },
+  guide: { justifyContent: 'space-between' },
+  square: { aspectRatio: 1 },
+  tall: { flexGrow: 1 },
   corner: {
     width: size.iconTile,
     height: size.iconTile,

@@ -28,6 +28,12 @@ const SCRIPTS: Partial<Record<Language, { family: string; leading: number }>> = 
 };
 const LATIN = { family: 'Inter', leading: 1 };
 
+/** The language whose font has a text's letters, where Inter does not. */
+export function scriptOf(text: string): Language | undefined {
+  if (/[\u0900-\u097f]/.test(text)) return 'hi';
+  return /[\u0600-\u06ff]/.test(text) ? 'ar' : undefined;
+}
+
 export function typeface(language: Language, textScale: number) {
   const { family, leading } = SCRIPTS[language] ?? LATIN;
   return (variant: TextVariant, weight?: Weight) => {

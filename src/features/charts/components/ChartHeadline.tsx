@@ -6,7 +6,7 @@ import { MeasureFigure } from '../../../components/MeasureFigure';
 import { Pill } from '../../../components/Pill';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Text } from '../../../components/Text';
-import { useIsCramped } from '../hooks/use-is-cramped';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { usePlotStyle } from '../hooks/use-plot-style';
 import { averageText, flagCounts } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';

@@ -12,7 +12,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { size, space, useLook } from '../../../theme';
-import { useIsCramped } from '../hooks/use-is-cramped';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import type { PeriodChoice } from '../hooks/use-period-choice';
 import { SwipeToTurn } from '../plot/gestures';
 import { PLOT_HEIGHTS } from '../plot/plot-layout';

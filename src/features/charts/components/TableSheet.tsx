@@ -127,5 +127,5 @@ const useStyles = themedStyles(({ largeText }) => ({
     paddingVertical: space.sm,
   },
   cell: { flexShrink: 1, justifyContent: 'center' },
-  value: { alignItems: largeText ? 'flex-start' : 'flex-end' },
+  value: largeText ? {} : { alignItems: 'flex-end', flexShrink: 0, maxWidth: '55%' },
 }));

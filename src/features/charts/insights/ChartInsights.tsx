@@ -1,5 +1,5 @@
 import { hasDailyTotals, localDateOf, type Chart, type Figures } from '@daykeel/domain';
-import { Grid } from '../../../components/Grid';
+import { FIGURE_CELL_WIDTH, Grid } from '../../../components/Grid';
 import { Panel } from '../../../components/Panel';
 import { describeChange } from '../words/figure-text';
 import { momentText } from '../words/stop-text';
@@ -40,7 +40,7 @@ function CommonFigures({ chart, figures }: { chart: Chart; figures: Figures }) {
   return (
     <>
       {figures.average.count > 1 && (
-        <Grid>
+        <Grid cellWidth={FIGURE_CELL_WIDTH}>
           {EXTREMES.map(extreme => (
             <FigureTile
               key={extreme}
@@ -54,7 +54,12 @@ function CommonFigures({ chart, figures }: { chart: Chart; figures: Figures }) {
       {previous && (
         <Panel>
           <ChangeLine
-            {...describeChange(words, { type, before: previous, after: figures.average, length: period.length })}
+            {...describeChange(words, {
+              type,
+              before: previous,
+              after: figures.average,
+              length: period.length,
+            })}
           />
         </Panel>
       )}

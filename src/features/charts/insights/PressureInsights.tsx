@@ -1,5 +1,5 @@
 import { HOME_AVERAGE, type ChartOf } from '@daykeel/domain';
-import { Grid } from '../../../components/Grid';
+import { FIGURE_CELL_WIDTH, Grid } from '../../../components/Grid';
 import { MeasureFigure } from '../../../components/MeasureFigure';
 import { Meter } from '../../../components/Meter';
 import { Panel } from '../../../components/Panel';
@@ -16,7 +16,7 @@ export function PressureInsights({ chart }: { chart: ChartOf<'bp'> }) {
   const words = useChartWords();
   if (!chart.morning && !chart.evening) return null;
   return (
-    <Grid>
+    <Grid cellWidth={FIGURE_CELL_WIDTH}>
       {PARTS_OF_DAY.map(part => (
         <FigureTile
           key={part}

@@ -37,7 +37,7 @@ export function AdherenceCard({ report }: { report: PeriodReport }) {
     <Panel>
       <Heading gap="lg">
         <ProgressRing
-          diameter={size.hero + space.lg}
+          diameter={size.hero + (largeText ? size.iconTile : space.lg)}
           thickness={space.sm}
           color="good"
           share={(adherence.percent ?? 0) / 100}

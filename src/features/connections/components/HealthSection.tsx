@@ -12,7 +12,6 @@ import { useAttempt, useSnack } from '../../../components/Snackbar';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useFailureText } from '../../../components/use-failure-text';
-import { useLook } from '../../../theme';
 import { barredTypes } from '../health/health-state';
 import { useHealthConnection } from '../hooks/use-health-connection';
 import { HealthBanners } from './HealthBanners';
@@ -23,7 +22,6 @@ import { TypeSwitches } from './TypeSwitches';
 
 export function HealthSection() {
   const { t } = useTranslation('connections');
-  const { largeText } = useLook();
   const [snack, attempt, failureText] = [useSnack(), useAttempt(), useFailureText()];
   const { connection, settings } = useHealthConnection();
   const availability = useStore(connection.activity, activity => activity.availability);
@@ -56,7 +54,7 @@ export function HealthSection() {
         <>
           <RowGroup>
             <SwitchRow
-              leading={!largeText && <GlyphTile icon={Watch} />}
+              leading={<GlyphTile icon={Watch} />}
               title={t('health.name')}
               detail={t('health.purpose')}
               on={settings.on}

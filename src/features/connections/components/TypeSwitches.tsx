@@ -6,7 +6,7 @@ import { MEASURES } from '../../../components/measures';
 import { RowGroup } from '../../../components/Panel';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useMeasureText } from '../../../components/use-measure-text';
-import { space, useLook } from '../../../theme';
+import { space } from '../../../theme';
 
 interface TypeSwitchesProps<Type> {
   offered: readonly Type[];
@@ -27,14 +27,13 @@ export function TypeSwitches<Type extends ReadingType>({
   onSwitch,
 }: TypeSwitchesProps<Type>) {
   const { t } = useTranslation('connections');
-  const { largeText } = useLook();
   const measure = useMeasureText();
   return (
     <RowGroup>
       {offered.map(type => (
         <SwitchRow
           key={type}
-          leading={!largeText && <MeasureTile type={type} />}
+          leading={<MeasureTile type={type} />}
           title={measure.name(type)}
           detail={barred?.includes(type) ? t('health.barred') : undefined}
           on={chosen.includes(type)}

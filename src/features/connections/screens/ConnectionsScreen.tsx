@@ -8,7 +8,6 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Fetched } from '../../../components/Fetched';
 import { Text } from '../../../components/Text';
 import type { ScreenProps } from '../../../navigation/screen-types';
-import { useLook } from '../../../theme';
 import { HealthSection } from '../components/HealthSection';
 import { WearableList } from '../components/WearableList';
 import { useLinkReturn } from '../hooks/use-link-return';
@@ -16,7 +15,6 @@ import { useWearables } from '../hooks/use-wearables';
 
 export function ConnectionsScreen(props: ScreenProps<'Connections'>) {
   const { t } = useTranslation('connections');
-  const { largeText } = useLook();
   const wearables = useWearables();
   useLinkReturn(props, wearables);
   return (
@@ -27,7 +25,7 @@ export function ConnectionsScreen(props: ScreenProps<'Connections'>) {
       <SectionTitle title={t('file.section')} />
       <RowGroup>
         <ListRow
-          leading={!largeText && <GlyphTile icon={FileUp} />}
+          leading={<GlyphTile icon={FileUp} />}
           title={t('file.title')}
           detail={t('file.detail')}
           onPress={() => props.navigation.navigate('ImportFile')}

@@ -46,7 +46,7 @@ export function ScheduleRow({
   const row = (
     <Row gap="md" style={{ paddingVertical: space.md }}>
       {!largeText && tile}
-      <Column fill gap="xxs">
+      <Column fill gap="xs">
         {largeText && Boolean(medicine?.photoUri) && tile}
         <Row wrap align="baseline" style={{ rowGap: 0 }}>
           <NameText name={medicine?.name ?? schedule?.title ?? ''} />

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { GlyphTile } from '../../../components/Glyph';
-import { Grid } from '../../../components/Grid';
+import { FIGURE_CELL_WIDTH, Grid } from '../../../components/Grid';
 import { ListRow } from '../../../components/ListRow';
 import { MEASURE_ORDER } from '../../../components/measures';
 import { RowGroup } from '../../../components/Panel';
@@ -48,7 +48,7 @@ export function LatestReadings() {
         </RowGroup>
       ) : (
         <>
-          <Grid>
+          <Grid cellWidth={FIGURE_CELL_WIDTH}>
             {latest.map(reading => (
               <LatestTile key={reading.type} reading={reading} />
             ))}

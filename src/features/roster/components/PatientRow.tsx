@@ -10,6 +10,7 @@ import { Pill } from '../../../components/Pill';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { TrendLine } from '../../../components/TrendLine';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { dotted } from '../../../i18n/medicine-text';
 import { useStack } from '../../../navigation/screen-types';
 import { size, space, useLook } from '../../../theme';
@@ -25,6 +26,7 @@ export const PatientRow = memo(function PatientRow({
 }) {
   const { t } = useTranslation('roster');
   const { largeText } = useLook();
+  const cramped = useIsCramped();
   const stack = useStack();
   const { patientId, status, findings, adherence, spark } = item;
   const lapsed = isLowAdherence(adherence);
@@ -47,7 +49,7 @@ export const PatientRow = memo(function PatientRow({
               {text.headline(item)}
             </Text>
           </Column>
-          {spark && spark.values.length > 1 && !largeText && (
+          {spark && spark.values.length > 1 && !cramped && (
             <TrendLine
               values={spark.values}
               color={MEASURES[spark.type].color}

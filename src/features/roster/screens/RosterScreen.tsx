@@ -7,8 +7,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Fetched } from '../../../components/Fetched';
 import { Page } from '../../../components/Page';
 import { RoundButton } from '../../../components/RoundButton';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { useStack } from '../../../navigation/screen-types';
-import { space, useLook } from '../../../theme';
+import { space } from '../../../theme';
 import { RosterList } from '../components/RosterList';
 import { SavedCopyNotice } from '../components/SavedCopyNotice';
 import { useRoster } from '../queries/roster';
@@ -18,7 +19,7 @@ const SLIM = { height: 'compact', style: { paddingHorizontal: space.md, gap: spa
 export function RosterScreen() {
   const { t } = useTranslation(['roster', 'common']);
   const stack = useStack();
-  const { largeText } = useLook();
+  const cramped = useIsCramped();
   const query = useRoster();
   const enter = { label: t('link.enter'), onPress: () => stack.navigate('LinkPatient') };
   const scan = { label: t('link.scan'), icon: QrCode, onPress: () => stack.navigate('ScanCode') };
@@ -27,7 +28,7 @@ export function RosterScreen() {
       title={t('common:tabs.Roster')}
       ownScroll={Boolean(query.data?.items.length)}
       actions={
-        largeText ? (
+        cramped ? (
           <>
             <RoundButton {...enter} icon={Keyboard} />
             <RoundButton {...scan} kind="filled" />

@@ -56,6 +56,7 @@ export function ScanCodeScreen({ navigation }: ScreenProps<'ScanCode'>) {
         </>
       )}
       <Viewfinder
+        square
         access={access}
         hint={t(busy ? 'link.linking' : 'link.scanHint')}
         deniedMessage={t('link.cameraDenied')}

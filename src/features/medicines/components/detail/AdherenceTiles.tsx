@@ -29,7 +29,7 @@ function AdherenceTile({ source, days }: { source: DoseSource; days: number }) {
         {title}
       </Text>
       <Text variant="title">{percent === null ? '—' : format.percent(percent)}</Text>
-      <Meter label={title} share={(percent ?? 0) / 100} />
+      <Meter label={title} share={(percent ?? 0) / 100} color="good" />
       <Text variant="caption" color="quiet">
         {due === 0
           ? t('detail.nothingDue')

@@ -16,6 +16,7 @@ import { useDrugSuggestions, type Drug } from '../../hooks/use-drug-suggestions'
 import { PhotoButton } from './PhotoButton';
 
 const SUGGESTIONS_SHOWN = 5;
+const OWN_LINE = { width: '100%' } as const;
 
 /** The name, with suggestions while it is typed, and the photo beside it. */
 export function NameFields({ form, autoFocus }: { form: MedicineForm; autoFocus: boolean }) {
@@ -54,14 +55,14 @@ export function NameFields({ form, autoFocus }: { form: MedicineForm; autoFocus:
     Keyboard.dismiss();
   }
 
-  const photoButton = <PhotoButton value={photo.value} onChange={photo.onChange} />;
+  const photoButton = <PhotoButton key="photo" value={photo.value} onChange={photo.onChange} />;
   return (
     <Column gap="xs">
       <Text variant="label" aria-hidden>
         {t('editor.name')}
       </Text>
-      <Row align="flex-start">
-        <Column fill>
+      <Row wrap align="flex-start">
+        <Column fill={!largeText} style={largeText && OWN_LINE}>
           <Field
             ref={field.ref}
             label={t('editor.name')}
@@ -76,26 +77,26 @@ export function NameFields({ form, autoFocus }: { form: MedicineForm; autoFocus:
           />
         </Column>
         {!largeText && photoButton}
+        {suggestions.length > 0 && (
+          <Column gap="xs" role="group" aria-label={t('editor.suggestions')} style={OWN_LINE}>
+            <RowGroup>
+              {suggestions.map(drug => (
+                <ListRow
+                  key={drug.rxcui}
+                  icon={Search}
+                  title={drug.name}
+                  trailing={false}
+                  onPress={() => choose(drug)}
+                />
+              ))}
+            </RowGroup>
+            <Text variant="caption" color="quiet">
+              {t('editor.suggestionSource')}
+            </Text>
+          </Column>
+        )}
+        {largeText && photoButton}
       </Row>
-      {suggestions.length > 0 && (
-        <Column gap="xs" role="group" aria-label={t('editor.suggestions')}>
-          <RowGroup>
-            {suggestions.map(drug => (
-              <ListRow
-                key={drug.rxcui}
-                icon={Search}
-                title={drug.name}
-                trailing={false}
-                onPress={() => choose(drug)}
-              />
-            ))}
-          </RowGroup>
-          <Text variant="caption" color="quiet">
-            {t('editor.suggestionSource')}
-          </Text>
-        </Column>
-      )}
-      {largeText && photoButton}
     </Column>
   );
 }

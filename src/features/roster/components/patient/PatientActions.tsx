@@ -7,8 +7,8 @@ import { Row } from '../../../../components/Layout';
 import { RoundButton } from '../../../../components/RoundButton';
 import { useSnack } from '../../../../components/Snackbar';
 import { useFailureText } from '../../../../components/use-failure-text';
+import { useIsCramped } from '../../../../components/use-is-cramped';
 import { useStack } from '../../../../navigation/screen-types';
-import { useLook } from '../../../../theme';
 import { useReview } from '../../queries/overview';
 import { useHeldRoster } from '../../queries/roster';
 
@@ -18,7 +18,7 @@ const WIDE = { height: 'main', style: { flexGrow: 1, flexShrink: 1 } } as const;
 export function PatientActions({ overview: { summary, concerns } }: { overview: PatientOverview }) {
   const { patientId, displayName: name } = summary;
   const { t } = useTranslation(['roster', 'common']);
-  const { largeText } = useLook();
+  const cramped = useIsCramped();
   const stack = useStack();
   const snack = useSnack();
   const failureText = useFailureText();
@@ -40,7 +40,7 @@ export function PatientActions({ overview: { summary, concerns } }: { overview: 
   const onward = awaitsReview(summary)
     ? {
         label: t(next ? 'review.markAndNext' : 'review.mark'),
-        icon: largeText ? undefined : Check,
+        icon: Check,
         onPress: markReviewed,
       }
     : next && { label: t('review.next'), onPress: openNext };
@@ -52,7 +52,7 @@ export function PatientActions({ overview: { summary, concerns } }: { overview: 
   if (!onward) return <ActionButton {...compose} height="main" />;
   return (
     <Row>
-      {largeText ? (
+      {cramped ? (
         <RoundButton {...compose} />
       ) : (
         <ActionButton {...WIDE} {...compose} kind="tinted" />

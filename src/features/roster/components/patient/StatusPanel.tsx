@@ -28,8 +28,7 @@ export function StatusPanel({ summary, onOpenChart }: StatusPanelProps) {
   const measures = useMeasureText();
   const { status, adherence } = summary;
   const { tone, icon } = STATUS_LOOKS[status];
-  const tile = (look: { icon: LucideIcon; color: ColorName }) =>
-    !largeText && <GlyphTile {...look} />;
+  const tile = (look: { icon: LucideIcon; color: ColorName }) => <GlyphTile {...look} />;
   return (
     <RowGroup>
       <Row wrap justify="space-between" style={{ paddingVertical: space.lg }}>

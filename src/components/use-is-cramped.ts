@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useLook } from '../../../theme';
+import { useLook } from '../theme';
 
 const ROOMY_WIDTH = 370;
 
