@@ -2,7 +2,7 @@ import { latinDigits } from '../common';
 
 /** Accents, Arabic vowel signs, the Devanagari nukta, and marks of writing direction. */
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u064b-\u065f]|\u093c|[\u061c\u200e\u200f]/g;
-const BETWEEN_WORDS = /[^a-z0-9ß\u0621-\u064a\u0900-\u0963]+/;
+const BETWEEN_WORDS = /[^\u0900-\u0963\u0621-\u064aa-z0-9ß]+/;
 const ASCII = /^[ -~]*$/;
 const ARABIC_ARTICLE = /^ال/;
 
