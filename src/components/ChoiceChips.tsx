@@ -15,7 +15,9 @@ export function ChoiceChips<T>({
   wrap,
 }: ChoiceProps<T> & { wrap?: boolean }) {
   const styles = useStyles();
-  const pageWidth = Math.min(useSafeAreaFrame().width, size.readableWidth);
+  const pageWidth = useSafeAreaFrame().width;
+  // A tablet's page ends short of the screen's edge, where a pill would be cut in mid-air.
+  const wraps = wrap || pageWidth > size.readableWidth;
   const scroller = useRef<ScrollView>(null);
   const places = useRef(new Map<T | undefined, LayoutRectangle>());
 
@@ -36,7 +38,7 @@ export function ChoiceChips<T>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.chips, wrap ? styles.wrapped : styles.inset]}
+      style={[styles.chips, wraps ? styles.wrapped : styles.inset]}
     >
       {options.map(option => {
         const chosen = option.value === value;
@@ -60,7 +62,7 @@ export function ChoiceChips<T>({
       })}
     </View>
   );
-  if (wrap) return chips;
+  if (wraps) return chips;
   return (
     <ScrollView
       ref={scroller}

@@ -9,22 +9,21 @@ export const FIGURE_CELL_WIDTH = 152;
 interface GridProps {
   /** The least width of a cell at normal text size. Cells share a line, or wrap if they cannot. */
   cellWidth?: number;
+  /** Takes `cellWidth`'s place where the cells differ. */
+  cellWidths?: readonly number[];
   gap?: Space;
   children: ReactNode;
 }
 
-export function Grid({ cellWidth = 132, gap = 'md', children }: GridProps) {
-  const cell = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: cellWidth * Math.max(1, useLook().textScale),
-  };
+export function Grid({ cellWidth = 132, cellWidths, gap = 'md', children }: GridProps) {
+  const scale = Math.max(1, useLook().textScale);
+  const cell = (width = cellWidth) => ({ flexGrow: 1, flexShrink: 1, flexBasis: width * scale });
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.toArray(children)
         .filter(isValidElement)
-        .map(child => (
-          <View key={child.key} style={cell}>
+        .map((child, index) => (
+          <View key={child.key} style={cell(cellWidths?.[index])}>
             {child}
           </View>
         ))}

@@ -48,7 +48,8 @@ export function Text({
   ...rest
 }: TextProps) {
   const isPlain = typeof children === 'string';
-  const look = useTextStyle(variant, color, weight, isPlain ? scriptOf(children) : undefined);
+  const script = isPlain ? scriptOf(children) : undefined;
+  const look = useTextStyle(variant, color, weight, script);
   const theme = useLook();
   return (
     <NativeText
@@ -56,10 +57,16 @@ export function Text({
       allowFontScaling={false}
       // Without it, Android ignores the soft hyphens in long words.
       android_hyphenationFrequency="normal"
-      style={[look, centered && styles.centered, tabular && styles.tabular, style]}
+      style={[
+        look,
+        centered && styles.centered,
+        tabular && styles.tabular,
+        rest.selectable && script !== theme.language && styles.asWritten,
+        style,
+      ]}
       {...rest}
     >
-      {isPlain ? typeset(children, theme) : children}
+      {isPlain && !rest.selectable ? typeset(children, theme) : children}
     </NativeText>
   );
 }
@@ -83,6 +90,8 @@ const useTextStyle = variedStyle(
 );
 
 const styles = StyleSheet.create({
+  // What can be copied gets no hidden marks, and takes its direction from its own first letter.
+  asWritten: { writingDirection: 'auto' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

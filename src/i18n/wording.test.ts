@@ -74,6 +74,11 @@ test('Arabic isolates addresses, signed numbers, readings and ranges', () => {
   assert.ok(range.includes('\u2066\u206870\u2069–\u2068180\u2069\u2069'));
 });
 
+test('an Arabic dosage keeps a word between its two numbers', () => {
+  const dose = { strength: '5 mg', amount: 1, unit: 'tablet' };
+  assert.equal(visible(createMedicineText(wordingIn('ar')).dosage(dose)), '1 قرص · 5 mg');
+});
+
 test('left-to-right languages get no direction marks', () => {
   const { t } = wordingIn('hi').i18n;
   assert.equal(t('medicines:editor.saved', { name: 'Metformin' }), 'सेव किया: Metformin');

@@ -13,6 +13,8 @@ const VARIANTS = {
   subtitle: { size: 14, line: 19, weight: 'Regular', grows: 1.3 },
   strong: { size: 16, line: 21, weight: 'SemiBold', grows: 2 },
   body: { size: 16, line: 22, weight: 'Regular', grows: 2 },
+  /** A chat bubble, which must hold a helpline's address on one line. */
+  message: { size: 16, line: 22, weight: 'Regular', grows: 1.75 },
   label: { size: 14, line: 19, weight: 'Medium', grows: 2 },
   detail: { size: 14, line: 19, weight: 'Regular', grows: 2 },
   caption: { size: 13, line: 18, weight: 'Regular', grows: 2 },

@@ -58,9 +58,11 @@ for (const file of readdirSync(join(__dirname, 'tour'))) {
       await stop.go(phone, world);
 
       const pictures = [];
+      const sheetCounts = new Set();
       for (const [name, look] of Object.entries(LOOKS)) {
         await wear(phone, look);
         pictures.push(await phone.page.screenshot());
+        sheetCounts.add(await phone.page.locator('[aria-modal="true"]').count());
         expect.soft(await phone.page.evaluate(findClippedText), name).toEqual([]);
         if (look.language !== 'en') continue;
         const { violations } = await new AxeBuilder({ page: phone.page })
@@ -72,6 +74,8 @@ for (const file of readdirSync(join(__dirname, 'tour'))) {
         );
         expect.soft(found, name).toEqual([]);
       }
+
+      expect.soft(sheetCounts.size, 'an open sheet stays open in every look').toBe(1);
 
       await mkdir(PICTURES, { recursive: true });
       const sideBySide = {

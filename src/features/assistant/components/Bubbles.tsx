@@ -16,7 +16,7 @@ export function QuestionBubble({ text }: { text: string }) {
   const styles = useStyles();
   return (
     <View style={[styles.bubble, styles.question]}>
-      <Text color="onFill" selectable>
+      <Text variant="message" color="onFill" selectable>
         {text}
       </Text>
     </View>

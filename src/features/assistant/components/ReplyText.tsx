@@ -4,16 +4,27 @@ import { BULLET } from '../answer-text';
 
 function Paragraph({ text }: { text: string }) {
   const [lead = '', ...items] = `\n${text}`.split(`\n${BULLET} `).map(part => part.trim());
-  if (items.length === 0) return <Text selectable>{text}</Text>;
+  if (items.length === 0)
+    return (
+      <Text variant="message" selectable>
+        {text}
+      </Text>
+    );
   return (
     <Column gap="xs">
-      {lead ? <Text variant="strong">{lead}</Text> : null}
+      {lead ? (
+        <Text variant="message" weight="SemiBold">
+          {lead}
+        </Text>
+      ) : null}
       {items.map((item, index) => (
         <Row key={index} align="flex-start">
-          <Text aria-hidden color="quiet" style={{ flexShrink: 0 }}>
+          <Text variant="message" aria-hidden color="quiet" style={{ flexShrink: 0 }}>
             {BULLET}
           </Text>
-          <Text selectable>{item}</Text>
+          <Text variant="message" selectable>
+            {item}
+          </Text>
         </Row>
       ))}
     </Column>

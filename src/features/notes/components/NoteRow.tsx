@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { useOwnTime } from '../../../components/use-own-time';
 import { useStack } from '../../../navigation/screen-types';
 import { space, useLook } from '../../../theme';
-import { AS_WRITTEN, NOTE_LOOKS } from './note-look';
+import { NOTE_LOOKS } from './note-look';
 
 interface NoteRowProps {
   note: Note;
@@ -30,7 +30,7 @@ export function NoteRow({ note, person, bold, status, onPress }: NoteRowProps) {
     <Tappable style={styles.row} onPress={onPress}>
       {!largeText && <GlyphTile icon={icon} color={color} />}
       <Column fill gap="xxs">
-        <Text weight={bold ? 'Bold' : 'Regular'} style={[AS_WRITTEN, styles.title]}>
+        <Text weight={bold ? 'Bold' : 'Regular'} style={styles.title}>
           {note.title}
         </Text>
         <Text variant="detail" color={bold ? 'text' : 'quiet'}>

@@ -8,7 +8,6 @@ import { Pill } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useOwnTime } from '../../../components/use-own-time';
-import { AS_WRITTEN } from './note-look';
 import { NoteRow } from './NoteRow';
 
 /** A note that this member sent, and whether it was read. It opens in a sheet. */
@@ -32,9 +31,7 @@ export function SentRow({ note }: { note: Note }) {
       />
       {openId === note.id && (
         <Sheet title={note.title} onClose={() => setOpenId(null)}>
-          <Text selectable style={AS_WRITTEN}>
-            {note.body}
-          </Text>
+          <Text selectable>{note.body}</Text>
           <RowGroup>
             <ListRow title={t('sent.patient')} value={note.patientName} />
             <ListRow title={t('sent.sentAt')} value={time.moment(note.sentAt)} />

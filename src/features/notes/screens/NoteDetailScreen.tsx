@@ -16,7 +16,7 @@ import { useOwnTime } from '../../../components/use-own-time';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { usePorts } from '../../../services/services-context';
 import { useAccount } from '../../../services/session/use-session';
-import { AS_WRITTEN, NOTE_LOOKS } from '../components/note-look';
+import { NOTE_LOOKS } from '../components/note-look';
 import { useInbox } from '../hooks/use-inbox';
 import { markRead } from '../inbox';
 
@@ -68,12 +68,10 @@ function Letter({ note }: { note: Note }) {
             {time.moment(note.sentAt)}
           </Text>
         </Row>
-        <Text variant="heading" role="heading" selectable style={AS_WRITTEN}>
+        <Text variant="heading" role="heading" selectable>
           {note.title}
         </Text>
-        <Text selectable style={AS_WRITTEN}>
-          {note.body}
-        </Text>
+        <Text selectable>{note.body}</Text>
       </Panel>
       <Text variant="caption" color="quiet" centered>
         {t('noReply', { name: note.authorName })}

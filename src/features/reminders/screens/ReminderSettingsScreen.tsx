@@ -24,7 +24,9 @@ export function ReminderSettingsScreen({ navigation }: ScreenProps<'ReminderSett
   const [settings, change] = useReminderSettings();
   const followUpLabel = (minutes: number | null) =>
     minutes
-      ? t('settings.followUpsEvery', { duration: format.duration(minutes) })
+      ? t('settings.followUpsEvery', {
+          duration: t('common:duration.minutes', { minutes: format.number(minutes) }),
+        })
       : t('common:off');
 
   return (

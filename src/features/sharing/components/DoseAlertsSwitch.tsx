@@ -1,9 +1,9 @@
 import type { CareLink } from '@daykeel/domain';
 import { FieldError } from '../../../components/Field';
 import { Column } from '../../../components/Layout';
-import { RowGroup } from '../../../components/Panel';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useFailureText } from '../../../components/use-failure-text';
+import { space } from '../../../theme';
 import { useDoseAlerts } from '../hooks/use-links';
 
 interface DoseAlertsSwitchProps {
@@ -18,11 +18,14 @@ export function DoseAlertsSwitch({ link, ...row }: DoseAlertsSwitchProps) {
   const failureText = useFailureText();
   const on = change.isPending ? change.variables : link.doseAlertsWanted && link.doseAlertsAllowed;
   return (
-    <Column gap="xs">
-      <RowGroup>
-        <SwitchRow {...row} on={on} onChange={next => change.mutate(next)} />
-      </RowGroup>
-      <FieldError message={change.error ? failureText(change.error) : undefined} />
+    <Column>
+      <SwitchRow {...row} on={on} onChange={next => change.mutate(next)} />
+
+      {change.error && (
+        <Column style={{ paddingBottom: space.md }}>
+          <FieldError message={failureText(change.error)} />
+        </Column>
+      )}
     </Column>
   );
 }

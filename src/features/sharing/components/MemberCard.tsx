@@ -8,11 +8,12 @@ import { ActionButton } from '../../../components/ActionButton';
 import { Glyph } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
 import { Monogram } from '../../../components/Monogram';
-import { Panel } from '../../../components/Panel';
+import { Panel, Rule } from '../../../components/Panel';
 import { useSnack } from '../../../components/Snackbar';
 import { Text } from '../../../components/Text';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { useOwnTime } from '../../../components/use-own-time';
-import { size, useLook } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import { DoseAlertsSwitch } from './DoseAlertsSwitch';
 import { UnlinkSheet } from './UnlinkSheet';
 
@@ -20,6 +21,7 @@ import { UnlinkSheet } from './UnlinkSheet';
 export function MemberCard({ link }: { link: CareLink }) {
   const { t } = useTranslation('sharing');
   const { largeText } = useLook();
+  const cramped = useIsCramped();
   const time = useOwnTime();
   const snack = useSnack();
   const [asking, setAsking] = useState(false);
@@ -28,7 +30,7 @@ export function MemberCard({ link }: { link: CareLink }) {
     <ActionButton
       label={t('member.unlink')}
       aria-label={t('member.unlinkName', { name })}
-      kind={largeText ? 'tinted' : 'plain'}
+      kind={cramped ? 'tinted' : 'plain'}
       tone="danger"
       height="compact"
       onPress={() => setAsking(true)}
@@ -44,7 +46,7 @@ export function MemberCard({ link }: { link: CareLink }) {
             {t(`declared.${link.memberRole}`)}
           </Text>
         </Column>
-        {!largeText && unlink}
+        {!cramped && unlink}
       </Row>
       <Column gap="xs">
         <Fact icon={Link} text={t('member.since', { date: time.date(link.createdAt) })} />
@@ -58,13 +60,16 @@ export function MemberCard({ link }: { link: CareLink }) {
         />
       </Column>
       {link.doseAlertsWanted && (
-        <DoseAlertsSwitch
-          link={link}
-          title={t('member.alerts')}
-          detail={t('member.alertsDetail', { name })}
-        />
+        <Column style={{ marginBottom: -space.md }}>
+          <Rule />
+          <DoseAlertsSwitch
+            link={link}
+            title={t('member.alerts')}
+            detail={t('member.alertsDetail', { name })}
+          />
+        </Column>
       )}
-      {largeText && unlink}
+      {cramped && unlink}
       {asking && (
         <UnlinkSheet
           link={link}

@@ -9,6 +9,9 @@ import { PickerField } from '../../../../components/PickerField';
 import { useMedicineText } from '../../../../components/use-medicine-text';
 import type { MedicineForm } from '../../forms/medicine-form';
 
+/** Room for "Concentración", a dose and "comprimido". */
+const FIELD_WIDTHS = [104, 60, 140];
+
 export function DosageFields({ form }: { form: MedicineForm }) {
   const { t } = useTranslation('medicines');
   const text = useMedicineText();
@@ -23,7 +26,7 @@ export function DosageFields({ form }: { form: MedicineForm }) {
 
   return (
     <>
-      <Grid cellWidth={88} gap="sm">
+      <Grid cellWidths={FIELD_WIDTHS} gap="sm">
         <FormField
           control={form.control}
           name="strength"

@@ -32,12 +32,14 @@ export function CareControls({ overview: { link, ranges } }: { overview: Patient
   return (
     <>
       {link.memberRole === 'caregiver' && (
-        <DoseAlertsSwitch
-          link={link}
-          title={t('alerts.title')}
-          detail={t(link.doseAlertsAllowed ? 'alerts.detail' : 'alerts.refused', { name })}
-          disabled={!link.doseAlertsAllowed}
-        />
+        <RowGroup>
+          <DoseAlertsSwitch
+            link={link}
+            title={t('alerts.title')}
+            detail={t(link.doseAlertsAllowed ? 'alerts.detail' : 'alerts.refused', { name })}
+            disabled={!link.doseAlertsAllowed}
+          />
+        </RowGroup>
       )}
       {link.doseAlertsWanted && link.doseAlertsAllowed && <NotificationsOffBanner />}
       {notes.length > 0 && (
