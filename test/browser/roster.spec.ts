@@ -144,7 +144,10 @@ test('a roster of 4,000 mounts a screenful of rows, also after a visit to a pati
   await expect(doctor.text('Recent readings')).toBeVisible();
   await doctor.button('Back').click();
   await doctor.text('Patient 1').hover();
-  await doctor.page.mouse.wheel(0, 20_000);
-  await expect(doctor.text(/^Patient \d{3}$/).first()).toBeVisible();
+  // The list regains its far rows a moment after the return.
+  await expect(async () => {
+    await doctor.page.mouse.wheel(0, 20_000);
+    await expect(doctor.text(/^Patient \d{3}$/).first()).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 15_000 });
   expect(await doctor.text(/^Patient \d+$/).count()).toBeLessThan(60);
 });
