@@ -9,6 +9,7 @@ import {
 } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { firstInIndexOrder } from '../database/index-order';
 import { appendDay, utcDayOf, type ReadingDay } from './reading-days';
 
 /** A reading as its JSON text, with the values that its flag depends on. */
@@ -59,7 +60,7 @@ export class ReadingQueries {
   async latest(patientId: string, type: ReadingType, limit: number): Promise<Reading[]> {
     const rows = await this.database.query<{ body: string }[]>(
       `SELECT body FROM records WHERE patient_id = $1 AND kind = $2
-       ORDER BY at DESC, id DESC LIMIT $3`,
+       ORDER BY at DESC, id DESC ${firstInIndexOrder('$3')}`,
       [patientId, type, limit],
     );
     return rows.map(({ body }) => JSON.parse(body));
@@ -73,11 +74,11 @@ export class ReadingQueries {
       (_, i) => `(SELECT at, id, kind, body, value1, value2 FROM records
         WHERE patient_id = $1 AND kind = $${6 + i} AND at >= $2 AND at < $3
           AND ($4::uuid IS NULL OR (at, id) > ($2, $4))
-        ORDER BY at, id LIMIT $5)`,
+        ORDER BY at, id ${firstInIndexOrder('$5')})`,
     );
     return this.database.query(
       `SELECT body, kind AS type, value1, value2 FROM (${branches.join(' UNION ALL ')}) readings
-       ORDER BY at, id LIMIT $5`,
+       ORDER BY at, id ${firstInIndexOrder('$5')}`,
       [patientId, from, span.to, after?.id, limit, ...types],
     );
   }

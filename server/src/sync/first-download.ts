@@ -7,6 +7,7 @@ import {
   type Span,
 } from '@daykeel/domain';
 import type { EntityManager } from 'typeorm';
+import { firstInIndexOrder } from '../database/index-order';
 import { ALL_TIME } from '../records/reading-queries';
 import type { Download } from './cursor';
 
@@ -56,7 +57,7 @@ export async function continueDownload(
       `SELECT entity, id, at, body FROM records
        WHERE patient_id = $1 AND kind = $2 AND at >= $3 AND at < $4
          AND ($5::bigint IS NULL OR (at, id) < ($5, $6::uuid)) AND (seq > $7) IS NOT TRUE
-       ORDER BY at DESC, id DESC LIMIT $8`,
+       ORDER BY at DESC, id DESC ${firstInIndexOrder('$8')}`,
       [patientId, kind, from, to, before?.[0], before?.[1], download.upTo, limit - rows.length],
     );
     rows.push(...found);

@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { firstInIndexOrder } from '../database/index-order';
 import type { ChangeCounter } from '../records/change-counter';
 import type { Cursor } from './cursor';
 import { continueDownload, type SentRow } from './first-download';
@@ -18,7 +19,7 @@ export async function pull(
       ? await manager.query<(SentRow & { seq: number })[]>(
           `SELECT entity, id, seq, body FROM records
            WHERE patient_id = $1 AND seq > $2 AND seq <= $3 AND device IS DISTINCT FROM $4
-           ORDER BY seq LIMIT $5`,
+           ORDER BY seq ${firstInIndexOrder('$5')}`,
           [patientId, seen, seq, device, PAGE],
         )
       : [];
