@@ -24,7 +24,8 @@ test('no page sorts the history of a patient whom the statistics take for averag
     },
   } as never;
 
-  const [patientId, seq] = [newId(), 1_000_000];
+  const [{ patientId }] = await server.sql('SELECT patient_id AS "patientId" FROM records LIMIT 1');
+  const seq = 1_000_000;
   const position = { seen: 0, download: startDownload(seq, server.clock.now()) };
   await pull(explaining, { patientId, seq } as never, newId(), position);
   const readings = new ReadingQueries(explaining);
