@@ -7,19 +7,17 @@ import { RowGroup } from '../../../components/Panel';
 import { RoundButton } from '../../../components/RoundButton';
 import { useFormat } from '../../../i18n/WordingProvider';
 import type { PickedFile } from '../../../platform/files';
-import { useLook } from '../../../theme';
 
 const KILO = 1024;
 
 export function ChosenFile({ file, onClose }: { file: PickedFile; onClose?: () => void }) {
   const { t } = useTranslation(['transfer', 'common']);
   const format = useFormat();
-  const { largeText } = useLook();
   const kilobytes = Math.ceil(file.size / KILO);
   return (
     <RowGroup>
       <ListRow
-        leading={!largeText && <GlyphTile icon={FileSpreadsheet} color="good" />}
+        leading={<GlyphTile icon={FileSpreadsheet} color="good" />}
         title={file.name}
         detail={
           kilobytes < KILO

@@ -9,14 +9,12 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { useMeasureText } from '../../../components/use-measure-text';
 import { useOwnTime } from '../../../components/use-own-time';
 import { useFormat } from '../../../i18n/WordingProvider';
-import { useLook } from '../../../theme';
 
 export function FoundMeasures({ result: { found, taken } }: { result: ImportResult }) {
   const { t } = useTranslation('transfer');
   const format = useFormat();
   const measure = useMeasureText();
   const time = useOwnTime();
-  const { largeText } = useLook();
   if (!taken) return null;
 
   const [first, last] = [time.date(taken.first), time.date(taken.last)];
@@ -27,14 +25,14 @@ export function FoundMeasures({ result: { found, taken } }: { result: ImportResu
       <SectionTitle title={t('import.preview.found')} />
       <RowGroup>
         <ListRow
-          leading={!largeText && <GlyphTile icon={CalendarDays} color="quiet" />}
+          leading={<GlyphTile icon={CalendarDays} color="quiet" />}
           title={t('import.preview.dates')}
           detail={first === last ? first : t('import.preview.datesBetween', { first, last })}
         />
         {found.map(({ type, count, units }) => (
           <ListRow
             key={type}
-            leading={!largeText && <GlyphTile {...MEASURES[type]} />}
+            leading={<GlyphTile {...MEASURES[type]} />}
             title={measure.name(type)}
             detail={
               type in FILE_UNITS
