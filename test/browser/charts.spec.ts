@@ -167,7 +167,8 @@ test('a report has adherence and figures, and leads to the chart with its doses'
   const phone = await chartsWith(world, weekWithDoses());
   await phone.button('Reports').click();
   await expect(phone.page.getByTestId('adherence')).toHaveText('75%');
-  await expect(phone.text('500 mg · 3 taken · 1 missed')).toBeVisible();
+  await expect(phone.text('Metformin 500 mg')).toBeVisible();
+  await expect(phone.text('3 taken · 1 missed')).toHaveCount(2);
   await phone.button('Previous week').click();
   await expect(phone.page.getByTestId('adherence')).toHaveText('—');
 

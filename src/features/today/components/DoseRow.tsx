@@ -70,7 +70,7 @@ function Answer(props: DoseProps) {
   const spoken = useSpokenDose(props);
   const isFresh = dose.answer && now - Date.parse(dose.answer.updatedAt) < UNDO_AT_HAND;
   return (
-    <Row gap="xxs" align="flex-end" style={styles.answer}>
+    <Row gap="xs" align="flex-end" style={styles.answer}>
       {isFresh && (
         <RoundButton
           icon={Undo}
