@@ -30,13 +30,18 @@ export function makerPages({ users, signIns, notify }: GatewayState): Router {
     [...users].flatMap(([userId, connections]) =>
       [...connections]
         .filter(([, status]) => status === 'active')
-        .map(([provider]) => `<form method="post" action="/revoke/${userId}/${provider}"><button>End access to ${MAKERS[provider]}</button></form>`),
+        .map(
+          ([provider]) =>
+            `<form method="post" action="/revoke/${userId}/${provider}"><button>End access to ${MAKERS[provider]}</button></form>`,
+        ),
     );
 
   return Router()
     .use(urlencoded())
     .use('/consent/:state', ({ params }, response, next) =>
-      signIns.has(params.state) ? next() : void response.status(400).send(page('This sign-in has ended', '')),
+      signIns.has(params.state)
+        ? next()
+        : void response.status(400).send(page('This sign-in has ended', '')),
     )
     .get('/consent/:state', ({ params }, response) => {
       response.send(page(`Stand-in for ${MAKERS[signIns.get(params.state)!.provider]}`, QUESTION));

@@ -1,7 +1,12 @@
 import type { Instant, Zone } from '@daykeel/domain';
 import type { Devices } from '../demo/devices';
 
-export const MAKERS: Record<string, string> = { garmin: 'Garmin', oura: 'Oura', polar: 'Polar', withings: 'Withings' };
+export const MAKERS: Record<string, string> = {
+  garmin: 'Garmin',
+  oura: 'Oura',
+  polar: 'Polar',
+  withings: 'Withings',
+};
 
 export interface GatewayState {
   now(): Instant;

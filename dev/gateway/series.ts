@@ -1,4 +1,14 @@
-import { derivedId, instantOf, localDateOf, MINUTE, spanOfDates, timeOfMinute, toIso, type Span, type Zone } from '@daykeel/domain';
+import {
+  derivedId,
+  instantOf,
+  localDateOf,
+  MINUTE,
+  spanOfDates,
+  timeOfMinute,
+  toIso,
+  type Span,
+  type Zone,
+} from '@daykeel/domain';
 import { groupBy } from '../../src/services/collections';
 import type { Devices } from '../demo/devices';
 
@@ -14,7 +24,8 @@ const SERIES = {
 } as const;
 export type SeriesName = keyof typeof SERIES;
 
-const offsetText = (offset: number) => (offset < 0 ? '-' : '+') + timeOfMinute(Math.abs(offset) / MINUTE);
+const offsetText = (offset: number) =>
+  (offset < 0 ? '-' : '+') + timeOfMinute(Math.abs(offset) / MINUTE);
 
 /** The devices' samples in the gateway's own shapes, oldest first. Their steps are hourly already. */
 export function gatewaySeries(devices: Devices, zone: Zone, provider: string) {

@@ -38,7 +38,10 @@ export async function startGateway(timeZone: string) {
     },
   };
 
-  const http = express().use('/api/v1', gatewayApi(state, apiKey)).use(makerPages(state)).listen(0, '127.0.0.1');
+  const http = express()
+    .use('/api/v1', gatewayApi(state, apiKey))
+    .use(makerPages(state))
+    .listen(0, '127.0.0.1');
   await once(http, 'listening');
   const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
 

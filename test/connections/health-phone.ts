@@ -11,7 +11,10 @@ import type { TestServer } from '../support/server';
 import { ALWAYS } from './samples';
 
 /** A signed-in phone whose real Health Connect adapter runs on the stand-in library. */
-export async function healthPhone(server: TestServer, { person = undefined, devices = () => [], phoneModel = DEMO_PHONE_MODEL } = {}) {
+export async function healthPhone(
+  server: TestServer,
+  { person = undefined, devices = () => [], phoneModel = DEMO_PHONE_MODEL } = {},
+) {
   const phone = await signedInPhone(server, person);
   const android = {
     foreground: true,
@@ -73,7 +76,9 @@ export async function healthPhone(server: TestServer, { person = undefined, devi
     series: type => phone.account.records.series(type, ALWAYS),
     values: type => own.series(type).values,
     readings: type => phone.account.records.readings(type, ALWAYS),
-    status: () => phone.account.records.list('connection').find(({ provider }) => provider === 'health_connect')?.status,
+    status: () =>
+      phone.account.records.list('connection').find(({ provider }) => provider === 'health_connect')
+        ?.status,
   };
   return own;
 }

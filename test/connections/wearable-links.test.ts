@@ -12,8 +12,12 @@ const NONE_LINKED = Array(4).fill('disconnected');
 test('the gateway’s makers are listed, and one that it lacks is refused', async () => {
   const patient = await world.server.signUp();
   const { body } = await patient.get(PATH);
-  assert.deepEqual([body.gateway, body.items.map(({ name }) => name)], ['ready', ['Garmin', 'Oura', 'Polar', 'Withings']]);
-  for (const provider of ['pebble', '../users', '']) assert.equal((await patient.post(PATH, { provider })).status, 422);
+  assert.deepEqual(
+    [body.gateway, body.items.map(({ name }) => name)],
+    ['ready', ['Garmin', 'Oura', 'Polar', 'Withings']],
+  );
+  for (const provider of ['pebble', '../users', ''])
+    assert.equal((await patient.post(PATH, { provider })).status, 422);
 });
 
 test('a link belongs to the patient who began it, and only once they have agreed', async () => {
@@ -32,13 +36,27 @@ test('a connection record sent through sync links nothing and switches nothing o
   const other = await world.server.signUp();
   for (const person of [patient, other]) {
     const provider = 'wearable_garmin';
-    const record = { id: connectionId(person.id, provider), updatedAt: toIso(NOW + MINUTE), provider, types: ['weight'], status: 'connected' };
+    const record = {
+      id: connectionId(person.id, provider),
+      updatedAt: toIso(NOW + MINUTE),
+      provider,
+      types: ['weight'],
+      status: 'connected',
+    };
     const changes = [{ changeId: newId(), entity: 'connection', record }];
-    const { body } = await person.post('/sync', { deviceId: newId(), timeZone: 'UTC', cursor: null, changes });
+    const { body } = await person.post('/sync', {
+      deviceId: newId(),
+      timeZone: 'UTC',
+      cursor: null,
+      changes,
+    });
     assert.equal(body.results[0].status, 'applied');
   }
   await patient.poll();
-  assert.deepEqual([(await patient.account()).types, await patient.values('weight')], [['steps'], []]);
+  assert.deepEqual(
+    [(await patient.account()).types, await patient.values('weight')],
+    [['steps'], []],
+  );
   assert.deepEqual(await statuses(other), NONE_LINKED);
 });
 
@@ -48,11 +66,17 @@ test('a revoked link shows an error, and linking it again fills the gap', async 
   await world.settled();
   world.measured = [sample('weight', at('06:00'), 80)];
   await patient.poll();
-  assert.deepEqual([(await patient.account()).status, await patient.values('weight')], ['error', []]);
+  assert.deepEqual(
+    [(await patient.account()).status, await patient.values('weight')],
+    ['error', []],
+  );
 
   await world.link(patient);
   const { status, types } = await patient.account();
-  assert.deepEqual([status, types, await patient.values('weight')], ['connected', ['weight'], [80]]);
+  assert.deepEqual(
+    [status, types, await patient.values('weight')],
+    ['connected', ['weight'], [80]],
+  );
 });
 
 test('Unlink keeps or removes one maker’s readings, and ends its access at the gateway', async () => {
@@ -63,7 +87,10 @@ test('Unlink keeps or removes one maker’s readings, and ends its access at the
   assert.equal((await patient.delete(`${PATH}/garmin?readings=remove`)).status, 204);
   await patient.poll();
   await world.settled();
-  assert.deepEqual((await patient.readings('weight')).map(({ externalId }) => externalId.split(':')[1]), ['withings']);
+  assert.deepEqual(
+    (await patient.readings('weight')).map(({ externalId }) => externalId.split(':')[1]),
+    ['withings'],
+  );
   assert.equal(world.gateway.users.get(patient.gatewayId).size, 0);
 
   await world.link(patient);
@@ -74,7 +101,10 @@ test('while the gateway is down, links are still listed and a new one says so', 
   const patient = await world.linkedPatient();
   world.gateway.outage = { status: 502 };
   const { body } = await patient.get(PATH);
-  assert.deepEqual([body.gateway, body.items.map(({ status }) => status)], ['unreachable', ['connected']]);
+  assert.deepEqual(
+    [body.gateway, body.items.map(({ status }) => status)],
+    ['unreachable', ['connected']],
+  );
   assert.equal((await patient.post(PATH, { provider: 'oura' })).body.code, 'gateway_unavailable');
 });
 
@@ -89,7 +119,9 @@ test('deleting the account removes the gateway’s user with retries, by a job t
   assert.ok(!jobs.includes(patient.id) && !jobs.includes(patient.email));
 
   gateway.outage = null;
-  await server.sql(`UPDATE pgboss.job SET state = 'created', start_after = now() WHERE state = 'retry'`);
+  await server.sql(
+    `UPDATE pgboss.job SET state = 'created', start_after = now() WHERE state = 'retry'`,
+  );
   await world.settled();
   assert.equal(gateway.users.has(patient.gatewayId), false);
 });

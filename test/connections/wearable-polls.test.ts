@@ -39,18 +39,26 @@ test('a signed webhook prompts a poll; an unsigned or old one is refused', async
   world.measured = [weight(at('07:00'), 80)];
   const event = { type: 'sync.completed', data: { user_id: patient.gatewayId } };
   assert.equal((await server.nobody.post(`${PATH}/webhook`, event)).status, 401);
-  assert.equal(await gateway.notify(event.type, patient.gatewayId, new Date(Date.now() - 6 * MINUTE)), 401);
+  assert.equal(
+    await gateway.notify(event.type, patient.gatewayId, new Date(Date.now() - 6 * MINUTE)),
+    401,
+  );
   assert.equal(await gateway.notify(event.type, patient.gatewayId), 204);
   await world.settled();
   assert.deepEqual(await patient.values('weight'), [80]);
 });
 
 test('2,500 samples in three pages import once, and only for the chosen types', async () => {
-  world.measured = Array.from({ length: 2500 }, (_, index) => sample('heart_rate', NOW - (index + 1) * MINUTE, 60));
+  world.measured = Array.from({ length: 2500 }, (_, index) =>
+    sample('heart_rate', NOW - (index + 1) * MINUTE, 60),
+  );
   world.measured.push(weight(NOW - 20 * DAY, 80));
   const patient = await world.linkedPatient({ types: ['heart_rate'] });
   await patient.poll();
-  assert.deepEqual([(await patient.values('heart_rate')).length, await patient.values('weight')], [2500, []]);
+  assert.deepEqual(
+    [(await patient.values('heart_rate')).length, await patient.values('weight')],
+    [2500, []],
+  );
 
   world.server.clock.set(NOW + 2 * HOUR);
   await patient.put(`${PATH}/garmin`, { types: ['weight'] });
@@ -67,17 +75,33 @@ test('pressures are paired, a sensor is told from a meter, and invalid values ar
     ...[0, 1, 2, 3, 4].map(step => sample('glucose', at('05:00') + step * 15 * MINUTE, 100)),
   ];
   const patient = await world.linkedPatient();
-  assert.deepEqual((await patient.readings('bp')).map(({ value1, value2 }) => [value1, value2]), [[128, 82]]);
-  assert.deepEqual((await patient.readings('glucose')).map(({ sensor }) => Boolean(sensor)), [false, true, true, true, true, true]);
+  assert.deepEqual(
+    (await patient.readings('bp')).map(({ value1, value2 }) => [value1, value2]),
+    [[128, 82]],
+  );
+  assert.deepEqual(
+    (await patient.readings('glucose')).map(({ sensor }) => Boolean(sensor)),
+    [false, true, true, true, true, true],
+  );
   assert.equal((await patient.account()).invalid, 2);
 });
 
 test('a day’s steps stay on their date for a patient in another zone than the watch', async () => {
-  world.measured = [hourOfSteps(at('12:00', '2027-01-06'), 900), hourOfSteps(at('13:00', '2027-01-06'), 0)];
+  world.measured = [
+    hourOfSteps(at('12:00', '2027-01-06'), 900),
+    hourOfSteps(at('13:00', '2027-01-06'), 0),
+  ];
   const patient = await world.linkedPatient();
   assert.deepEqual(
-    (await patient.readings('steps')).map(({ takenAt, value1, spanMinutes }) => [takenAt, value1, spanMinutes]),
-    [['2027-01-06T00:00:00.000Z', 900, undefined], ['2027-01-06T11:00:00.000Z', 900, 60]],
+    (await patient.readings('steps')).map(({ takenAt, value1, spanMinutes }) => [
+      takenAt,
+      value1,
+      spanMinutes,
+    ]),
+    [
+      ['2027-01-06T00:00:00.000Z', 900, undefined],
+      ['2027-01-06T11:00:00.000Z', 900, 60],
+    ],
   );
 });
 
@@ -94,7 +118,10 @@ test('a new value updates the one row and keeps its note, and a deleted reading 
   await phone.sync();
   world.measured[0].value1 = 78;
   await patient.poll();
-  assert.deepEqual((await patient.readings('weight')).map(({ value1, note }) => [value1, note]), [[78, 'With shoes on']]);
+  assert.deepEqual(
+    (await patient.readings('weight')).map(({ value1, note }) => [value1, note]),
+    [[78, 'With shoes on']],
+  );
 });
 
 test('a 429 is waited out for as long as it asks, and repeated 5xx for longer each time', async () => {
@@ -107,7 +134,10 @@ test('a 429 is waited out for as long as it asks, and repeated 5xx for longer ea
     return gateway.calls.length > 0;
   }
   gateway.outage = { status: 500 };
-  assert.deepEqual([await callsAt(0), await callsAt(0.5), await callsAt(1.5), await callsAt(3)], [true, false, true, false]);
+  assert.deepEqual(
+    [await callsAt(0), await callsAt(0.5), await callsAt(1.5), await callsAt(3)],
+    [true, false, true, false],
+  );
   gateway.outage = { status: 429, retryAfterSeconds: 3600 };
   assert.deepEqual([await callsAt(4), await callsAt(60), await callsAt(65)], [true, false, true]);
 });
@@ -132,5 +162,7 @@ test('a gateway that stays silent, or refuses the key, fails without giving the 
   const wrongKey = createWearableGateway({ ...settings, WEARABLES_API_KEY: 'wrong' });
   await assert.rejects(wrongKey.makers(), { message: 'The wearable gateway answered 401' });
   world.gateway.outage = {};
-  await assert.rejects(createWearableGateway(settings, 20).makers(), { message: 'The wearable gateway gave no usable answer (TimeoutError)' });
+  await assert.rejects(createWearableGateway(settings, 20).makers(), {
+    message: 'The wearable gateway gave no usable answer (TimeoutError)',
+  });
 });

@@ -37,7 +37,9 @@ export function useWearables() {
       const { server } = world;
       const patient = person ?? (await server.signUp());
       await world.link(patient, body);
-      const [{ id }] = await server.sql('SELECT id FROM gateway_users WHERE patient_id = $1', [patient.id]);
+      const [{ id }] = await server.sql('SELECT id FROM gateway_users WHERE patient_id = $1', [
+        patient.id,
+      ]);
       const span = `from=${toIso(NOW - 100 * DAY)}&to=${toIso(NOW + 100 * DAY)}&limit=10000`;
       const readings = async (type, reader = patient) =>
         (await reader.get(`/patients/${patient.id}/readings?type=${type}&${span}`)).body.items;
@@ -47,7 +49,8 @@ export function useWearables() {
         poll: () => server.app.get(WearablePoller).poll(id),
         readings,
         values: async (type, reader?) => (await readings(type, reader)).map(({ value1 }) => value1),
-        account: async () => (await patient.get(PATH)).body.items.find(({ provider }) => provider === 'garmin'),
+        account: async () =>
+          (await patient.get(PATH)).body.items.find(({ provider }) => provider === 'garmin'),
       };
     },
   };
@@ -63,7 +66,9 @@ export function useWearables() {
     world.measured = [];
     world.gateway.outage = null;
     world.gateway.devices = (type, { from, to }) =>
-      world.measured.filter(each => each.type === type && each.takenAt >= toIso(from) && each.takenAt < toIso(to));
+      world.measured.filter(
+        each => each.type === type && each.takenAt >= toIso(from) && each.takenAt < toIso(to),
+      );
   });
   after(async () => {
     await world.server.stop?.();

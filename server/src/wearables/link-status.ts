@@ -20,7 +20,9 @@ export class LinkStatus {
     const known = await this.store.linksOf(user.patientId);
     if (known.length === 0) return false;
     const active = await gateway.activeProviders(user.id);
-    const outdated = known.filter(({ provider, status }) => active.includes(provider) !== (status === 'connected'));
+    const outdated = known.filter(
+      ({ provider, status }) => active.includes(provider) !== (status === 'connected'),
+    );
 
     for (const seen of outdated) {
       await this.store.withLink(seen, async (link, manager) => {

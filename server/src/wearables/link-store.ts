@@ -25,7 +25,10 @@ export class LinkStore {
    * Works on the link as it is now, under the patient's lock; undefined if it is gone. A poll
    * therefore stores nothing once an unlink has answered.
    */
-  withLink<T>({ patientId, provider }: LinkKey, work: (link: WearableLinkEntity, manager: EntityManager) => Promise<T>) {
+  withLink<T>(
+    { patientId, provider }: LinkKey,
+    work: (link: WearableLinkEntity, manager: EntityManager) => Promise<T>,
+  ) {
     return this.database.transaction(async manager => {
       await lockCounter(manager, patientId);
       const link = await manager.findOneBy(WearableLinkEntity, { patientId, provider });
@@ -33,13 +36,25 @@ export class LinkStore {
     });
   }
 
-  async update(manager: EntityManager, link: WearableLinkEntity, change: Partial<WearableLinkEntity>) {
-    await manager.update(WearableLinkEntity, { patientId: link.patientId, provider: link.provider }, change);
+  async update(
+    manager: EntityManager,
+    link: WearableLinkEntity,
+    change: Partial<WearableLinkEntity>,
+  ) {
+    await manager.update(
+      WearableLinkEntity,
+      { patientId: link.patientId, provider: link.provider },
+      change,
+    );
     Object.assign(link, change);
   }
 
   /** Describes the link among the patient's records, which tells their devices of the change. */
-  async announce(manager: EntityManager, link: WearableLinkEntity, status: DataConnection['status']) {
+  async announce(
+    manager: EntityManager,
+    link: WearableLinkEntity,
+    status: DataConnection['status'],
+  ) {
     const { patientId, types } = link;
     const provider = `wearable_${link.provider}`;
     const lastSyncAt = link.lastSyncAt?.toISOString() ?? null;

@@ -1,4 +1,13 @@
-import { importedReadingId, isTakenInFuture, keepingNotes, measuresTheSame, readingSchema, toIso, type DeliveredReading, type Reading } from '@daykeel/domain';
+import {
+  importedReadingId,
+  isTakenInFuture,
+  keepingNotes,
+  measuresTheSame,
+  readingSchema,
+  toIso,
+  type DeliveredReading,
+  type Reading,
+} from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
@@ -43,9 +52,14 @@ export class WearableImport {
     await this.store.withLink(link, async (current, manager) => {
       // A type that was switched on meanwhile still needs its history.
       const hasHistory = withHistory && current.types.every(type => types.includes(type));
-      await this.store.update(manager, current, { lastSyncAt: began, invalid, ...(hasHistory && { historyReadAt: began }) });
+      await this.store.update(manager, current, {
+        lastSyncAt: began,
+        invalid,
+        ...(hasHistory && { historyReadAt: began }),
+      });
       const isNews = stored > 0 || !link.lastSyncAt;
-      if (isNews && current.status === 'connected') await this.store.announce(manager, current, 'connected');
+      if (isNews && current.status === 'connected')
+        await this.store.announce(manager, current, 'connected');
     });
   }
 

@@ -25,8 +25,20 @@ export class WearableOverview {
   async of(patientId: string): Promise<WearableAccounts> {
     const gateway = this.ports.wearableGateway;
     const makers = gateway && (await this.consult(gateway, patientId));
-    const linked = (await this.store.linksOf(patientId)).flatMap(({ provider, name, status, types, lastSyncAt, invalid }): WearableAccount[] =>
-      status === 'pending' ? [] : [{ provider, name, status, types, lastSyncAt: lastSyncAt?.toISOString() ?? null, invalid }],
+    const linked = (await this.store.linksOf(patientId)).flatMap(
+      ({ provider, name, status, types, lastSyncAt, invalid }): WearableAccount[] =>
+        status === 'pending'
+          ? []
+          : [
+              {
+                provider,
+                name,
+                status,
+                types,
+                lastSyncAt: lastSyncAt?.toISOString() ?? null,
+                invalid,
+              },
+            ],
     );
     const others = (makers ?? [])
       .filter(maker => !linked.some(({ provider }) => provider === maker.provider))
@@ -40,7 +52,10 @@ export class WearableOverview {
   private async consult(gateway: WearableGateway, patientId: string) {
     const user = await this.store.gatewayUser({ patientId });
     try {
-      const [makers, hasBegun] = await Promise.all([gateway.makers(), user && this.status.refresh(gateway, user)]);
+      const [makers, hasBegun] = await Promise.all([
+        gateway.makers(),
+        user && this.status.refresh(gateway, user),
+      ]);
       if (user && hasBegun) await this.poller.prompt(user.id);
       return makers;
     } catch (err) {

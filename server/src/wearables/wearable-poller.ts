@@ -53,7 +53,11 @@ export class WearablePoller {
     if (isBackingOff) return;
 
     const pollAgain = (wait: number, failures: number) =>
-      this.database.manager.update(GatewayUserEntity, { id }, { failures, nextPollAt: new Date(this.clock.now() + wait) });
+      this.database.manager.update(
+        GatewayUserEntity,
+        { id },
+        { failures, nextPollAt: new Date(this.clock.now() + wait) },
+      );
     try {
       await this.status.refresh(gateway, user);
       for (const link of await this.store.linksOf(user.patientId)) {
@@ -63,7 +67,10 @@ export class WearablePoller {
     } catch (err) {
       this.logger.warn({ err, msg: 'A poll of the wearable gateway failed' });
       const failures = user.failures + 1;
-      await pollAgain(backoff(failures, err instanceof GatewayFailure ? err.retryAfter : 0), failures);
+      await pollAgain(
+        backoff(failures, err instanceof GatewayFailure ? err.retryAfter : 0),
+        failures,
+      );
     }
   }
 }

@@ -32,7 +32,10 @@ export class WearableWebhooks {
 
   private verified(body: Buffer | undefined, headers: IncomingHttpHeaders): unknown {
     if (!this.signatures) throw notFound();
-    const signed = ['id', 'timestamp', 'signature'].map(name => [`webhook-${name}`, String(headers[`svix-${name}`] ?? '')]);
+    const signed = ['id', 'timestamp', 'signature'].map(name => [
+      `webhook-${name}`,
+      String(headers[`svix-${name}`] ?? ''),
+    ]);
     try {
       return this.signatures.verify(body ?? '', Object.fromEntries(signed));
     } catch {

@@ -1,5 +1,23 @@
-import { MINUTE, wearableLinkSchema, wearableProviderSchema, wearableTypesSchema, wearableUnlinkSchema } from '@daykeel/domain';
-import { Body, Controller, Delete, Get, HttpCode, Param, Post, Put, Query, Req, type RawBodyRequest } from '@nestjs/common';
+import {
+  MINUTE,
+  wearableLinkSchema,
+  wearableProviderSchema,
+  wearableTypesSchema,
+  wearableUnlinkSchema,
+} from '@daykeel/domain';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Param,
+  Post,
+  Put,
+  Query,
+  Req,
+  type RawBodyRequest,
+} from '@nestjs/common';
 import { Throttle } from '@nestjs/throttler';
 import type { Request } from 'express';
 import { createZodDto } from 'nestjs-zod';
@@ -49,14 +67,22 @@ export class WearablesController {
   @Roles('patient')
   @SparingGateway()
   @HttpCode(204)
-  chooseTypes(@CurrentUser() caller: Caller, @ProviderParam() provider: string, @Body() { types }: WearableTypesDto) {
+  chooseTypes(
+    @CurrentUser() caller: Caller,
+    @ProviderParam() provider: string,
+    @Body() { types }: WearableTypesDto,
+  ) {
     return this.wearables.chooseTypes({ patientId: caller.id, provider }, types);
   }
 
   @Delete(':provider')
   @Roles('patient')
   @HttpCode(204)
-  unlink(@CurrentUser() caller: Caller, @ProviderParam() provider: string, @Query() { readings }: WearableUnlinkDto) {
+  unlink(
+    @CurrentUser() caller: Caller,
+    @ProviderParam() provider: string,
+    @Query() { readings }: WearableUnlinkDto,
+  ) {
     return this.wearables.unlink({ patientId: caller.id, provider }, readings);
   }
 

@@ -15,6 +15,15 @@ import { WearablesService } from './wearables.service';
 @Module({
   imports: [TypeOrmModule.forFeature([GatewayUserEntity, WearableLinkEntity])],
   controllers: [WearablesController],
-  providers: [GatewayErasure, LinkStatus, LinkStore, WearableImport, WearableOverview, WearablePoller, WearablesService, WearableWebhooks],
+  providers: [
+    GatewayErasure,
+    LinkStatus,
+    LinkStore,
+    WearableImport,
+    WearableOverview,
+    WearablePoller,
+    WearablesService,
+    WearableWebhooks,
+  ],
 })
 export class WearablesModule {}

@@ -34,7 +34,10 @@ export class WearablesService {
     try {
       const maker = (await gateway.makers()).find(each => each.provider === provider);
       if (!maker) throw invalidField('provider', 'This server does not offer that provider');
-      const authorizationUrl = await gateway.authorizationUrl(await this.gatewayUserId(gateway, patientId), provider);
+      const authorizationUrl = await gateway.authorizationUrl(
+        await this.gatewayUserId(gateway, patientId),
+        provider,
+      );
       await this.database.query(
         `INSERT INTO wearable_links AS old (patient_id, provider, name, status, begun_at, types)
          VALUES ($1, $2, $3, 'pending', $4, coalesce($5::text[], $6))
@@ -46,7 +49,11 @@ export class WearablesService {
     } catch (error) {
       if (!(error instanceof GatewayFailure)) throw error;
       this.logger.warn(error.message);
-      throw new Refusal(503, 'gateway_unavailable', 'The wearable gateway is not answering. Try again shortly');
+      throw new Refusal(
+        503,
+        'gateway_unavailable',
+        'The wearable gateway is not answering. Try again shortly',
+      );
     }
   }
 
@@ -71,7 +78,10 @@ export class WearablesService {
       if (readings === 'keep') return;
       const filter = { source: 'wearable', externalIdPrefix: wearableIdPrefix(provider) } as const;
       const ids = await this.readings.importedIds(manager, patientId, filter);
-      const withdrawals = ids.map((id): ServerEdit => ({ entity: 'reading', record: { id, deleted: true, withdrawn: true } }));
+      const withdrawals = ids.map((id): ServerEdit => ({
+        entity: 'reading',
+        record: { id, deleted: true, withdrawn: true },
+      }));
       await this.writer.write(manager, patientId, withdrawals);
     });
   }

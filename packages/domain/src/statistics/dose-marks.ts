@@ -84,7 +84,11 @@ export function activityTallies(doses: readonly Dose[]): TaskTally[] {
   for (const { schedule, name, status } of doses) {
     if (schedule.subjectType !== 'activity' || status === 'pending') continue;
     const { done = 0, due = 0 } = tallies.get(schedule.id) ?? {};
-    tallies.set(schedule.id, { title: name, done: done + Number(status === 'taken'), due: due + 1 });
+    tallies.set(schedule.id, {
+      title: name,
+      done: done + Number(status === 'taken'),
+      due: due + 1,
+    });
   }
   return [...tallies.values()];
 }

@@ -63,7 +63,11 @@ export function glucoseShares(series: ReadingSeries, limits?: RangeLimits): Gluc
   const percents = wholePercents(GLUCOSE_LEVELS.map(level => counts[level]));
   return {
     of: fromSensor ? 'time' : 'readings',
-    levels: GLUCOSE_LEVELS.map((level, i) => ({ level, count: counts[level], percent: percents[i]! })),
+    levels: GLUCOSE_LEVELS.map((level, i) => ({
+      level,
+      count: counts[level],
+      percent: percents[i]!,
+    })),
   };
 }
 

@@ -1,7 +1,9 @@
 import type { ReadingSeries, SampleDetail } from '../readings';
 import {
   datesBetween,
-  localDateOf, shiftDays, spanOfDates,
+  localDateOf,
+  shiftDays,
+  spanOfDates,
   type Instant,
   type LocalDate,
   type Span,
@@ -61,8 +63,14 @@ export function samplesByDate(series: ReadingSeries, zone: Zone): [LocalDate, Re
   const [first, last] = [series.times[0], series.times.at(-1)];
   if (first === undefined || last === undefined) return [];
   // A flight west repeats part of a date, which then lies in the span of the date beside it.
-  return datesBetween(shiftDays(localDateOf(first, zone), -1), shiftDays(localDateOf(last, zone), 1))
-    .map((date): [LocalDate, ReadingSeries] => [date, samplesWithin(series, spanOfDates(date, date, zone))])
+  return datesBetween(
+    shiftDays(localDateOf(first, zone), -1),
+    shiftDays(localDateOf(last, zone), 1),
+  )
+    .map((date): [LocalDate, ReadingSeries] => [
+      date,
+      samplesWithin(series, spanOfDates(date, date, zone)),
+    ])
     .filter(([, samples]) => samples.times.length > 0);
 }
 

@@ -26,26 +26,22 @@ export const middleOf = ({ from, to }: Span): Instant => (from + to) / 2;
 const noonOf = (date: LocalDate, zone: Zone) => instantOf(date, '12:00', zone);
 
 const traceStops = ({ type, source, segments, days }: Trace, zone: Zone): ChartStop[] => [
-  ...segments.flat().map(
-    (point): ChartStop => ({
-      kind: 'reading',
-      type,
-      point,
-      source: point.source ?? source,
-      at: point.at,
-      levels: point.value2 === undefined ? [point.value1] : [point.value1, point.value2],
-    }),
-  ),
-  ...days.map(
-    (day): ChartStop => ({
-      kind: 'spread',
-      type,
-      day,
-      source,
-      at: noonOf(day.date, zone),
-      levels: [day.high, day.average, day.low],
-    }),
-  ),
+  ...segments.flat().map((point): ChartStop => ({
+    kind: 'reading',
+    type,
+    point,
+    source: point.source ?? source,
+    at: point.at,
+    levels: point.value2 === undefined ? [point.value1] : [point.value1, point.value2],
+  })),
+  ...days.map((day): ChartStop => ({
+    kind: 'spread',
+    type,
+    day,
+    source,
+    at: noonOf(day.date, zone),
+    levels: [day.high, day.average, day.low],
+  })),
 ];
 
 /** The chart's readings, days or hours, oldest first. */

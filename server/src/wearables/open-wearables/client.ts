@@ -17,8 +17,15 @@ function refusal({ status, headers }: Response) {
 }
 
 export function createClient(url: string, apiKey: string, timeout: number) {
-  async function call<T>(method: string, path: string, schema: z.ZodType<T>, query: Query = {}): Promise<T> {
-    const pairs = Object.entries(query).flatMap(([name, values]) => [values].flat().map((value): [string, string] => [name, value]));
+  async function call<T>(
+    method: string,
+    path: string,
+    schema: z.ZodType<T>,
+    query: Query = {},
+  ): Promise<T> {
+    const pairs = Object.entries(query).flatMap(([name, values]) =>
+      [values].flat().map((value): [string, string] => [name, value]),
+    );
     try {
       const response = await fetch(`${url}/api/v1${path}?${new URLSearchParams(pairs)}`, {
         method,
@@ -33,7 +40,9 @@ export function createClient(url: string, apiKey: string, timeout: number) {
       return schema.parse(JSON.parse(text || 'null'));
     } catch (error) {
       if (error instanceof GatewayFailure) throw error;
-      throw new GatewayFailure(`The wearable gateway gave no usable answer (${(error as Error).name})`);
+      throw new GatewayFailure(
+        `The wearable gateway gave no usable answer (${(error as Error).name})`,
+      );
     }
   }
 
@@ -43,12 +52,17 @@ export function createClient(url: string, apiKey: string, timeout: number) {
     /** The entries are left unchecked, so that one bad entry does not spoil its page. */
     async *pages(path: string, query: Query): AsyncGenerator<unknown[]> {
       const visited = new Set<string>();
-      for (let position: Query = {}; ; ) {
-        const { data, pagination } = await call('GET', path, pageSchema, { ...query, ...position, limit: PAGE_SIZE });
+      for (let position: Query = {}; ;) {
+        const { data, pagination } = await call('GET', path, pageSchema, {
+          ...query,
+          ...position,
+          limit: PAGE_SIZE,
+        });
         yield data;
         if (!pagination.has_more) return;
         const cursor = pagination.next_cursor;
-        if (!cursor || visited.has(cursor)) throw new GatewayFailure('The wearable gateway gave no way to its next page');
+        if (!cursor || visited.has(cursor))
+          throw new GatewayFailure('The wearable gateway gave no way to its next page');
         visited.add(cursor);
         position = { cursor };
       }

@@ -12,7 +12,11 @@ const RETURN_LINK = 'daykeel://connections';
 const TIMEOUT = 10 * SECOND;
 
 const makersSchema = z.array(
-  z.object({ provider: wearableProviderSchema, name: z.string(), credentials_configured: z.boolean().default(true) }),
+  z.object({
+    provider: wearableProviderSchema,
+    name: z.string(),
+    credentials_configured: z.boolean().default(true),
+  }),
 );
 const connectionsSchema = z.array(z.object({ provider: z.string(), status: z.string() }));
 const authorizationSchema = z.object({ authorization_url: z.url({ protocol: /^https?$/ }) });
@@ -20,15 +24,23 @@ const authorizationSchema = z.object({ authorization_url: z.url({ protocol: /^ht
 type GatewaySettings = Pick<Settings, 'WEARABLES_URL' | 'WEARABLES_API_KEY'>;
 
 /** The operator's Open Wearables server, if the settings name one. */
-export function createWearableGateway({ WEARABLES_URL: url, WEARABLES_API_KEY: key }: GatewaySettings, timeout = TIMEOUT): WearableGateway | null {
+export function createWearableGateway(
+  { WEARABLES_URL: url, WEARABLES_API_KEY: key }: GatewaySettings,
+  timeout = TIMEOUT,
+): WearableGateway | null {
   if (!url) return null;
   if (!key) throw new Error('WEARABLES_API_KEY is required where WEARABLES_URL is set.');
   const client = createClient(url, key, timeout);
   const { call, remove } = client;
   return {
     async makers() {
-      const makers = await call('GET', '/oauth/providers', makersSchema, { enabled_only: 'true', cloud_only: 'true' });
-      return makers.filter(maker => maker.credentials_configured).map(({ provider, name }) => ({ provider, name }));
+      const makers = await call('GET', '/oauth/providers', makersSchema, {
+        enabled_only: 'true',
+        cloud_only: 'true',
+      });
+      return makers
+        .filter(maker => maker.credentials_configured)
+        .map(({ provider, name }) => ({ provider, name }));
     },
     createUser: async () => (await call('POST', '/users', z.object({ id: idSchema }))).id,
     async authorizationUrl(userId, provider) {
@@ -38,7 +50,9 @@ export function createWearableGateway({ WEARABLES_URL: url, WEARABLES_API_KEY: k
     },
     async activeProviders(userId) {
       const connections = await call('GET', `/users/${userId}/connections`, connectionsSchema);
-      return connections.filter(({ status }) => status === 'active').map(({ provider }) => provider);
+      return connections
+        .filter(({ status }) => status === 'active')
+        .map(({ provider }) => provider);
     },
     readings: request => deliveries(client, request),
     disconnect: (userId, provider) => remove(`/users/${userId}/connections/${provider}/data`),

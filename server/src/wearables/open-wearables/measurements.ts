@@ -1,9 +1,23 @@
-import { HOUR, instantOf, instantSchema, localDateOf, MINUTE, minuteOfDay, STORED_UNITS, toIso, type DeliveredReading, type Zone } from '@daykeel/domain';
+import {
+  HOUR,
+  instantOf,
+  instantSchema,
+  localDateOf,
+  MINUTE,
+  minuteOfDay,
+  STORED_UNITS,
+  toIso,
+  type DeliveredReading,
+  type Zone,
+} from '@daykeel/domain';
 import { z } from 'zod';
 
 export const sampleSchema = z.object({
   timestamp: instantSchema,
-  zone_offset: z.string().regex(/^[+-]\d\d:\d\d$/).catch('+00:00'),
+  zone_offset: z
+    .string()
+    .regex(/^[+-]\d\d:\d\d$/)
+    .catch('+00:00'),
   type: z.string(),
   value: z.number(),
   unit: z.string(),
@@ -25,7 +39,12 @@ export const PRESSURE_SERIES = ['blood_pressure_systolic', 'blood_pressure_diast
 /** A sensor gives at least this many values within about an hour, as no finger-stick meter does. */
 const SENSOR_RUN = { count: 5, within: HOUR + 10 * MINUTE };
 
-export const plain = ({ timestamp, value, unit }: Sample): Measured => ({ key: timestamp, takenAt: timestamp, value1: value, unit });
+export const plain = ({ timestamp, value, unit }: Sample): Measured => ({
+  key: timestamp,
+  takenAt: timestamp,
+  value1: value,
+  unit,
+});
 
 /** Pairs the two series by time. A half without its other half is left to be refused. */
 export function pressures(samples: Sample[]): Measured[] {
@@ -69,7 +88,18 @@ export const dailySteps = (samples: Sample[], zone: Zone): Measured[] =>
     }),
   );
 
-export function sleep({ id, start_time, end_time, sleep_duration_seconds: asleep }: z.infer<typeof sleepSchema>): Measured {
+export function sleep({
+  id,
+  start_time,
+  end_time,
+  sleep_duration_seconds: asleep,
+}: z.infer<typeof sleepSchema>): Measured {
   const spanMinutes = Math.round((Date.parse(end_time) - Date.parse(start_time)) / MINUTE);
-  return { key: id, takenAt: end_time, value1: asleep ? asleep / 60 : spanMinutes, unit: STORED_UNITS.sleep, spanMinutes };
+  return {
+    key: id,
+    takenAt: end_time,
+    value1: asleep ? asleep / 60 : spanMinutes,
+    unit: STORED_UNITS.sleep,
+    spanMinutes,
+  };
 }

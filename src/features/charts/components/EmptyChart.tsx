@@ -25,11 +25,19 @@ export function EmptyChart({ chart: { type, period }, lastDate, onShow }: EmptyC
         title={t(`empty.title.${period.length}`)}
         message={lastDate ? t('empty.latest', { day: format.day(lastDate, today) }) : neverMeasured}
         action={
-          own && { label: t('links.log'), icon: Plus, onPress: () => own.logReading(typedTypeOf(type)) }
+          own && {
+            label: t('links.log'),
+            icon: Plus,
+            onPress: () => own.logReading(typedTypeOf(type)),
+          }
         }
       />
       {lastDate && (
-        <ActionButton kind="tinted" label={t('empty.showLatest')} onPress={() => onShow(lastDate)} />
+        <ActionButton
+          kind="tinted"
+          label={t('empty.showLatest')}
+          onPress={() => onShow(lastDate)}
+        />
       )}
     </Panel>
   );

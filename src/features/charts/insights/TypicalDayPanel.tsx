@@ -1,4 +1,10 @@
-import { ribbonPath, timeOfMinute, typicalDayPlot, type RangeLimits, type TypicalDay } from '@daykeel/domain';
+import {
+  ribbonPath,
+  timeOfMinute,
+  typicalDayPlot,
+  type RangeLimits,
+  type TypicalDay,
+} from '@daykeel/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
@@ -29,7 +35,10 @@ export function TypicalDayPanel({ day, limits }: { day: TypicalDay; limits?: Ran
   const words = useChartWords();
   const { t, units } = words;
   const ink = useLook().colors.glucose;
-  const { plot, outer, inner } = useMemo(() => typicalDayPlot(day, limits, units), [day, limits, units]);
+  const { plot, outer, inner } = useMemo(
+    () => typicalDayPlot(day, limits, units),
+    [day, limits, units],
+  );
   const { layout, holder } = usePlotLayout(plot, {
     type: 'glucose',
     length: 'day',

@@ -23,9 +23,18 @@ function SwatchShape({ swatch, ink }: { swatch: Swatch; ink: string }) {
   const square = { x: 1, y: 1, width: SIDE - 2, height: SIDE - 2, rx: 3 };
   if (typeof swatch === 'object') return <Rect {...square} fill={ink} opacity={swatch.shade} />;
   if (swatch === 'line') return <Path d={ACROSS} stroke={ink} strokeWidth={2.25} />;
-  if (swatch === 'goal') return <Path d={ACROSS} stroke={colors.text} strokeDasharray={GOAL_DASHES} />;
+  if (swatch === 'goal')
+    return <Path d={ACROSS} stroke={colors.text} strokeDasharray={GOAL_DASHES} />;
   if (swatch === 'range') {
-    return <Rect {...square} fill={colors.good} fillOpacity={0.16} stroke={colors.good} strokeOpacity={0.5} />;
+    return (
+      <Rect
+        {...square}
+        fill={colors.good}
+        fillOpacity={0.16}
+        stroke={colors.good}
+        strokeOpacity={0.5}
+      />
+    );
   }
   return <Marks shape={swatch} ink={ink} places={[{ x: MIDDLE, y: MIDDLE }]} />;
 }

@@ -32,14 +32,24 @@ function rowsOf({ lines, axis }: Plot): Row[] {
 }
 
 /** A series takes one threshold, so a line with two limits is drawn twice, the second only below. */
-function seriesOf(line: PlotLine, yKey: string, ink: string, colors: Colors): LineChartSeries<Row>[] {
+function seriesOf(
+  line: PlotLine,
+  yKey: string,
+  ink: string,
+  colors: Colors,
+): LineChartSeries<Row>[] {
   const plain = { yKey, color: ink, ...STROKES[line.weight] };
-  if (line.filled) return [{ ...plain, area: true, areaFill: { fromOpacity: 0.24, toOpacity: 0.02 } }];
+  if (line.filled)
+    return [{ ...plain, area: true, areaFill: { fromOpacity: 0.24, toOpacity: 0.02 } }];
   if (!line.limits) return [plain];
   const { low, high } = line.limits;
   return [
     { ...plain, threshold: { y: high, aboveColor: colors.danger } },
-    { ...plain, key: `${yKey}-low`, threshold: { y: low, belowColor: colors.danger, aboveOpacity: 0 } },
+    {
+      ...plain,
+      key: `${yKey}-low`,
+      threshold: { y: low, belowColor: colors.danger, aboveOpacity: 0 },
+    },
   ];
 }
 
@@ -54,7 +64,9 @@ export function PlotLines({ plot, frame, ink, smooth }: PlotLinesProps) {
   const { colors } = useLook();
   if (plot.lines.length === 0) return null;
   return (
-    <View style={{ position: 'absolute', start: frame.left - MARGIN.left, top: frame.top - MARGIN.top }}>
+    <View
+      style={{ position: 'absolute', start: frame.left - MARGIN.left, top: frame.top - MARGIN.top }}
+    >
       <LineChart
         testID="plot-lines"
         data={rowsOf(plot)}

@@ -74,7 +74,9 @@ export const PlotPicture = memo(function PlotPicture({
       <View aria-hidden style={styles.layer}>
         <PlotLayer layout={layout}>
           <PlotBackdrop plot={plot} frame={frame} ink={ink} />
-          {medicines && <MedicineMarks doses={medicines.doses} changes={medicines.changes} frame={frame} />}
+          {medicines && (
+            <MedicineMarks doses={medicines.doses} changes={medicines.changes} frame={frame} />
+          )}
           {children}
         </PlotLayer>
         <PlotLines plot={plot} frame={frame} ink={ink} smooth={smooth} />

@@ -1,4 +1,10 @@
-import { headlineOf, percentInRange, type MeasureReport, type Period, type RangeLimits } from '@daykeel/domain';
+import {
+  headlineOf,
+  percentInRange,
+  type MeasureReport,
+  type Period,
+  type RangeLimits,
+} from '@daykeel/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Glyph, GlyphTile } from '../../../components/Glyph';

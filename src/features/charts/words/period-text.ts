@@ -3,7 +3,10 @@ import type { ChartWords } from './use-chart-words';
 
 const needsYear = (date: LocalDate, today: LocalDate) => daysBetween(date, today) > 180;
 
-export const datesText = ({ t, format, today }: ChartWords, { first, last }: Omit<Period, 'length'>) =>
+export const datesText = (
+  { t, format, today }: ChartWords,
+  { first, last }: Omit<Period, 'length'>,
+) =>
   t('period.dates', {
     first: format.date(first),
     last: format.date(last, needsYear(last, today) ? 'withYear' : 'short'),

@@ -12,6 +12,12 @@ export function PermissionRemovedBanner() {
   const { settings } = useHealthConnection();
   if (barredTypes(settings).length === 0) return null;
   return (
-    <Banner tone="caution" icon={ShieldOff} title={t('health.name')} detail={t('health.removed')} action={{ label: t('health.fix'), onPress: () => navigate('Connections') }} />
+    <Banner
+      tone="caution"
+      icon={ShieldOff}
+      title={t('health.name')}
+      detail={t('health.removed')}
+      action={{ label: t('health.fix'), onPress: () => navigate('Connections') }}
+    />
   );
 }

@@ -7,6 +7,9 @@ import { healthConnectionOf } from '../health/health-connection';
 export function useHealthConnection() {
   const connection = healthConnectionOf(usePorts(), useAccount());
   // The bookmarks move with every page, and no screen shows them.
-  const settings = useStore(connection.settings, useShallow(({ bookmarks, ...shown }) => shown));
+  const settings = useStore(
+    connection.settings,
+    useShallow(({ bookmarks, ...shown }) => shown),
+  );
   return { connection, settings };
 }
