@@ -18,7 +18,7 @@ import { Text } from '../../../components/Text';
 import { useWording } from '../../../i18n/WordingProvider';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { useSessionState } from '../../../services/session/use-session';
-import { size, space } from '../../../theme';
+import { size, space, useLook } from '../../../theme';
 import { LANGUAGE_OPTIONS, useDisplayChoices } from '../../settings/hooks/use-display-choices';
 import { SunriseScene } from '../components/SunriseScene';
 
@@ -34,6 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const [, choose] = useDisplayChoices();
   const [choosing, setChoosing] = useState(false);
   const [erasing, setErasing] = useState(false);
+  const { largeText } = useLook();
   const session = useSessionState();
   const reason = session.status === 'signedOut' ? session.reason : undefined;
   const returning = reason === 'expired';
@@ -95,7 +96,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       </Text>
       {PROMISES.map(({ key, icon, color }) => (
         <Row key={key} gap="md">
-          <GlyphTile icon={icon} color={color} />
+          {!largeText && <GlyphTile icon={icon} color={color} />}
           <Column fill>
             <Text variant="strong">{t(`welcome.${key}.title`)}</Text>
             <Text variant="detail" color="quiet">

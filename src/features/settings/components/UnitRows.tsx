@@ -21,7 +21,7 @@ export function UnitRows() {
             label={measure.name(type)}
             options={unitChoicesSchema.shape[choice].options.map(unit => ({
               value: unit,
-              label: unit,
+              label: measure.unitName(unit),
             }))}
             value={user[choice]}
             onChange={unit => change({ [choice]: unit })}

@@ -9,7 +9,9 @@ export function useDevices() {
   return useQuery({
     queryKey,
     queryFn: async () =>
-      (await api.get<{ items: SignedInDevice[] }>('/account/sessions')).data.items,
+      (await api.get<{ items: SignedInDevice[] }>('/account/sessions')).data.items.sort(
+        (a, b) => Number(b.current) - Number(a.current),
+      ),
   });
 }
 

@@ -11,6 +11,7 @@ import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { useNow } from '../../../services/use-now';
+import { useLook } from '../../../theme';
 import { useDevices, useSignOutDevice } from '../hooks/use-devices';
 
 export function DevicesScreen() {
@@ -28,13 +29,14 @@ export function DevicesScreen() {
 function DevicePanel({ device }: { device: SignedInDevice }) {
   const { t } = useTranslation('settings');
   const format = useFormat();
+  const { largeText } = useLook();
   const now = useNow();
   const signOut = useSignOutDevice();
   const name = device.deviceName ?? t('devices.unnamed');
   return (
     <Panel>
       <Row gap="md">
-        <GlyphTile icon={Smartphone} color={device.current ? 'good' : 'action'} />
+        {!largeText && <GlyphTile icon={Smartphone} color={device.current ? 'good' : 'action'} />}
         <Column fill>
           <Text variant="strong">{name}</Text>
           <Text variant="detail" color={device.current ? 'good' : 'quiet'}>
