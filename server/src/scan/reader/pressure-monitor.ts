@@ -1,6 +1,6 @@
 import { VALID_BOUNDS } from '@daykeel/domain';
 import { doubted, wholeNumberOf, type Candidate } from './candidate';
-import { headlinesOf, strengthOf, type Display } from './display';
+import { headlinesOf, type Display } from './display';
 import type { Word } from './word';
 import { greatestFirst, ramp } from './maths';
 import { pulseAmong } from './pulse';

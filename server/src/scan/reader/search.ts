@@ -35,7 +35,7 @@ function groupAround(seed: Glyph, characters: Glyph[]) {
   };
   return {
     pose,
-    strength: weightOf(seed) * Math.min(sumOf(members, weightOf), 3) * pose.height ** 0.75,
+    strength: weightOf(seed) * Math.min(sumOf(members, weightOf), 1.8) * pose.height ** 0.9,
   };
 }
 
