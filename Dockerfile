@@ -21,4 +21,4 @@ WORKDIR /app/server
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD node -e "fetch('http://127.0.0.1:${PORT:-3000}/health').then(r => process.exit(+!r.ok))"
-CMD ["node", "dist/main.js"]
+CMD ["node", "--max-old-space-size=512", "dist/main.js"]

@@ -9,7 +9,7 @@ const ROOT = join(__dirname, '../..');
 export const LOAD_TYPESCRIPT = ['-r', '@swc-node/register'];
 
 const FROM_SOURCE = [...LOAD_TYPESCRIPT, 'server/src/main.ts'];
-export const FROM_BUILD = ['server/dist/main.js'];
+export const FROM_BUILD = ['--max-old-space-size=512', 'server/dist/main.js'];
 
 export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');

@@ -1,7 +1,7 @@
 /** Long work that yields wherever it may be paused. */
 export type Sliced<T = void> = Generator<void, T, void>;
 
-const SLICE_MS = 10;
+const SLICE_MS = 5;
 
 declare const performance: { now(): number };
 declare const requestIdleCallback: ((callback: () => void) => unknown) | undefined;

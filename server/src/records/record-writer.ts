@@ -91,8 +91,10 @@ export class RecordWriter {
   ): Promise<WriteOutcome[]> {
     const now = this.clock.now();
     const stamp = { patientId: undefined, updatedAt: toIso(now) };
+    // On Node 20, spreading and then adding a field slows down every later use of the copy.
     const incoming = edits.map(
-      ({ entity, record }) => ({ entity, record: { ...record, ...stamp } }) as RecordChange,
+      ({ entity, record }) =>
+        ({ entity, record: Object.assign({}, record, stamp) }) as RecordChange,
     );
     const stored = await loadEntries(manager, counter.patientId, incoming);
     const ledger = createLedger(stored, counter.firstZone);

@@ -71,6 +71,7 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
       ledger.commit(changed.filter(reading => !isMarkable(reading)).map(asChange));
       yield* fileChanges(shelves, marked.map(asChange), marking);
       shelves.flush();
+      yield;
     }
     counts.skipped = drafts.length - counts.added - counts.updated - counts.invalid;
   }

@@ -39,5 +39,11 @@ export const monthStartOf = (date: LocalDate): LocalDate => `${date.slice(0, 7)}
 export const minuteOfDay = (time: LocalTime): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
-export const timeOfMinute = (minute: number): LocalTime =>
-  new Date(minute * MINUTE).toISOString().slice(11, 16);
+const DAY_MINUTES = DAY / MINUTE;
+const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+
+/** Minutes before or beyond the day wrap around. */
+export function timeOfMinute(minute: number): LocalTime {
+  const inDay = ((minute % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+  return `${twoDigits(inDay / 60)}:${twoDigits(inDay % 60)}`;
+}

@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 
-export const BATCH = 1000;
+export const BATCH = 2000;
 
 /** A query's rows as they were when it began, a batch at a time, within the manager's transaction. */
 export async function* batchesOf<Row>(manager: EntityManager, query: string, values: unknown[]) {

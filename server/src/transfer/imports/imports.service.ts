@@ -14,7 +14,7 @@ import { batchesOf } from './batches';
 import { openSheet, type CsvSheet } from './csv-sheet';
 import { ImportHistory, type ProgressListener } from './import-history';
 import type { ImportKey } from './import.entity';
-import { readingEdit } from './reading-edit';
+import { readingEdits } from './reading-edit';
 import type { FileBytes } from './received-file';
 import { unanswered } from './refusals';
 import { newStagedReadings, stageSheet } from './staging';
@@ -94,12 +94,18 @@ export class ImportsService {
       // A preview locks the patient's records for one batch at a time, not until it ends.
       const writing = query.preview ? this.database.manager : manager;
       let added = 0;
-      for await (const batch of newStagedReadings(manager, key.patientId)) {
-        const edits = batch.map(staged => readingEdit(staged, key, setting.now));
+      const save = async (edits: ServerEdit[]) => {
         const outcomes = await this.writer.write(writing, key.patientId, edits, options);
         added += outcomes.filter(outcome => outcome === 'added').length;
-        await onProgress?.(READING_SHARE + ((1 - READING_SHARE) * added) / findings.count());
+        if (added > 0)
+          await onProgress?.(READING_SHARE + ((1 - READING_SHARE) * added) / findings.count());
+      };
+      // Each batch gets its ids while PostgreSQL stores the one before.
+      let ready: ServerEdit[] = [];
+      for await (const batch of newStagedReadings(manager, key.patientId)) {
+        [ready] = await Promise.all([readingEdits(batch, key, setting.now), save(ready)]);
       }
+      await save(ready);
 
       const result = findings.resultWith(added);
       if (query.preview || added === 0) return result;

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   CLOCK_LEEWAY,
   derivedId,
@@ -13,6 +14,7 @@ import type { ImportKey } from './import.entity';
 import type { StagedReading } from './staging';
 
 const NO_DETAIL = '{}';
+const ROWS_A_TURN = 25;
 
 /**
  * The same row gives the same id in every import, so that a reading which the patient deleted stays
@@ -28,7 +30,7 @@ function externalIdOf(
   );
 }
 
-export function readingEdit(
+function readingEdit(
   staged: StagedReading,
   { patientId, id }: ImportKey,
   now: Instant,
@@ -50,4 +52,13 @@ export function readingEdit(
       ...detail,
     },
   };
+}
+
+/** Pauses every few rows, so that a write that is under way can send its next statement. */
+export async function readingEdits(batch: StagedReading[], key: ImportKey, now: Instant) {
+  const edits: ServerEdit[] = [];
+  for (const staged of batch) {
+    if (edits.push(readingEdit(staged, key, now)) % ROWS_A_TURN === 0) await setImmediate();
+  }
+  return edits;
 }
