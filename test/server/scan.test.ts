@@ -21,6 +21,7 @@ describe('POST /readings/scan', () => {
   const devices = [
     [MONITOR, ['bp', 128, 82, 70, 'mmHg']],
     [drawn.pressureMonitor('191', '114', '103'), ['bp', 191, 114, 103, 'mmHg']],
+    [drawn.pressureMonitor('188', '88', '61'), ['bp', 188, 88, 61, 'mmHg']],
     [drawn.glucoseMeter('47', 'mg/dL'), ['glucose', 47, null, null, 'mg/dL']],
     [drawn.glucoseMeter('4.7', 'mmol/L'), ['glucose', 4.7, null, null, 'mmol/L']],
     [drawn.scale('78.4', 'kg'), ['weight', 78.4, null, null, 'kg']],

@@ -28,8 +28,8 @@ export function readOximeter(display: Display): Candidate | undefined {
   const others = display.words.filter(other => other !== word);
   const pulse = pulseAmong(display, others, word);
   // A lone number could as well be the pulse, or another device's.
-  const isOximeter =
-    pulse && pulse.word.height > 0.5 && pulse.word.aside < 0.3 ? 1 : strengthOf(display, 'oxygen');
+  const isPaired = pulse && pulse.word.height > 0.5 && pulse.word.aside < 0.3;
+  const isOximeter = isPaired ? 1 : ramp(strengthOf(display, 'oxygen', word), 0.1, 0.45);
   const share = best.weight / (0.15 + sumOf(options, ({ weight }) => weight));
   return {
     type: 'spo2',

@@ -1,9 +1,9 @@
 import { VALID_BOUNDS } from '@daykeel/domain';
 import { doubted, wholeNumberOf, type Candidate } from './candidate';
 import { headlinesOf, type Display } from './display';
-import type { Word } from './word';
 import { greatestFirst, ramp } from './maths';
 import { pulseAmong } from './pulse';
+import type { Word } from './word';
 
 const isBelow = (upper: Word, lower: Word) =>
   lower.y - upper.y > 0.7 * upper.height &&

@@ -1,7 +1,7 @@
 import { doubted, wholeNumberOf, type Figure } from './candidate';
 import { strengthOf, type Display } from './display';
-import type { Word } from './word';
 import { greatestFirst, ramp, sumOf } from './maths';
+import type { Word } from './word';
 
 /** The weight of the chance that the pulse is none of the numbers found. */
 const NONE_OF_THEM = 0.03;

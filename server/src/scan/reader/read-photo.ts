@@ -25,12 +25,7 @@ function understand(looks: Look[], hints: ScanHints) {
 }
 
 /** Glances at a display both ways up, then looks closely at the likelier. */
-export async function readDisplay(
-  detect: Detector,
-  picture: Picture,
-  level: Pose,
-  hints: ScanHints,
-) {
+async function readDisplay(detect: Detector, picture: Picture, level: Pose, hints: ScanHints) {
   async function glance(pose: Pose) {
     const looks = await lookAt(detect, picture, pose, QUICK_LENSES);
     return { pose, looks, ...understand(looks, hints) };
