@@ -18,7 +18,7 @@ import { isImported, isRemoved, isSample, toReading, type ImportedReading } from
 import { bucketOf } from './sample-shelves';
 import { withdrawImports } from './withdraw-imports';
 
-const CHUNK = 250;
+const CHUNK = 125;
 
 const asChange = (record: Reading): OwnChange => ({ entity: 'reading', record });
 

@@ -12,7 +12,7 @@ import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/storage';
 import { isRefusedContent, notFromServer } from '../http/api-error';
 import type { Ledger } from '../records/ledger';
-import { inSlices } from '../slices';
+import { inSlices, nextTurn } from '../slices';
 import { storedValue } from '../stored-value';
 import { nextBatch, type Batch } from './batch';
 import { queueEverything } from './resend';
@@ -167,6 +167,8 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
     }
     if (reply.hasMore && !first) askAhead(reply);
     await take(batch, reply);
+    // Settling many samples and gathering the next would otherwise be one long task.
+    if (batch.samples.length > 0) await nextTurn();
     return reply.hasMore;
   }
 
