@@ -136,6 +136,17 @@ test('what the file does not tell gets a 422 that names the line and the paramet
   assert.deepEqual(await valuesOf(patient), [68.04]);
 });
 
+test('dates far down a file are asked about, or read by what later rows prove', async () => {
+  const patient = await server.signUp();
+  const doubtful = lines(sensorFile(2500), '03/04/2026 08:00,55');
+  assert.equal((await importFile(patient, doubtful)).body.code, 'date_order_unknown');
+  assert.deepEqual(await readingsOf(patient), []);
+
+  const proven = await importFile(patient, lines(doubtful, '04/25/2026 08:00,56'));
+  assert.deepEqual(countsOf(proven), [2502, 0, 0]);
+  assert.equal(proven.body.taken.first, '2026-03-04T07:00:00.000Z');
+});
+
 test('a file of unstated length is refused once it passes 50 MB', async () => {
   const { token } = await server.signUp();
   const sending = request(`${server.url}/imports?timeZone=UTC`, {

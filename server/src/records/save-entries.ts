@@ -7,6 +7,7 @@ import type {
   SampleDetail,
 } from '@daykeel/domain';
 import type { EntityManager } from 'typeorm';
+import { asLines, lines } from '../database/columns';
 import { prepared } from '../database/prepared';
 import type { ChangeCounter, Head } from './change-counter';
 
@@ -38,13 +39,6 @@ function indexedOf({ entity, record, history }: LedgerEntry): Indexed {
   const doseTakenAt = status === 'taken' ? Date.parse(actedAt ?? scheduledAt) : undefined;
   return { kind: entity, at: Date.parse(scheduledAt), doseTakenAt };
 }
-
-/**
- * A column travels as one line a row, with an empty line for null. JSON has no line breaks, and an
- * array would make both sides escape each of its quotes.
- */
-const asLines = <T>(rows: readonly T[], cell: (row: T) => unknown) => rows.map(cell).join('\n');
-const lines = (parameter: string) => `string_to_array(${parameter}, chr(10), '')`;
 
 const saveAndCount = (onConflict: string) =>
   `WITH saved AS (

@@ -7,13 +7,20 @@ import {
   type Measurement,
   type Reading,
 } from '../readings';
-import { instantOf, localDateOf, MINUTE, timeOfMinute, type Instant, type Zone } from '../time';
+import {
+  DAY,
+  dayNumber,
+  instantOf,
+  instantOfWall,
+  localDateOf,
+  type Instant,
+  type Zone,
+} from '../time';
 import { mealWords } from './column';
-import type { SheetLayout } from './header';
 import type { FileUnit, ImportAnswers, TypeWithUnits } from './import-api';
 import { plainWords } from './phrases';
 import { transferProblems as problems } from './problems';
-import { createEntryReader, dateCellOf, type CellProblem, type Entry } from './row-entries';
+import { dateCellOf, type CellProblem, type Entry } from './row-entries';
 import { unguardedCell } from './spreadsheet-text';
 import { readZone, UTC_ZONE } from './written-moment';
 import { storedValue } from './written-value';
@@ -62,8 +69,7 @@ function timeOf(
     return date > localDateOf(now, zone) ? inFuture() : instantOf(date, time, zone);
   }
   const milliseconds = /^\d{1,3}$/.test(cell('milliseconds')) ? Number(cell('milliseconds')) : 0;
-  const minute = instantOf(date, timeOfMinute(Math.floor(moment.clock / MINUTE)), zone);
-  const at = minute + (moment.clock % MINUTE) + milliseconds;
+  const at = instantOfWall(dayNumber(date) * DAY + moment.clock, zone) + milliseconds;
   return at > now + CLOCK_LEEWAY ? inFuture() : at;
 }
 
@@ -110,20 +116,19 @@ function readingOf(
   return 'problem' in detail ? detail : Object.assign(stored, { at, unit, detail });
 }
 
-/** Turns each row beneath a header into its readings. A row with any fault gives none. */
-export function createRowReader(layout: SheetLayout, setting: FileSetting) {
-  const entriesOf = createEntryReader(layout);
-  return (cells: readonly string[]): FileReading[] | CellProblem => {
-    const entries = entriesOf(cells);
-    if ('problem' in entries) return entries;
-    // A cuff's note goes with the pressure, and is not repeated on its pulse.
-    const hasPressure = entries.some(({ value }) => value.type === 'bp');
-    const readings: FileReading[] = [];
-    for (const entry of entries) {
-      const reading = readingOf(entry, !(hasPressure && entry.value.type === 'pulse'), setting);
-      if ('problem' in reading) return reading;
-      readings.push(reading);
-    }
-    return readings;
-  };
+/** A row with any fault gives no readings. */
+export function readingsOfRow(
+  entries: Entry[] | CellProblem,
+  setting: FileSetting,
+): FileReading[] | CellProblem {
+  if ('problem' in entries) return entries;
+  // A cuff's note goes with the pressure, and is not repeated on its pulse.
+  const hasPressure = entries.some(({ value }) => value.type === 'bp');
+  const readings: FileReading[] = [];
+  for (const entry of entries) {
+    const reading = readingOf(entry, !(hasPressure && entry.value.type === 'pulse'), setting);
+    if ('problem' in reading) return reading;
+    readings.push(reading);
+  }
+  return readings;
 }

@@ -1,4 +1,3 @@
-import type { SheetLayout } from './header';
 import {
   DATE_ORDERS,
   FILE_UNITS,
@@ -8,12 +7,12 @@ import {
   type ImportQuestion,
   type TypeWithUnits,
 } from './import-api';
-import { createEntryReader, dateCellOf, type Entry } from './row-entries';
+import { dateCellOf, type CellProblem, type Entry } from './row-entries';
 import { storedValue } from './written-value';
 
 export interface SheetRow {
   line: number;
-  cells: readonly string[];
+  entries: Entry[] | CellProblem;
 }
 
 type Example = Omit<ImportQuestion, 'answer'>;
@@ -27,8 +26,7 @@ interface BareValues {
 }
 
 /** Learns from all of a file's rows how it orders dates, and the units that it does not name. */
-export function createSurvey(layout: SheetLayout) {
-  const entriesOf = createEntryReader(layout);
+export function createSurvey() {
   const provenOrders = new Set<DateOrder>();
   const bare = new Map<TypeWithUnits, BareValues>();
   let openDate: Example | undefined;
@@ -50,8 +48,7 @@ export function createSurvey(layout: SheetLayout) {
   }
 
   return {
-    add({ line, cells }: SheetRow): void {
-      const entries = entriesOf(cells);
+    add({ line, entries }: SheetRow): void {
       for (const entry of 'problem' in entries ? [] : entries) {
         noteDate(entry, line);
         noteUnit(entry, line);

@@ -69,8 +69,9 @@ let lastRead = { text: '', date: {} as WrittenDate };
 
 /** A sensor's file repeats one date hundreds of times in a row. */
 function dateIn(text: string): WrittenDate | undefined {
+  if (!text) return undefined;
   if (text !== lastRead.text) lastRead = { text, date: readWrittenDate(text) };
-  return text ? lastRead.date : undefined;
+  return lastRead.date;
 }
 
 /** Reads a trimmed cell that holds a date, a time or both. */

@@ -1,5 +1,5 @@
 import { finished } from 'node:stream/promises';
-import { readHeader, type SheetLayout, type SheetRow } from '@daykeel/domain';
+import { createEntryReader, readHeader, type SheetLayout, type SheetRow } from '@daykeel/domain';
 import { CsvError, parse, type Options, type Parser } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import type { FileBytes } from './received-file';
@@ -21,10 +21,16 @@ const CSV: Options = {
   max_record_size: SLICE_BYTES,
 };
 
+export interface SheetSlice {
+  rows: SheetRow[];
+  /** How much of the file has been read, from 0 to 1. */
+  share: number;
+}
+
 export interface CsvSheet {
   layout: SheetLayout;
-  /** The rows beneath the header. Other requests are served between the slices of the file. */
-  rows(): AsyncIterable<SheetRow>;
+  /** The rows beneath the header. Other requests are served between the slices. */
+  slices(): AsyncIterable<SheetSlice>;
 }
 
 const linesIn = (cells: readonly string[]) =>
@@ -75,7 +81,8 @@ function findHeader(firstSlice: Buffer) {
 
 type Header = NonNullable<ReturnType<typeof findHeader>>;
 
-async function* rowsBeneath(header: Header, file: FileBytes) {
+async function* slicesBeneath(header: Header, file: FileBytes): AsyncIterable<SheetSlice> {
+  const entriesOf = createEntryReader(header.layout);
   const isUtf8 = utf8Check();
   let mayBeGarbled = false;
   const rows: SheetRow[] = [];
@@ -91,29 +98,28 @@ async function* rowsBeneath(header: Header, file: FileBytes) {
       if (mayBeGarbled && isGarbled(cells)) throw notText();
       if (cells.some(cell => swallowsRows(cell, header))) throw malformedCsv(nextLine());
       if (filledLines === 0) emptyAbove = parser.info.empty_lines;
-      else rows.push({ line: nextLine(), cells });
+      else rows.push({ line: nextLine(), entries: entriesOf(cells) });
       filledLines += linesIn(cells);
       return null;
     },
   });
   const failure = finished(parser.resume()).catch((error: unknown) => error);
 
-  for (let start = 0; !parser.errored; start += SLICE_BYTES) {
-    const slice = await file(start, SLICE_BYTES);
-    if (slice.length === 0) break;
+  for (let start = 0; start < file.size && !parser.errored; start += SLICE_BYTES) {
+    const slice = await file.read(start, SLICE_BYTES);
     mayBeGarbled ||= !isUtf8(slice);
     parser.write(slice);
-    yield* rows.splice(0);
+    yield { rows: rows.splice(0), share: start / file.size };
   }
   parser.end();
   const error = await failure;
   if (error) throw error instanceof CsvError ? malformedCsv(nextLine()) : error;
-  yield* rows;
+  yield { rows, share: 1 };
 }
 
 export async function openSheet(file: FileBytes): Promise<CsvSheet> {
-  const firstSlice = await file(0, SLICE_BYTES);
+  const firstSlice = await file.read(0, SLICE_BYTES);
   const header = findHeader(firstSlice);
   if (!header) throw utf8Check()(firstSlice) ? noHeader() : notText();
-  return { layout: header.layout, rows: () => rowsBeneath(header, file) };
+  return { layout: header.layout, slices: () => slicesBeneath(header, file) };
 }

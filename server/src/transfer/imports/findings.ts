@@ -12,7 +12,7 @@ import {
 const QUOTED_LENGTH = 60;
 
 /** Counts what a file holds, as its rows go by. */
-export function createFindings(unusedColumns: string[]) {
+export function createFindings() {
   const measures = new Map<ReadingType, FoundMeasure>();
   const rejected: RejectedRow[] = [];
   let [count, rejectedCount, first, last] = [0, 0, Infinity, -Infinity];
@@ -35,7 +35,7 @@ export function createFindings(unusedColumns: string[]) {
       rejected.push({ line, message, value: [...value].slice(0, QUOTED_LENGTH).join('') });
     },
 
-    resultWith: (added: number): ImportResult => ({
+    resultWith: (added: number): Omit<ImportResult, 'unusedColumns'> => ({
       id: null,
       added,
       duplicates: count - added,
@@ -43,7 +43,6 @@ export function createFindings(unusedColumns: string[]) {
       rejectedCount,
       found: READING_TYPES.flatMap(type => measures.get(type) ?? []),
       taken: count > 0 ? { first: toIso(first), last: toIso(last) } : null,
-      unusedColumns,
     }),
   };
 }

@@ -1,4 +1,4 @@
-import { DAY, type FileImport, type ImportResult } from '@daykeel/domain';
+import { DAY, SECOND, type FileImport, type ImportResult } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, LessThan, Not, Repository, type EntityManager } from 'typeorm';
@@ -8,6 +8,7 @@ import { CleanUp } from '../../jobs/clean-up';
 import { ImportEntity, toFileImport, type ImportKey } from './import.entity';
 
 const MAX_LISTED = 50;
+const PROGRESS_EVERY = SECOND / 2;
 
 /** Takes how far the work is, from 0 to 1. */
 export type ProgressListener = (share: number) => Promise<void>;
@@ -34,11 +35,12 @@ export class ImportHistory {
     );
     if (started.length === 0) throw new Refusal(409, 'conflict', 'Another import has this id');
 
-    let noted = 0;
+    let nextNoteAt = 0;
     try {
       return await work(async share => {
-        const progress = Math.floor(share * 100) / 100;
-        if (progress > noted) await this.imports.update(key, { progress: (noted = progress) });
+        if (this.clock.now() < nextNoteAt) return;
+        nextNoteAt = this.clock.now() + PROGRESS_EVERY;
+        await this.imports.update(key, { progress: Math.floor(share * 100) / 100 });
       });
     } finally {
       await this.imports.delete({ ...key, added: IsNull() });

@@ -1,10 +1,4 @@
-import {
-  createSurvey,
-  namedZone,
-  newId,
-  type ImportQuery,
-  type ImportResult,
-} from '@daykeel/domain';
+import { namedZone, newId, type ImportQuery, type ImportResult } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { DataSource } from 'typeorm';
@@ -16,25 +10,13 @@ import { ImportHistory, type ProgressListener } from './import-history';
 import type { ImportKey } from './import.entity';
 import { readingEdits } from './reading-edit';
 import type { FileBytes } from './received-file';
-import { unanswered } from './refusals';
-import { newStagedReadings, stageSheet } from './staging';
+import { newStagedReadings, stageRows } from './staging';
+import { surveyedRead } from './surveyed-read';
 
 /** Each holds a connection for as long as it runs, so further ones wait their turn. */
 const IMPORTS_AT_ONCE = 2;
 /** About how much of an import's time goes on reading the file. */
 const READING_SHARE = 0.25;
-
-async function surveyed(sheet: CsvSheet, query: ImportQuery) {
-  const survey = createSurvey(sheet.layout);
-  let lines = 1;
-  for await (const row of sheet.rows()) {
-    survey.add(row);
-    lines = row.line;
-  }
-  const conclusion = survey.conclude(query);
-  if ('question' in conclusion) throw unanswered(conclusion.question);
-  return { ...conclusion, lines };
-}
 
 const withdrawal = ({ id }: { id: string }): ServerEdit => ({
   entity: 'reading',
@@ -77,19 +59,15 @@ export class ImportsService {
     );
   }
 
-  private async run(
-    key: ImportKey,
-    sheet: CsvSheet,
-    query: ImportQuery,
-    onProgress?: ProgressListener,
-  ) {
-    const { answers, lines } = await surveyed(sheet, query);
-    const setting = { answers, zone: namedZone(query.timeZone), now: this.clock.now() };
+  private run(key: ImportKey, sheet: CsvSheet, query: ImportQuery, onProgress?: ProgressListener) {
+    const [zone, now] = [namedZone(query.timeZone), this.clock.now()];
     const options = { onlyNew: true, dryRun: query.preview };
 
     return this.database.transaction(async manager => {
-      const findings = await stageSheet(manager, sheet, setting, line =>
-        onProgress?.((READING_SHARE * line) / lines),
+      const findings = await surveyedRead(sheet, query, (slices, answers) =>
+        stageRows(manager, slices, { answers, zone, now }, share =>
+          onProgress?.(READING_SHARE * share),
+        ),
       );
       // A preview locks the patient's records for one batch at a time, not until it ends.
       const writing = query.preview ? this.database.manager : manager;
@@ -103,11 +81,11 @@ export class ImportsService {
       // Each batch gets its ids while PostgreSQL stores the one before.
       let ready: ServerEdit[] = [];
       for await (const batch of newStagedReadings(manager, key.patientId)) {
-        [ready] = await Promise.all([readingEdits(batch, key, setting.now), save(ready)]);
+        [ready] = await Promise.all([readingEdits(batch, key, now), save(ready)]);
       }
       await save(ready);
 
-      const result = findings.resultWith(added);
+      const result = { ...findings.resultWith(added), unusedColumns: sheet.layout.unused };
       if (query.preview || added === 0) return result;
       await this.history.finish(manager, key, result);
       return { ...result, id: key.id };

@@ -5,8 +5,11 @@ import { MAX_IMPORT_BYTES, newId } from '@daykeel/domain';
 import type { Request } from 'express';
 import { fileTooLarge, notAFile, Refusal } from '../../common/refusal';
 
-/** Gives up to `length` bytes from `start`, and none beyond the end. */
-export type FileBytes = (start: number, length: number) => Promise<Buffer>;
+export interface FileBytes {
+  size: number;
+  /** Gives up to `length` bytes from `start`, and none beyond the end. */
+  read(start: number, length: number): Promise<Buffer>;
+}
 
 async function* bodyOf(request: Request) {
   let size = 0;
@@ -37,9 +40,12 @@ export async function withReceivedFile<T>(request: Request, work: (file: FileByt
   try {
     await unlink(path);
     for await (const chunk of bodyOf(request)) await handle.appendFile(chunk);
-    return await work(async (start, length) => {
-      const { buffer, bytesRead } = await handle.read(Buffer.alloc(length), 0, length, start);
-      return buffer.subarray(0, bytesRead);
+    return await work({
+      size: (await handle.stat()).size,
+      async read(start, length) {
+        const { buffer, bytesRead } = await handle.read(Buffer.alloc(length), 0, length, start);
+        return buffer.subarray(0, bytesRead);
+      },
     });
   } finally {
     await handle.close();

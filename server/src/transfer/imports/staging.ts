@@ -1,14 +1,15 @@
 import {
-  createRowReader,
   MINUTE,
+  readingsOfRow,
   type FileReading,
   type FileSetting,
   type Instant,
   type Measurement,
 } from '@daykeel/domain';
 import type { EntityManager } from 'typeorm';
+import { asLines, lines } from '../../database/columns';
 import { BATCH, batchesOf } from './batches';
-import type { CsvSheet } from './csv-sheet';
+import type { SheetSlice } from './csv-sheet';
 import { createFindings, type Findings } from './findings';
 
 /*
@@ -27,40 +28,44 @@ export interface StagedReading extends Measurement {
 const insert = (manager: EntityManager, readings: readonly FileReading[]) =>
   manager.query(
     `INSERT INTO staged SELECT * FROM unnest(
-       $1::text[], $2::bigint[], $3::float8[], $4::float8[], string_to_array($5, chr(10)))`,
+       ${lines('$1')}, ${lines('$2')}::bigint[], ${lines('$3')}::float8[], ${lines('$4')}::float8[],
+       ${lines('$5')})`,
     [
-      readings.map(({ type }) => type),
-      readings.map(({ at }) => at),
-      readings.map(({ value1 }) => value1),
-      readings.map(({ value2 }) => value2),
-      readings.map(({ detail }) => JSON.stringify(detail)).join('\n'),
+      asLines(readings, ({ type }) => type),
+      asLines(readings, ({ at }) => at),
+      asLines(readings, ({ value1 }) => value1),
+      asLines(readings, ({ value2 }) => value2),
+      asLines(readings, ({ detail }) => JSON.stringify(detail)),
     ],
   );
 
-export async function stageSheet(
+/** Stages the rows' readings, in place of any that this transaction staged before. */
+export async function stageRows(
   manager: EntityManager,
-  sheet: CsvSheet,
+  slices: AsyncIterable<SheetSlice>,
   setting: FileSetting,
-  onLine: (line: number) => unknown,
+  onProgress: (share: number) => unknown,
 ): Promise<Findings> {
   await manager.query(
-    `CREATE TEMPORARY TABLE staged (
+    `DROP TABLE IF EXISTS pg_temp.staged;
+     CREATE TEMPORARY TABLE staged (
        type text COLLATE "C", at bigint, value1 float8, value2 float8, detail text COLLATE "C"
      ) ON COMMIT DROP`,
   );
-  const findings = createFindings(sheet.layout.unused);
-  const readingsOf = createRowReader(sheet.layout, setting);
+  const findings = createFindings();
   const batch: FileReading[] = [];
-  for await (const { line, cells } of sheet.rows()) {
-    const readings = readingsOf(cells);
-    if ('problem' in readings) {
-      findings.reject({ line, message: readings.problem, value: readings.cell });
-      continue;
+  for await (const { rows, share } of slices) {
+    for (const { line, entries } of rows) {
+      const readings = readingsOfRow(entries, setting);
+      if ('problem' in readings) {
+        findings.reject({ line, message: readings.problem, value: readings.cell });
+      } else {
+        readings.forEach(findings.add);
+        batch.push(...readings);
+      }
     }
-    readings.forEach(findings.add);
-    if (batch.push(...readings) < BATCH) continue;
-    await insert(manager, batch.splice(0));
-    await onLine(line);
+    if (batch.length >= BATCH) await insert(manager, batch.splice(0));
+    await onProgress(share);
   }
   await insert(manager, batch);
   return findings;
