@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY, toIso } from '@daykeel/domain';
 import { AxiosError } from 'axios';
 import { useTestServer } from '../support/server';
-import { changed, dose, EVER, NOON, weight } from './drafts';
+import { changed, dose, EVER, medicine, NOON, weight } from './drafts';
 import { signedInPhone, syncInTurn, twoPhones } from './phones';
 
 const server = useTestServer();
@@ -11,6 +11,14 @@ const tomorrow = () => server.clock.now() + DAY;
 const counts = phone => [phone.status().unsent, phone.status().rejected];
 const waitingIds = phone => phone.account.sync.waiting().map(({ change }) => change.changeId);
 const weighIns = phone => phone.account.records.series('weight', EVER).times;
+
+/** As a proxy would, without the request reaching the server. */
+function refuseRequestsWith(phone, offends) {
+  phone.line.carry = ({ changes }, send, request) =>
+    changes.some(({ record }) => offends(record))
+      ? Promise.reject(new AxiosError('Too large', '', request, null, { status: 413 } as never))
+      : send();
+}
 
 test('one bad change blocks nothing, and waits on the phone until it is fixed', async () => {
   const [phone, tablet] = await twoPhones(server);
@@ -53,11 +61,21 @@ test('a refused change can be sent again as it is', async () => {
 test('when a whole request is refused, only the change that causes it is set aside', async () => {
   const [phone, tablet] = await twoPhones(server);
   const doses = Array.from({ length: 9 }, () => dose(NOON));
-  phone.line.carry = ({ changes }, send, request) =>
-    changes.some(({ record }) => record.id === doses[5].record.id)
-      ? Promise.reject(new AxiosError('Too large', '', request, null, { status: 413 } as never))
-      : send();
+  refuseRequestsWith(phone, record => record.id === doses[5].record.id && record.status);
   phone.account.records.apply(doses);
   await syncInTurn(phone, tablet);
   assert.deepEqual([counts(phone), tablet.account.records.occurrences(EVER).length], [[0, 1], 8]);
+});
+
+test('discarding an edit whose request was refused whole keeps the medicine', async () => {
+  const phone = await signedInPhone(server);
+  const known = medicine();
+  phone.account.records.apply([known]);
+  await phone.sync();
+  refuseRequestsWith(phone, record => record.strength === '850 mg');
+  phone.account.records.apply([changed(known, { strength: '850 mg' })]);
+  await phone.sync();
+  phone.account.sync.discard(waitingIds(phone));
+  const strengths = phone.account.records.list('medicine').map(({ strength }) => strength);
+  assert.deepEqual([counts(phone), strengths], [[0, 0], ['500 mg']]);
 });

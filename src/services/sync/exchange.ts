@@ -4,13 +4,14 @@ import {
   SECOND,
   toIso,
   type Entity,
+  type SentChange,
   type SyncRequest,
   type SyncResponse,
 } from '@daykeel/domain';
 import type { AxiosInstance } from 'axios';
 import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/storage';
-import { isRefusedContent, notFromServer } from '../http/api-error';
+import { isRefusedContent, notFromServer, type ApiError } from '../http/api-error';
 import type { Ledger } from '../records/ledger';
 import { inSlices, nextTurn } from '../slices';
 import { storedValue } from '../stored-value';
@@ -115,6 +116,15 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
     return page && Math.abs(clock.now() - page.at) < LONGEST_WAIT ? page.reply : post(batch);
   }
 
+  /** The server refuses a bare id too, and answers with its own copy, which Discard goes back to. */
+  async function refusalOf(change: SentChange, { code, message, fields }: ApiError) {
+    const { changeId, entity, record } = change;
+    const bare = { changeId, entity, record: { id: record.id } } as SentChange;
+    const reply = await post({ ...NOTHING, changes: [bare] });
+    reply.results = [{ changeId, status: 'rejected', error: { code, message, fields } }];
+    return reply;
+  }
+
   function announce() {
     ledger.announce(unannounced);
     unannounced.clear();
@@ -159,11 +169,7 @@ export function createExchange({ api, store, clock, ledger, signal, onRestored }
     } catch (error) {
       if (!isRefusedContent(error) || !first) throw error;
       if (second) return round(Math.ceil(batch.changes.length / 2));
-      const { code, message, fields } = error;
-      reply = await post(NOTHING);
-      reply.results = [
-        { changeId: first.changeId, status: 'rejected', error: { code, message, fields } },
-      ];
+      reply = await refusalOf(first, error);
     }
     if (reply.hasMore && !first) askAhead(reply);
     await take(batch, reply);
