@@ -64,7 +64,9 @@ export interface Reminders {
   add(reminder: TimedNotice): Promise<void>;
   /** The reminders on screen, newest first. */
   shown(): Promise<{ id: string; target?: ReminderTarget }[]>;
-  withdraw(ids: string[]): Promise<void>;
+  /** Puts this in the place of a reminder on screen, without ringing. */
+  reword(id: string, reminder: TimedNotice): Promise<void>;
+  withdraw(id: string): Promise<void>;
   /** Removes everything, pending or on screen. */
   clear(): Promise<void>;
 

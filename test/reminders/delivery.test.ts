@@ -75,6 +75,27 @@ for (const os of PLATFORMS) {
       assert.deepEqual([phone.pending(), phone.shown()], [[], []]);
     });
 
+    test('a shared reminder stops naming a medicine that was taken or deleted, without ringing', async () => {
+      const { phone, patient } = await phoneWith(at('08:00'));
+      const [, stopped] = await phone.use(() =>
+        ['Ramipril', 'Warfarin'].map(name => patient.add(at('08:00'), { name })),
+      );
+      await phone.configure({ showNames: true });
+      await phone.waitUntil('08:05');
+      const titles = () => phone.shown().map(({ title }) => title);
+
+      await phone.use(() => patient.take(patient.doses().filter(d => d.name === 'Metformin')));
+      assert.deepEqual(titles(), ['Ramipril and Warfarin']);
+      await phone.use(() => patient.deleteMedicine(patient.medicine(stopped)));
+      assert.deepEqual(titles(), ['Ramipril']);
+      assert.equal(phone.system.state.getState().shown[0].rang, false);
+
+      await phone.press('Take');
+      assert.deepEqual(patient.day(), ['08:00 taken', '08:00 taken']);
+      const [tomorrows] = await phone.waitUntil('2027-01-05 08:05');
+      assert.equal(tomorrows.title, 'Metformin and Ramipril');
+    });
+
     test("Take after midnight marks last night's dose and never tonight's", async () => {
       const { phone, patient } = await phoneWith(at('23:00'));
       await phone.waitUntil('2027-01-05 00:20');
@@ -197,6 +218,13 @@ for (const os of PLATFORMS) {
         phone.shown().map(({ title }) => title),
         ['That was not saved'],
       );
+    });
+
+    test('erasing a store that cannot be read removes its reminders', async () => {
+      const { phone } = await phoneWith(at('08:00'));
+      await phone.restart('unreadable');
+      await phone.use(() => phone.app().state.setState({ status: 'signedOut' }));
+      assert.deepEqual(phone.pending(), []);
     });
 
     test('turning reminders off, or signing out, removes every one', async () => {

@@ -104,7 +104,7 @@ export function newPhone(os: 'android' | 'ios', patient = newPatient()) {
       const end = typeof moment === 'number' ? moment : patient.instant(moment);
       const appeared = [];
       const stop = system.state.subscribe((now, before) => {
-        const fresh = now.shown.filter(entry => !before.shown.includes(entry));
+        const fresh = now.shown.filter(entry => entry.rang && !before.shown.includes(entry));
         appeared.push(...fresh.map(entry => ({ ...entry, ...system.read(entry.notification) })));
       });
       do {

@@ -47,6 +47,33 @@ test('without exact alarms Android still rings, and opening the app never cancel
   assert.deepEqual(await phone.waitUntil('23:00'), []);
 });
 
+test('a background fetch never cancels a refill reminder that Android is late with', async () => {
+  const phone = newPhone('android');
+  phone.system.setExactAlarms(false);
+  const low = { supply: { refillAmount: 30, remindDays: 7 }, supplyCount: 2 };
+  await phone.use(() => phone.patient.add(at('20:00'), low));
+  await phone.waitUntil('10:45');
+  await phone.app().wake();
+  await phone.waitUntil('12:00');
+  assert.deepEqual(
+    phone.shown().map(({ title }) => title),
+    ['Time to get a refill'],
+  );
+});
+
+test('one reminder that the system refuses does not cost the later ones', async () => {
+  const phone = newPhone('android');
+  const { createTriggerNotification } = phone.system.library;
+  const refused = phone.patient.instant('08:00');
+  phone.system.library.createTriggerNotification = (notification, trigger) =>
+    trigger.timestamp === refused
+      ? Promise.reject(new Error('Refused'))
+      : createTriggerNotification(notification, trigger);
+  await phone.use(() => phone.patient.add(at('08:00', '20:00')));
+  assert.equal(problemOf(phone), 'failed');
+  assert.equal((await phone.waitUntil('20:05')).length, 1);
+});
+
 test('the launch after a force-stop arms the alarms again', async () => {
   const phone = await phoneWith('android', at('08:00'));
   phone.system.forceStop();

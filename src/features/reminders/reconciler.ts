@@ -1,4 +1,5 @@
 import {
+  doseCountOf,
   dosesOfTarget,
   namedZone,
   planReminders,
@@ -54,21 +55,23 @@ export function createReconciler({
   const dosesOf = (target: ReminderTarget) =>
     dosesOfTarget(doseSourceOf(records), target, clock.now(), namedZone(clock.timeZone()));
 
-  /** Withdraws each reminder whose doses are answered, missed, snoozed or on a newer one. */
+  /** Takes off the screen each dose that is answered, missed, snoozed, gone or on a newer reminder. */
   async function tidyScreen() {
     const shown = await reminders.shown();
-    const { enabled, now, snoozes: snoozedUntil } = situation();
+    const current = situation();
+    const { enabled, now, snoozes: snoozedUntil } = current;
     const onScreen = new Set<string>();
-    const spent = shown.filter(({ target }) => {
-      if (!target) return false;
-      const own = dosesOf(target).filter(
+    for (const { id, target } of shown) {
+      if (!target) continue;
+      const open = dosesOf(target).filter(
         ({ key, status }) =>
           status === 'pending' && !onScreen.has(key) && (snoozedUntil[key] ?? 0) <= now,
       );
-      own.forEach(({ key }) => onScreen.add(key));
-      return own.length === 0 || !enabled;
-    });
-    await reminders.withdraw(spent.map(({ id }) => id));
+      open.forEach(({ key }) => onScreen.add(key));
+      if (open.length === 0 || !enabled) await reminders.withdraw(id);
+      else if (open.length < doseCountOf(target))
+        await reminders.reword(id, createNoticeWriter(current)(reminderAt(now, open)));
+    }
   }
 
   return {

@@ -47,6 +47,11 @@ export function startReminders(services: Services): void {
     await keeper?.settled();
   }
 
+  /** No keeper removes those of a sign-out that was cut short, or of a store erased unread. */
+  function clearOrphans({ status, account }: SessionState, before: SessionState) {
+    if (status === 'signedOut' && !account && !before.account) void reminders.clear();
+  }
+
   setLabels();
   wording.subscribe(setLabels);
   session.whileOpen(account => {
@@ -62,11 +67,5 @@ export function startReminders(services: Services): void {
     const state = await session.ready();
     await Promise.all([event.kind === 'button' && save(event), catchUp(state)]);
   });
-
-  // A sign-out that was cut short may have left reminders behind.
-  void session
-    .ready()
-    .then(({ status, account }) =>
-      status === 'signedOut' && !account ? reminders.clear() : undefined,
-    );
+  session.state.subscribe(clearOrphans);
 }

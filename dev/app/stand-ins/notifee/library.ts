@@ -69,6 +69,8 @@ export function createLibrary(
       return id;
     },
     async displayNotification(notification) {
+      // iOS shows it through a request, which replaces a pending one with the same id.
+      if (os === 'ios') removePending(state, notification.id ?? '');
       display(notification);
       return notification.id ?? '';
     },

@@ -32,12 +32,19 @@ export function createNotificationSystem(handset: Handset) {
     else if (os === 'android' || type !== DELIVERED) await handlers.background?.({ type, detail });
   }
 
+  function rings({ id, android, ios }: Notification): boolean {
+    if (os === 'ios') return Boolean(ios?.sound);
+    const replaces = state.getState().shown.some(({ notification }) => notification.id === id);
+    return !(replaces && android?.onlyAlertOnce);
+  }
+
   function show(notification: Notification, at: Instant) {
     const hasChannel =
       os === 'ios' || state.getState().channels.includes(notification.android?.channelId ?? '');
     if (!handset.notificationsAllowed() || !hasChannel) return;
+    const rang = rings(notification);
     removeShown(state, notification.id);
-    state.setState(({ shown }) => ({ shown: [...shown, { notification, at }] }));
+    state.setState(({ shown }) => ({ shown: [...shown, { notification, at, rang }] }));
     void tellApp(DELIVERED, { notification });
   }
 

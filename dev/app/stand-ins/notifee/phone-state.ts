@@ -19,6 +19,7 @@ export interface Pending {
 export interface Shown {
   notification: Notification;
   at: Instant;
+  rang: boolean;
 }
 
 /** What the phone's system remembers, whether or not the app is running. */

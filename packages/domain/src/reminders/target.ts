@@ -31,6 +31,10 @@ interface RepeatingTarget {
 /** What a notification is about. It travels inside the notification, and holds no names. */
 export type ReminderTarget = DatedTarget | RepeatingTarget;
 
+/** The most doses that the notification can have been written for. */
+export const doseCountOf = (target: ReminderTarget): number =>
+  ('keys' in target ? target.keys : target.slots).length;
+
 /** The date and slot of a dose that moves with the phone's clock, as a repeat does. */
 const localPlace = (dose: Dose) =>
   latestRevision(dose.schedule).homeZone ? undefined : clockPlaceOf(dose);

@@ -1,5 +1,5 @@
 import type { Device } from '../../device';
-import type { ReminderLabels, Reminders, SystemPage } from '../../reminders';
+import type { ReminderLabels, Reminders, SystemPage, TimedNotice } from '../../reminders';
 import { listenTo } from './events';
 import type { Notifee } from './library';
 import {
@@ -7,10 +7,11 @@ import {
   channelsOf,
   noticeNotification,
   reminderNotification,
+  silenced,
   targetOf,
 } from './notifications';
 import { readinessOf } from './readiness';
-import { createTriggers, type WallClock } from './triggers';
+import { createTriggers, outsidePlan, type WallClock } from './triggers';
 
 export function remindersOn(notifee: Notifee, os: Device['os'], clock: WallClock): Reminders {
   let labels: ReminderLabels | undefined;
@@ -28,6 +29,9 @@ export function remindersOn(notifee: Notifee, os: Device['os'], clock: WallClock
     return current;
   }
 
+  const notificationOf = async (reminder: TimedNotice) =>
+    reminderNotification(reminder, await registeredLabels(), os);
+
   const systemPages: Record<SystemPage, () => Promise<void>> = {
     exactAlarms: () => notifee.openAlarmPermissionSettings(),
     battery: () => notifee.openBatteryOptimizationSettings(),
@@ -36,9 +40,7 @@ export function remindersOn(notifee: Notifee, os: Device['os'], clock: WallClock
 
   return {
     ...listenTo(notifee, os),
-    ...createTriggers(notifee, clock, async reminder =>
-      reminderNotification(reminder, await registeredLabels(), os),
-    ),
+    ...createTriggers(notifee, clock, notificationOf),
     setLabels: next => void (labels = next),
     async showNotice(notice) {
       await registeredLabels();
@@ -50,9 +52,13 @@ export function remindersOn(notifee: Notifee, os: Device['os'], clock: WallClock
         .sort((a, b) => Number(b.date) - Number(a.date))
         .flatMap(({ id, notification }) => (id ? [{ id, target: targetOf(notification) }] : []));
     },
-    async withdraw(ids) {
-      for (const id of ids) await notifee.cancelDisplayedNotification(id);
+    async reword(shownId, reminder) {
+      // On iOS, showing a repeat's id again would also replace its pending trigger.
+      const id = os === 'ios' ? outsidePlan(shownId) : shownId;
+      await notifee.displayNotification(silenced(await notificationOf({ ...reminder, id })));
+      if (id !== shownId) await notifee.cancelDisplayedNotification(shownId);
     },
+    withdraw: id => notifee.cancelDisplayedNotification(id),
     clear: () => notifee.cancelAllNotifications(),
     readiness: () => readinessOf(notifee, os),
     requestPermission: async () => void (await notifee.requestPermission()),

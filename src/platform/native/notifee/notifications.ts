@@ -86,6 +86,18 @@ export function reminderNotification(
   };
 }
 
+/** On Android it is silent only in the place of a notification with the same id. */
+export const silenced = ({ android, ios: { sound, ...ios } = {}, ...rest }: Notification) =>
+  ({
+    ...rest,
+    android: { ...android, onlyAlertOnce: true },
+    ios: {
+      ...ios,
+      interruptionLevel: 'passive',
+      foregroundPresentationOptions: { banner: false, sound: false },
+    },
+  }) satisfies Notification;
+
 export function targetOf({ data }: Notification): ReminderTarget | undefined {
   return typeof data?.target === 'string' ? (JSON.parse(data.target) as ReminderTarget) : undefined;
 }

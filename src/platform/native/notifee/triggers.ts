@@ -9,6 +9,9 @@ import { allowsExactAlarms } from './readiness';
 /** Marks a reminder that `arrange` leaves alone. */
 const OUTSIDE_PLAN = 'extra-';
 
+export const outsidePlan = (id: string): string =>
+  id.startsWith(OUTSIDE_PLAN) ? id : OUTSIDE_PLAN + id;
+
 export type WallClock = Pick<Clock, 'now' | 'timeZone'>;
 
 /** Keeps the system's pending triggers equal to a plan, with as few calls as it can. */
@@ -45,12 +48,7 @@ export function createTriggers(
     const before = armed;
     armed = new Map();
 
-    // Cancelling comes first, so that the platform's limit is never passed.
-    for (const id of pending) {
-      if (!wanted.has(id) && !id.startsWith(OUTSIDE_PLAN))
-        await notifee.cancelTriggerNotification(id);
-    }
-    for (const reminder of plan) {
+    async function keep(reminder: TimedNotice) {
       const { id, at } = reminder;
       if (at > plannedAt) {
         const signature = await signatureOf(reminder, exact);
@@ -61,10 +59,19 @@ export function createTriggers(
         await showNow(reminder);
       }
     }
+
+    // Cancelling comes first, so that the platform's limit is never passed.
+    for (const id of pending) {
+      if (!wanted.has(id) && !id.startsWith(OUTSIDE_PLAN))
+        await notifee.cancelTriggerNotification(id);
+    }
+    const refusals: unknown[] = [];
+    for (const reminder of plan) await keep(reminder).catch(error => refusals.push(error));
+    if (refusals.length > 0) throw refusals[0];
   }
 
   const add = async (reminder: TimedNotice) =>
-    arm({ ...reminder, id: OUTSIDE_PLAN + reminder.id }, await allowsExactAlarms(notifee));
+    arm({ ...reminder, id: outsidePlan(reminder.id) }, await allowsExactAlarms(notifee));
 
   return { arrange, add };
 }
