@@ -1,9 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ComponentType } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { SnackbarHost } from '../components/Snackbar';
 import { navigationRoot } from '../navigation/navigation-ref';
-import { usePorts } from '../services/services-context';
 import { SignedInContext, useSessionState } from '../services/session/use-session';
 import { useLook } from '../theme';
 import { SCREENS } from './screens';
@@ -20,17 +19,11 @@ function useNavigationTheme() {
 }
 
 export function RootStack({ onReady }: { onReady(): void }) {
-  const { device } = usePorts();
   const { direction } = useLook();
   const theme = useNavigationTheme();
   const session = useSessionState();
-  const starting = session.status === 'starting';
 
-  useEffect(() => {
-    if (!starting) device.hideSplash();
-  }, [starting, device]);
-
-  if (starting) return null;
+  if (session.status === 'starting') return null;
   if (session.status === 'unreadable') return <UnreadableStore />;
 
   const signedIn = session.status === 'signedIn' ? session : null;

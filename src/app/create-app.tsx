@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { startHealthImport } from '../features/connections/start';
 import { startPush } from '../features/notes/start';
 import { startReminders } from '../features/reminders/start';
@@ -21,6 +22,11 @@ export function createApp(ports: Ports) {
   const links = followLinks(ports);
 
   function Root() {
+    const started = useStore(services.session.state, ({ status }) => status !== 'starting');
+    // Outside the crash net, or a first screen that fails would stay behind the splash.
+    useEffect(() => {
+      if (started) ports.device.hideSplash();
+    }, [started]);
     // On Android the process outlives its screens, so each new set may have a link of its own.
     useEffect(() => links.openLaunchLink(), []);
     return (

@@ -78,3 +78,15 @@ test('a locked keychain and a full disk each get a clear message, and nothing is
     .click();
   await expect(phone.text(/Free some storage space/).first()).toBeVisible();
 });
+
+test('a first screen that fails to render shows the way on, and not the splash', async ({
+  world,
+}) => {
+  const phone = await world.phone(await world.server.signUp());
+  await phone.page.evaluate(() =>
+    daykeel.services.session.state.getState().account.store.set('list/medicine', '{'),
+  );
+  await phone.restart();
+  await expect(phone.text('Something went wrong')).toBeVisible();
+  expect(phone.errors.splice(0).join()).toContain('JSON');
+});
