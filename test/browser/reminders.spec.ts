@@ -140,3 +140,18 @@ test('with notifications off the list works, and the banner leads to each fix an
   await world.setTime('07:05');
   await expect(notifications(phone)).toContainText('Test reminder');
 });
+
+test('a new phone in another zone says so, and can move the doses to its own clock', async ({
+  world,
+}) => {
+  const { patient } = await phoneWithMedicines(world, ['Metformin']);
+  const phone = await world.phone(patient, { timezoneId: 'America/New_York' });
+  const firstReminder = () =>
+    phone.page.evaluate(() => daykeel.phone.standIns.reminders.system.nextFiringTime());
+  await expect.poll(firstReminder).toBe(at('08:00'));
+
+  await phone.button(/^Your reminders follow another time zone/).click();
+  await phone.button('Use this phone’s time zone').click();
+  await expect(phone.text('Reminders are ready')).toBeVisible();
+  await expect.poll(firstReminder).toBe(at('14:00'));
+});

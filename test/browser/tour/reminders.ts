@@ -1,3 +1,4 @@
+import { phoneWithMedicines } from '../support/notifications';
 import { press } from '../support/press';
 import type { Stop } from '../support/stop';
 
@@ -17,6 +18,16 @@ export const stops: Stop[] = [
     go: press('Settings', 'Reminders', /^Remind me again/),
   },
   { name: 'check', as: 'patient', go: press('Settings', 'Reminders', /^Reminder check/) },
+  {
+    name: 'check-zone',
+    as: 'visitor',
+    async go(phone, world) {
+      const { patient } = await phoneWithMedicines(world, ['Metformin']);
+      await phone.flip({ timeZone: 'America/New_York' });
+      await phone.signIn(patient);
+      await phone.button(/^Your reminders follow another time zone/).click();
+    },
+  },
   {
     name: 'check-problems',
     as: 'freshPatient',

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { space, useLook } from '../../../theme';
 
 interface CheckItemProps {
-  name: 'notifications' | 'exactAlarms' | 'battery';
+  name: 'notifications' | 'exactAlarms' | 'battery' | 'zone';
   icon: LucideIcon;
   good: boolean;
   onFix(): void;

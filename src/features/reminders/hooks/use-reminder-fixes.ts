@@ -1,8 +1,10 @@
 import { SECOND } from '@daykeel/domain';
 import { useTranslation } from 'react-i18next';
-import { useSnack } from '../../../components/Snackbar';
+import { useAttempt, useSnack } from '../../../components/Snackbar';
 import type { SystemPage } from '../../../platform/reminders';
 import { usePorts } from '../../../services/services-context';
+import { useAccount } from '../../../services/session/use-session';
+import { adoptOwnZone } from '../../../services/sync/zone-keeper';
 import { refreshReadiness } from '../store/reminder-health';
 
 /** Long enough to lock the phone. */
@@ -12,7 +14,8 @@ const TEST_DELAY = 5 * SECOND;
 export function useReminderFixes() {
   const { t } = useTranslation('reminders');
   const { reminders, device, clock } = usePorts();
-  const snack = useSnack();
+  const { records } = useAccount();
+  const [snack, attempt] = [useSnack(), useAttempt()];
   const ask = (request: Promise<void>) =>
     void request.catch(() => snack({ message: t('check.didNotWork') }));
 
@@ -37,6 +40,7 @@ export function useReminderFixes() {
   return {
     allowNotifications: () => ask(allowNotifications()),
     open: (page: SystemPage) => ask(reminders.openSystemPage(page)),
+    adoptZone: () => attempt(() => adoptOwnZone(records, clock)),
     sendTest: () => ask(sendTest()),
   };
 }

@@ -1,4 +1,4 @@
-import { nextDose } from '@daykeel/domain';
+import { namedZone, nextDose } from '@daykeel/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useDoseSource } from '../../../services/doses/use-doses';
@@ -10,15 +10,19 @@ import { reminderSettings } from '../store/reminder-settings';
 
 /** Whether reminders will ring on this phone, and the next dose that they would ring for. */
 export function useReminderStatus() {
-  const health = useStore(reminderHealth(usePorts().reminders));
+  const { reminders, clock } = usePorts();
+  const health = useStore(reminderHealth(reminders));
   const { enabled } = useStore(reminderSettings(useAccount().store));
   const source = useDoseSource();
   const now = useNow();
   const next = useMemo(() => nextDose(source, now), [source, now]);
+  const inOwnZone = source.zone(now) === namedZone(clock.timeZone())(now);
   return {
     ...health,
     enabled,
     next,
-    problem: enabled ? worstProblem(health, next !== undefined) : undefined,
+    /** False where the doses go by another clock than this phone's. */
+    inOwnZone,
+    problem: enabled ? worstProblem(health, next !== undefined, inOwnZone) : undefined,
   };
 }

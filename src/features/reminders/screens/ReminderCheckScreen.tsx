@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
+import Globe from 'lucide-react-native/icons/globe';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -17,7 +18,7 @@ import { useReminderStatus } from '../hooks/use-reminder-status';
 
 export function ReminderCheckScreen() {
   const { t } = useTranslation('reminders');
-  const { readiness } = useReminderStatus();
+  const { readiness, inOwnZone } = useReminderStatus();
   const [{ enabled }, change] = useReminderSettings();
   const fixes = useReminderFixes();
   const canTest = readiness?.notifications === 'allowed';
@@ -40,6 +41,7 @@ export function ReminderCheckScreen() {
             good={readiness.notifications === 'allowed'}
             onFix={fixes.allowNotifications}
           />
+          <CheckItem name="zone" icon={Globe} good={inOwnZone} onFix={fixes.adoptZone} />
           {readiness.exactAlarms !== null && (
             <CheckItem
               name="exactAlarms"

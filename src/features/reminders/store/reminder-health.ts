@@ -8,7 +8,7 @@ export interface ReminderHealth {
   failed: boolean;
 }
 
-export type ReminderProblem = 'notifications' | 'failed' | 'exactAlarms' | 'battery';
+export type ReminderProblem = 'notifications' | 'failed' | 'zone' | 'exactAlarms' | 'battery';
 
 const stores = new WeakMap<Reminders, StoreApi<ReminderHealth>>();
 
@@ -31,11 +31,13 @@ export async function refreshReadiness(reminders: Reminders): Promise<ReminderRe
 export function worstProblem(
   { readiness, failed }: ReminderHealth,
   hasReminders: boolean,
+  inOwnZone = true,
 ): ReminderProblem | undefined {
   if (readiness?.notifications === 'denied') return 'notifications';
   if (!hasReminders) return undefined;
   if (readiness?.notifications === 'unasked') return 'notifications';
   if (failed) return 'failed';
+  if (!inOwnZone) return 'zone';
   if (readiness?.exactAlarms === false) return 'exactAlarms';
   return readiness?.batteryUnrestricted === false ? 'battery' : undefined;
 }
