@@ -9,6 +9,7 @@ import {
 import { View } from 'react-native';
 import { useFormat, useWording } from '../i18n/WordingProvider';
 import { radius, size, space, themedStyles } from '../theme';
+import { usePanelRoom } from './Panel';
 import { ProgressRing, type ProgressRingProps } from './ProgressRing';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -43,10 +44,11 @@ function weeksOf(month: LocalDate, firstWeekday: number): LocalDate[][] {
 export function MonthGrid({ month, ...days }: MonthGridProps) {
   const styles = useStyles();
   const { format, choices } = useWording();
+  const room = usePanelRoom(7 * size.touch);
   const first = monthStartOf(month);
   const weeks = weeksOf(first, choices.firstWeekday);
   return (
-    <View style={styles.grid}>
+    <View style={room}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map(date => (
           <Text key={date} variant="axis" color="quiet" centered style={styles.weekday}>
@@ -98,7 +100,7 @@ function DayCell({
   }
   const { label, ...ring } = mark;
   const cell = {
-    'aria-label': `${format.date(date, 'long')}, ${label}`,
+    'aria-label': format.together([format.date(date, 'long'), label]),
     style: [styles.cell, date === selected && styles.selected],
     children: (
       <ProgressRing {...RING} {...ring}>
@@ -114,8 +116,6 @@ function DayCell({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  // Borrows the panel's padding, to keep the days as wide as a finger.
-  grid: { marginHorizontal: -space.md },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: space.xs },
   cell: {

@@ -1,12 +1,47 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import {
+  Children,
+  createContext,
+  Fragment,
+  isValidElement,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '../theme';
 import { Column, type LayoutProps } from './Layout';
 import { Tappable, type TappableProps } from './Tappable';
 
+const SetOverhang = createContext<(overhang: number) => void>(() => undefined);
+
 /** The outlined card that content sits in. */
 export function Panel({ style, ...rest }: LayoutProps) {
-  return <Column gap="md" style={[useStyles().panel, style]} {...rest} />;
+  const styles = useStyles();
+  const [overhang, setOverhang] = useState(0);
+  const widened = overhang > 0 && { marginHorizontal: -overhang };
+  return (
+    <SetOverhang value={setOverhang}>
+      <Column gap="md" style={[styles.panel, widened, style]} {...rest} />
+    </SetOverhang>
+  );
+}
+
+/**
+ * The style that makes a child of a page's panel at least this wide. It takes the panel's padding
+ * and, on a narrow phone, widens the panel into the page's margins.
+ */
+export function usePanelRoom(width: number) {
+  const setOverhang = useContext(SetOverhang);
+  const spare = (useSafeAreaFrame().width - width) / 2 - size.line;
+  const clamped = (lacking: number) => Math.min(space.lg, Math.max(0, lacking));
+  const overhang = clamped(space.lg - spare);
+  useLayoutEffect(() => {
+    setOverhang(overhang);
+    return () => setOverhang(0);
+  }, [setOverhang, overhang]);
+  return { marginHorizontal: -clamped(2 * space.lg - spare) };
 }
 
 /** A panel that is one button. */

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useFormat } from '../i18n/WordingProvider';
 import { radius, size, space, themedStyles } from '../theme';
 import { Glyph } from './Glyph';
 import { Column } from './Layout';
@@ -15,12 +16,14 @@ export function PickerField({
   value: string;
   onPress(): void;
 }) {
+  const styles = useStyles();
+  const format = useFormat();
   return (
     <Column gap="xs">
       <Text variant="label" aria-hidden>
         {label}
       </Text>
-      <Tappable aria-label={`${label}, ${value}`} style={useStyles().box} onPress={onPress}>
+      <Tappable aria-label={format.together([label, value])} style={styles.box} onPress={onPress}>
         <Text>{value}</Text>
         <Glyph icon={ChevronDown} size={size.iconSmall} />
       </Tappable>

@@ -17,6 +17,7 @@ export function createAppFormats(locale: string, hour12: boolean, t: TFunction<'
   const formats = createFormats(locale, hour12);
 
   const timeAt = (instant: Instant, zone: Zone) => formats.time(localTimeOf(instant, zone));
+  const together = (phrases: readonly string[]): string => phrases.join(t('list.separator'));
 
   function day(date: LocalDate, today: LocalDate): string {
     const offset = daysBetween(today, date);
@@ -56,12 +57,15 @@ export function createAppFormats(locale: string, hour12: boolean, t: TFunction<'
       if (elapsed < 2 * DAY) return t('ago.hours', { count: Math.floor(elapsed / HOUR) });
       return t('ago.days', { count: Math.floor(elapsed / DAY) });
     },
+    /** "a, b, c", with the language's own comma. */
+    together,
+
     /** "a, b and c". Hermes has no Intl.ListFormat. */
     list: (items: readonly string[]): string =>
       items.length < 2
         ? items.join('')
         : t('list.last', {
-            items: items.slice(0, -1).join(t('list.separator')),
+            items: together(items.slice(0, -1)),
             last: items.at(-1),
           }),
   };

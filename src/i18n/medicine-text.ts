@@ -9,7 +9,7 @@ export const dotted = (...facts: (string | false | null | undefined)[]): string 
 /** Writes doses and schedules in a person's language. */
 export function createMedicineText({ i18n, format, choices }: Wording) {
   const t = i18n.getFixedT(null, 'medicines');
-  const together = (phrases: string[]) => phrases.join(i18n.t('list.separator'));
+  const { together } = format;
   const { amount, schedule } = createScheduleText({
     t: (key, values) => t(key, { ...values }),
     format,
