@@ -16,9 +16,9 @@ export interface Batch {
   samples: SentSample[];
 }
 
-function sampleChange(sample: Sample, patientId: string): SentChange {
+function sampleChange(sample: Sample, patientId: string, changeId: string): SentChange {
   const record = toReading(sample, patientId);
-  const change = { changeId: newId(), entity: 'reading' } as const;
+  const change = { changeId, entity: 'reading' } as const;
   if (sample.state === 'withdrawn') {
     const { id, updatedAt } = record;
     return { ...change, record: { id, updatedAt, deleted: true, withdrawn: true } };
@@ -30,6 +30,8 @@ function sampleChange(sample: Sample, patientId: string): SentChange {
 export function* nextBatch({ queue, shelves }: Ledger, limit: number): Sliced<Batch> {
   const queued = queue.all().filter(item => !item.refusal);
   const batch: Batch = { changes: queued.slice(0, limit).map(item => item.change), samples: [] };
+  // Randomness is a native call, which is too slow to make for each sample.
+  const batchId = newId();
 
   for (const bucket of shelves.samples.unsent.keys()) {
     const room = limit - batch.changes.length;
@@ -39,7 +41,7 @@ export function* nextBatch({ queue, shelves }: Ledger, limit: number): Sliced<Ba
     // The app died with the bucket still listed; writing it back takes it off the list.
     if (unsent.length === 0) shelves.samples.write(bucket, [...stored]);
     for (const sample of unsent.slice(0, room)) {
-      const change = sampleChange(sample, shelves.patientId);
+      const change = sampleChange(sample, shelves.patientId, `${batchId}/${batch.samples.length}`);
       batch.changes.push(change);
       batch.samples.push({ bucket, sample, change });
       yield;

@@ -1,5 +1,6 @@
 import { HEALTH_TYPES, type HealthType } from '@daykeel/domain';
 import type { Account } from '../../../services/session/session';
+import { nextTurn } from '../../../services/slices';
 import {
   barredTypes,
   changeSettings,
@@ -24,7 +25,10 @@ function createHealthConnection(ports: HealthPorts, account: Account) {
   /** Resolves to the types that were refused, or could not be asked for. */
   async function ask(types: readonly HealthType[]) {
     const grants = await health.requestPermissions(types).catch(() => null);
+    // Coming back from the question, noting the answer and acting on it each redraw the screen.
+    await nextTurn();
     if (grants) noteGrants(account, grants);
+    await nextTurn();
     return types.filter(type => !grants?.types.includes(type));
   }
 
