@@ -90,3 +90,10 @@ test('a field is full once another digit could not be right', () => {
   const full = ['1', '12', '128', '95', '27', '270'].filter(text => isFullyTyped(text, systolic));
   assert.deepEqual(full, ['128', '95']);
 });
+
+test('a sensor’s "<40" stays so until its number is corrected', () => {
+  const original = { type: 'glucose', value1: 40, beyondLimit: true, takenAt: toIso(NOW) };
+  const edited = value1 => ({ ...original, ...enter('glucose', { value1 }, original).data[0] });
+  assert.equal(edited('2.2').beyondLimit, true);
+  assert.equal(edited('5.6').beyondLimit, null);
+});

@@ -49,7 +49,15 @@ export const EMPTY_ENTRY: ReadingEntry = {
 /** What the form says of a reading. The one who saves it adds its id and source. */
 export type EnteredReading = Pick<
   Reading,
-  'type' | 'value1' | 'value2' | 'unit' | 'takenAt' | 'note' | 'mealTag' | 'spanMinutes'
+  | 'type'
+  | 'value1'
+  | 'value2'
+  | 'unit'
+  | 'takenAt'
+  | 'note'
+  | 'mealTag'
+  | 'spanMinutes'
+  | 'beyondLimit'
 >;
 
 /** The reading, and any pulse that was typed with it. */
@@ -148,6 +156,7 @@ export const readingEntrySchema = (context: EntryContext) =>
       note: entry.note || null,
       mealTag: type === 'glucose' ? entry.mealTag : null,
     };
+    if (original?.beyondLimit && values.value1 !== original.value1) reading.beyondLimit = null;
     if (pulse === undefined) return [reading];
     return [reading, { type: 'pulse', value1: pulse, unit: STORED_UNITS.pulse, takenAt }];
   });
