@@ -157,6 +157,22 @@ test('an outage of 40 days that begins half-way through a poll loses nothing', a
   assert.deepEqual(await patient.values('weight'), [80, 78]);
 });
 
+test('one maker that keeps failing does not hold back another', async () => {
+  const { server, gateway } = world;
+  const patient = await world.linkedPatient();
+  await world.link(patient, { provider: 'withings' });
+  for (const [hour, failing] of [
+    [1, 'garmin'],
+    [2, 'withings'],
+  ]) {
+    world.measured = [weight(NOW + hour * HOUR, 80 + hour)];
+    gateway.outage = { status: 500, matching: new RegExp(`provider=${failing}`) };
+    server.clock.set(NOW + (hour + 0.5) * HOUR);
+    await patient.poll();
+  }
+  assert.deepEqual(await patient.values('weight'), [81, 82]);
+});
+
 test('a gateway that stays silent, or refuses the key, fails without giving the key away', async () => {
   const { settings } = world.gateway;
   const wrongKey = createWearableGateway({ ...settings, WEARABLES_API_KEY: 'wrong' });

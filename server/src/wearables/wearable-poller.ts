@@ -7,7 +7,7 @@ import { GatewayUserEntity } from './gateway-user.entity';
 import { LinkStatus } from './link-status';
 import { LinkStore } from './link-store';
 import { backoff, POLL_INTERVAL } from './poll-timing';
-import { GatewayFailure } from './wearable-gateway';
+import { GatewayFailure, type WearableGateway } from './wearable-gateway';
 import { WearableImport } from './wearable-import';
 
 const POLL = 'wearable-poll';
@@ -60,9 +60,7 @@ export class WearablePoller {
       );
     try {
       await this.status.refresh(gateway, user);
-      for (const link of await this.store.linksOf(user.patientId)) {
-        if (link.status === 'connected') await this.importer.run(gateway, id, link);
-      }
+      await this.importLinks(gateway, user);
       await pollAgain(POLL_INTERVAL, 0);
     } catch (err) {
       this.logger.warn({ err, msg: 'A poll of the wearable gateway failed' });
@@ -72,5 +70,21 @@ export class WearablePoller {
         failures,
       );
     }
+  }
+
+  /** Rejects with the first failure, after the other makers have had their turn. */
+  private async importLinks(gateway: WearableGateway, user: GatewayUserEntity) {
+    let failure: GatewayFailure | undefined;
+    for (const link of await this.store.linksOf(user.patientId)) {
+      if (link.status !== 'connected') continue;
+      try {
+        await this.importer.run(gateway, user.id, link);
+      } catch (error) {
+        if (!(error instanceof GatewayFailure) || error.status === 429 || error.retryAfter > 0)
+          throw error;
+        failure ??= error;
+      }
+    }
+    if (failure) throw failure;
   }
 }
