@@ -100,6 +100,8 @@ test('on an iPhone, a wearable account is linked in the browser, relinked and un
   const [userId] = gateway.users.keys();
   await fetch(`${gateway.url}/revoke/${userId}/garmin`, { method: 'POST' });
   await expect(phone.text('Access ended')).toBeVisible();
+  await phone.restart();
+  await phone.button('Wearable accounts Access ended Fix').click();
   await link('Relink Garmin', 'Allow');
   await expect(phone.text('Linked')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { connectionId, type DataConnection } from '@daykeel/domain';
+import { connectionId, wearableConnectionName, type DataConnection } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockCounter } from '../records/change-counter';
@@ -56,7 +56,7 @@ export class LinkStore {
     status: DataConnection['status'],
   ) {
     const { patientId, types } = link;
-    const provider = `wearable_${link.provider}`;
+    const provider = wearableConnectionName(link.provider);
     const lastSyncAt = link.lastSyncAt?.toISOString() ?? null;
     const record = { id: connectionId(patientId, provider), provider, types, status, lastSyncAt };
     await this.writer.write(manager, patientId, [{ entity: 'connection', record }]);

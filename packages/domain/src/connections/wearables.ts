@@ -23,6 +23,14 @@ export const wearableUnlinkSchema = z.object({
   readings: z.enum(['keep', 'remove']).default('keep'),
 });
 
+const CONNECTION_PREFIX = 'wearable_';
+
+/** What a maker's `connection` record has as its provider. */
+export const wearableConnectionName = (provider: string): string => CONNECTION_PREFIX + provider;
+
+export const isEndedWearable = ({ provider, status }: DataConnection): boolean =>
+  provider.startsWith(CONNECTION_PREFIX) && status === 'error';
+
 export interface WearableAccount {
   provider: string;
   name: string;
