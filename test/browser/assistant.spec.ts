@@ -96,3 +96,12 @@ test('records reach the model only while the patient allows it', async ({ world 
   await phone.openTab('Assistant');
   await expect(phone.text('About: Third')).toBeInViewport();
 });
+
+test('VoiceOver speaks the urgent advice above a draft', async ({ world }) => {
+  const phone = await world.phone(await world.server.signUp(), { switches: { os: 'ios' } });
+  await phone.openTab('Assistant');
+  await phone.field('Your question').fill('My chest hurts');
+  await expect
+    .poll(() => phone.page.evaluate(() => daykeel.phone.standIns.device.spoken.join()))
+    .toContain('Seek emergency care now');
+});

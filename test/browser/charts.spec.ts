@@ -209,3 +209,20 @@ test("a doctor abroad sees the patient's times in the doctor's own units", async
   await phone.button('Next day').click();
   await expect(phone.text('11.1')).toBeVisible();
 });
+
+test('VoiceOver is told of another period, a touched value and a changed goal', async ({
+  world,
+}) => {
+  const steps = aReading(at('12:00', '2026-12-30'), { type: 'steps', unit: 'steps', value1: 4200 });
+  const phone = await chartsWith(world, [steps], { switches: { os: 'ios' } });
+  const spoken = () =>
+    phone.page.evaluate(() => daykeel.phone.standIns.device.spoken.join('|').replace(/\s/g, ' '));
+
+  await phone.button('Previous week').click();
+  await expect.poll(spoken).toBe('28 Dec – 3 Jan');
+  await phone.page.getByTestId('plot').click();
+  await expect.poll(spoken).toMatch(/\|4,200 steps Wed 30 Dec$/);
+  await phone.button(/^Goal met on/).click();
+  await phone.button('Raise the goal').click();
+  await expect.poll(spoken).toMatch(/30 Dec\|6,500 steps$/);
+});

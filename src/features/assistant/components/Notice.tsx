@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Glyph } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { radius, size, space, tintOf, useLook, type Tone } from '../../../theme';
 
 interface NoticeProps {
@@ -18,6 +19,7 @@ interface NoticeProps {
 /** A banner that never scrolls away, so its text grows less and leaves room for the chat. */
 export function Notice({ icon, tone, title, text, urgent, children }: NoticeProps) {
   const { colors } = useLook();
+  useAnnouncement(urgent ? [title, text].filter(Boolean).join('\n') : undefined);
   return (
     <Row
       role={urgent ? 'alert' : undefined}

@@ -26,6 +26,7 @@ import { describeFlags } from '../words/flag-text';
 import { describeStop } from '../words/stop-text';
 import { useChartWords } from '../words/use-chart-words';
 import { ChartHeadline } from './ChartHeadline';
+import { SpokenChange } from './SpokenChange';
 import { StopDetail } from './StopDetail';
 
 /** The same for a stop when its chart is built again, and for none on another chart. */
@@ -53,6 +54,10 @@ export function ChartCard({ chart, figures }: { chart: Chart; figures: Figures }
   const touched = touchedName ? stops.find(stop => nameOf(chart, stop) === touchedName) : undefined;
   const text = touched && describeStop(words, touched);
   const flags = text && describeFlags(words, text.judged, chart.ranges);
+  const bubble = text && {
+    title: dotted(text.value, flags?.flagged && flags.text),
+    lines: text.extent ? [text.extent, text.when] : [text.when],
+  };
   const nameAt = (place: { x: number; y?: number }) =>
     nameOf(chart, nearestStop(stops, layout.frame, place));
 
@@ -73,16 +78,10 @@ export function ChartCard({ chart, figures }: { chart: Chart; figures: Figures }
             medicines={chart}
             summary={spokenSummary(words, chart, figures)}
           />
-          {touched && text && (
-            <PlotCursor
-              stop={touched}
-              layout={layout}
-              title={dotted(text.value, flags?.flagged && flags.text)}
-              lines={text.extent ? [text.extent, text.when] : [text.when]}
-            />
-          )}
+          {touched && bubble && <PlotCursor stop={touched} layout={layout} {...bubble} />}
         </View>
       </PlotTouches>
+      <SpokenChange text={bubble && [bubble.title, ...bubble.lines].join('\n')} />
       {text?.about ? (
         <StopDetail text={text} flag={flags?.text} length={chart.period.length} />
       ) : null}

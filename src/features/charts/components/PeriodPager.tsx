@@ -18,6 +18,7 @@ import { SwipeToTurn } from '../plot/gestures';
 import { PLOT_HEIGHTS } from '../plot/plot-layout';
 import { periodText } from '../words/period-text';
 import { useChartWords } from '../words/use-chart-words';
+import { SpokenChange } from './SpokenChange';
 
 function PeriodHeading({ choice }: { choice: PeriodChoice }) {
   const words = useChartWords();
@@ -74,6 +75,7 @@ function PeriodHeading({ choice }: { choice: PeriodChoice }) {
         atEnd={isCurrent}
         onStep={turn}
       />
+      <SpokenChange text={periodText(words, period)} />
       {prompt.dialog}
     </View>
   );

@@ -11,6 +11,7 @@ import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useFailureText } from '../../../components/use-failure-text';
+import { SpokenChange } from '../components/SpokenChange';
 import { useChartWords } from '../words/use-chart-words';
 
 const COMMON_TARGETS = { sleep: [360, 420, 480, 540], steps: [3000, 6000, 8000, 10_000] };
@@ -67,6 +68,7 @@ export function GoalSheet({ type, initial, onSave, onClose }: GoalSheetProps) {
         value={target}
         onChange={setTarget}
       />
+      <SpokenChange text={measure.full({ type, value1: target })} />
       <FieldError message={failure} />
       <ActionButton height="main" label={t('goal.save')} onPress={save} />
     </Sheet>
