@@ -118,6 +118,40 @@ test('an urgent value gets advice offline, and so does one beyond the bounds', a
   await expect(phone.text(/not watching it live/)).toBeVisible();
   await phone.button('I understand').click();
   await expect(phone.button(/Low.*48 mg\/dL/)).toBeVisible();
+
+  await phone.button('Undo').click();
+  await expect(phone.text('No readings yet')).toBeVisible();
+});
+
+test('a pressure may be typed as it is written, with a stroke and a space', async ({ world }) => {
+  const { phone, save, onServer } = await start(world);
+  await phone.button('Log a reading').click();
+  await expect(phone.field('Systolic')).toBeFocused();
+  await phone.page.keyboard.type('120/80 65');
+  await save();
+  await expect(phone.button(/^In range.*120\/80 mmHg/)).toBeVisible();
+  expect(await onServer('pulse')).toMatchObject([{ value1: 65 }]);
+});
+
+test('a number in the other unit leads to Settings, and is kept meanwhile', async ({ world }) => {
+  const { phone, log, choose, save, onServer } = await start(world);
+  await log('Glucose', '5,6');
+  await save();
+  await phone.button(/^Does your device show mmol\/L/).click();
+  await phone.button(/^Glucose/).click();
+  await choose('mmol/L');
+  await phone.button('Back').click();
+  await expect(phone.text('Within your safe range')).toBeVisible();
+  await save();
+  await expect(phone.text('Reading saved')).toBeVisible();
+  expect(await onServer('glucose')).toMatchObject([{ value1: 101 }]);
+});
+
+test('a tile on Today opens the chart at its reading, however old', async ({ world }) => {
+  const stored = [aReading(at('06:30', '2026-11-03'), { type: 'weight', unit: 'kg', value1: 80 })];
+  const { phone } = await start(world, { stored });
+  await phone.button(/^80.0 kg/).click();
+  await expect(phone.page.getByRole('img', { name: /^Weight chart, 2 Nov/ })).toBeVisible();
 });
 
 test('typed numbers survive a change of measure, and leaving asks first', async ({ world }) => {

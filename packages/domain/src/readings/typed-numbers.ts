@@ -3,7 +3,7 @@ import { firstQuantityOf, measurementProblems, VALID_BOUNDS, type Quantity } fro
 import { readingProblems } from './problems';
 import type { Measurement, ReadingType } from './reading-types';
 import { readTypedQuantity } from './typed-quantity';
-import { STORED_UNITS, unitOf, type ReadingUnit } from './units';
+import { STORED_UNITS, unitOf, unitsOf, type ReadingUnit } from './units';
 
 export type NumberFieldName = 'value1' | 'value2' | 'pulse';
 
@@ -32,6 +32,19 @@ export function numberFieldsOf(type: ReadingType, units: UnitChoices): NumberFie
 export function isFullyTyped(text: string, { quantity, unit }: NumberField): boolean {
   const { value } = readTypedQuantity(text, quantity, unit);
   return value !== undefined && value * 10 > VALID_BOUNDS[quantity].max;
+}
+
+/** Whoever types "120/80 65" is in the next field by the time of the stroke or the space. */
+export const withoutLeadingSeparator = (text: string): string => text.replace(/^[\s/]+/, '');
+
+/** The type's other unit, if `text` can be a measurement only in that one. */
+export function likelierUnit(
+  type: ReadingType,
+  text: string,
+  units: UnitChoices,
+): ReadingUnit | undefined {
+  const fits = (unit: ReadingUnit) => !readTypedQuantity(text, firstQuantityOf(type), unit).problem;
+  return fits(unitOf(type, units)) ? undefined : unitsOf(type).find(fits);
 }
 
 /** These fields share one place for their problems, so each names itself. */

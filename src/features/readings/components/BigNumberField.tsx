@@ -1,4 +1,9 @@
-import { decimalsOf, isFullyTyped, type NumberField } from '@daykeel/domain';
+import {
+  decimalsOf,
+  isFullyTyped,
+  withoutLeadingSeparator,
+  type NumberField,
+} from '@daykeel/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +66,8 @@ export function BigNumberField({
         keyboardAppearance={scheme}
         maxLength={MAX_CHARACTERS}
         value={input.value}
-        onChangeText={typed => {
+        onChangeText={raw => {
+          const typed = withoutLeadingSeparator(raw);
           const deleted = input.value.startsWith(typed);
           input.onChange(typed);
           // A new diastolic number can settle what was wrong with the systolic one.

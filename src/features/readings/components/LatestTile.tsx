@@ -34,7 +34,7 @@ function PlainLatestTile({ reading }: { reading: Reading }) {
   return (
     <TappablePanel
       style={{ flexGrow: 1, gap: space.sm, padding: space.md }}
-      onPress={() => stack.navigate('Home', { screen: 'Charts', params: { type } })}
+      onPress={() => stack.navigate('Home', { screen: 'Charts', params: { type, date } })}
     >
       <Row wrap justify="space-between" gap="xs">
         <GlyphTile {...MEASURES[type]} />

@@ -1,5 +1,6 @@
 import {
   isAlarmingRefusal,
+  likelierUnit,
   numberFieldsOf,
   readTypedNumbers,
   type EntryContext,
@@ -18,6 +19,7 @@ import { useProblemText } from '../../../i18n/use-problem-text';
 import { size } from '../../../theme';
 import type { ReadingForm } from '../hooks/use-reading-form';
 import { BigNumberField } from './BigNumberField';
+import { OtherUnitHint } from './OtherUnitHint';
 import { RangeVerdict } from './RangeVerdict';
 
 interface NumberFieldsProps {
@@ -25,10 +27,18 @@ interface NumberFieldsProps {
   context: EntryContext;
   doubtful?: readonly NumberFieldName[];
   autoFocus?: boolean;
+  /** The unit is the one from Settings, and cannot be chosen on this page. */
+  unitFromSettings?: boolean;
 }
 
 /** A reading's numbers side by side, with what is wrong with them or how they meet the range. */
-export function NumberFields({ form, context, doubtful, autoFocus }: NumberFieldsProps) {
+export function NumberFields({
+  form,
+  context,
+  doubtful,
+  autoFocus,
+  unitFromSettings,
+}: NumberFieldsProps) {
   const { type, units, original } = context;
   const { control } = form;
   const { t } = useTranslation('readings');
@@ -41,6 +51,7 @@ export function NumberFields({ form, context, doubtful, autoFocus }: NumberField
   const fields = numberFieldsOf(type, units);
   const typed = readTypedNumbers(type, { value1, value2, pulse }, units, original);
   const problems = [...new Set(fields.flatMap(({ name }) => errors[name]?.message ?? []))];
+  const otherUnit = unitFromSettings && errors.value1 && likelierUnit(type, value1, units);
 
   return (
     <Panel>
@@ -74,6 +85,7 @@ export function NumberFields({ form, context, doubtful, autoFocus }: NumberField
           detail={t('urgent.refused')}
         />
       )}
+      {otherUnit && <OtherUnitHint unit={otherUnit} />}
       {typed.values && problems.length === 0 && (
         <RangeVerdict reading={{ type, ...typed.values }} pulse={typed.pulse} />
       )}

@@ -73,7 +73,7 @@ export function ReadingEditor(props: ReadingEditorProps) {
   const guard = useLeaveGuard(unsaved);
   const actions = useReadingActions();
   const saved = useRef(false);
-  const [advice, setAdvice] = useState<UrgentValue | null>(null);
+  const [advice, setAdvice] = useState<{ kind: UrgentValue; leave(): void } | null>(null);
 
   function finish(entered: EnteredReadings) {
     // Validation is asynchronous, so a double tap arrives here twice.
@@ -82,13 +82,16 @@ export function ReadingEditor(props: ReadingEditorProps) {
     saved.current = true;
     guard.allowLeaving();
     Keyboard.dismiss();
-    const urgent = urgentValueOf(entered[0]);
-    if (urgent && urgent !== (original && urgentValueOf(original))) return setAdvice(urgent);
-    snack({
-      message: t('form.saved'),
-      action: { label: t('common:undo'), onPress: () => attempt(undo) },
-    });
-    onDone();
+    const leave = () => {
+      snack({
+        message: t('form.saved'),
+        action: { label: t('common:undo'), onPress: () => attempt(undo) },
+      });
+      onDone();
+    };
+    const kind = urgentValueOf(entered[0]);
+    if (kind && kind !== (original && urgentValueOf(original))) setAdvice({ kind, leave });
+    else leave();
   }
   const submit = () => void form.handleSubmit(entered => attempt(() => finish(entered)))();
 
@@ -114,6 +117,7 @@ export function ReadingEditor(props: ReadingEditorProps) {
           context={context}
           doubtful={props.doubtful}
           autoFocus={props.autoFocus}
+          unitFromSettings={!props.units}
         />
       )}
       {props.below}
@@ -126,10 +130,10 @@ export function ReadingEditor(props: ReadingEditorProps) {
       {guard.question}
       {advice && (
         <UrgentAdviceSheet
-          kind={advice}
+          kind={advice.kind}
           onClose={() => {
             setAdvice(null);
-            onDone();
+            advice.leave();
           }}
         />
       )}
