@@ -3,13 +3,13 @@ import { SECOND } from '@daykeel/domain';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import compression from 'compression';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { cleanupOpenApiDoc } from 'nestjs-zod';
 import { version } from '../package.json';
 import { AppModule, type ServerSetup } from './app.module';
+import { quickCompression } from './common/compression';
 import { MAX_JSON_BYTES, refuseSprawlingJson } from './common/json-bounds';
 
 const DRAIN_TIME = 20 * SECOND;
@@ -34,7 +34,7 @@ export async function createServer(setup: ServerSetup): Promise<NestExpressAppli
   app.set('trust proxy', setup.settings.TRUST_PROXY);
   app.disable('etag');
   app.use(helmet(), forbidCaching);
-  app.use('/sync', compression({ level: 1, threshold: '48kb' }));
+  app.use('/sync', quickCompression('48kb'));
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.use(refuseSprawlingJson);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE;

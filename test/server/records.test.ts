@@ -4,10 +4,9 @@ import { DAY, HOUR, importedReadingId } from '@daykeel/domain';
 import { DataSource } from 'typeorm';
 import { ALL_TIME, ReadingQueries } from '../../server/src/records/reading-queries';
 import { RecordEvents } from '../../server/src/records/record-events';
-import { RecordQueries } from '../../server/src/records/record-queries';
 import { RecordWriter } from '../../server/src/records/record-writer';
 import { twoDevices } from '../contract/contract-server';
-import { aMedicine, aReading, aSchedule, aTakenDose, deleted, edited } from '../support/changes';
+import { aMedicine, aReading, deleted, edited } from '../support/changes';
 import { useTestServer } from '../support/server';
 import { syncDevice } from '../support/sync-device';
 
@@ -68,20 +67,6 @@ test('a series follows edits, moves between days and deletions', async () => {
     series.times.map((time, i) => [time, series.values[i], series.details[i].note]),
     items.map(({ takenAt, value1, note }) => [Date.parse(takenAt), value1, note]),
   );
-});
-
-test('the last activity is a reading or a taken dose, and not a task', async () => {
-  const { patient, phone, now } = await twoDevices(server);
-  const [pills, walk] = [aSchedule(now - DAY), aSchedule(now - DAY, { subjectType: 'activity' })];
-  const last = async () =>
-    (await server.app.get(RecordQueries).lastActivity([patient.id], now)).get(patient.id);
-
-  await phone.store([pills, walk, aTakenDose(now, { scheduleId: walk.record.id })]);
-  assert.equal(await last(), null);
-  await phone.store([aReading(now - 3 * HOUR)]);
-  assert.equal(await last(), now - 3 * HOUR);
-  await phone.store([aTakenDose(now - HOUR, { scheduleId: pills.record.id })]);
-  assert.equal(await last(), now - HOUR);
 });
 
 test("the server's own writes add a sample once, and respect what the patient deleted", async () => {

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@daykeel/domain';
+import { DAY, HOUR, MINUTE, toIso } from '@daykeel/domain';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DoseAlerts } from '../../server/src/roster/dose-alerts';
@@ -51,6 +51,42 @@ test('doses go missed while the patient’s app stays closed', async () => {
   server.clock.set(EIGHT + 9 * DAY + 3 * HOUR);
   const { status, adherence, quiet } = await row();
   assert.deepEqual([status, adherence.percent, quiet], ['needs_attention', 57, true]);
+});
+
+test('the last activity is a reading of any type or a taken dose, however old, and not a task', async () => {
+  const { phone, row } = await aPatient();
+  const [pills, walk] = [aSchedule(SEVEN), aSchedule(SEVEN, { subjectType: 'activity' })];
+  const weight = at => aReading(at, { type: 'weight', unit: 'kg', value1: 80.5 });
+  async function lastAfter(...changes) {
+    await phone.store(changes);
+    return (await row()).reasonAt;
+  }
+
+  assert.equal(
+    await lastAfter(pills, walk, aTakenDose(SEVEN, { scheduleId: walk.record.id })),
+    null,
+  );
+  assert.equal(await lastAfter(weight(SEVEN - 400 * DAY)), toIso(SEVEN - 400 * DAY));
+  assert.equal(
+    await lastAfter(weight(SEVEN - 5 * HOUR), aReading(SEVEN - 4 * HOUR), weight(SEVEN - 3 * HOUR)),
+    toIso(SEVEN - 3 * HOUR),
+  );
+  assert.equal(
+    await lastAfter(aTakenDose(SEVEN - HOUR, { scheduleId: pills.record.id })),
+    toIso(SEVEN - HOUR),
+  );
+});
+
+test('a measure without a standard range is judged once a member sets one', async () => {
+  const { member, phone, row, path } = await aPatient();
+  await phone.store([
+    aReading(SEVEN, { type: 'weight', unit: 'kg', value1: 95, note: 'After\tlunch' }),
+  ]);
+  assert.equal((await row()).status, 'stable');
+  await member.put(`${path}/ranges/weight`, { low: 60, high: 90 });
+  const { findings, lastSyncAt } = await row();
+  assert.deepEqual(findings, [{ type: 'weight', flag: 'high', value1: 95, count: 1 }]);
+  assert.match(lastSyncAt, /^2027-03-01T07:00:\d\d\.\d{3}Z$/);
 });
 
 test('a Reviewed mark is one member’s own, and only a new flag clears it, even a backdated one', async () => {

@@ -7,6 +7,7 @@ import { notesMigrations } from '../notes/migrations';
 import { Photos1790000000006 } from '../photos/migrations/1790000000006-photos';
 import { pushMigrations } from '../push/migrations';
 import { Records1790000000004 } from '../records/migrations/1790000000004-records';
+import { LatestReadingDays1790000000900 } from '../records/migrations/1790000000900-latest-reading-days';
 import { rosterMigrations } from '../roster/migrations';
 import { Clamps1790000000005 } from '../sync/migrations/1790000000005-clamps';
 import { transferMigrations } from '../transfer/migrations';
@@ -27,4 +28,5 @@ export const migrations = [
   ...pushMigrations,
   ...wearablesMigrations,
   ...transferMigrations,
+  LatestReadingDays1790000000900,
 ];

@@ -1,7 +1,10 @@
 import {
   DAY,
+  READING_TYPES,
+  withoutEchoes,
   type LedgerEntry,
   type ReadingSeries,
+  type ReadingType,
   type SampleDetail,
   type Span,
 } from '@daykeel/domain';
@@ -79,4 +82,23 @@ export function appendDay(
     series.values.push(numbers[2 * i + 1]!);
     series.details.push(detail!);
   }
+}
+
+/** The time of the last sample in a row of `reading_days`. */
+export const LAST_SAMPLE_AT = `day::bigint * ${DAY} + (('[' || samples || ']')::json ->> -2)::bigint`;
+
+/** Joins rows of `reading_days` into one text, which is far cheaper to receive. JSON has no tabs. */
+export const JOINED_DAYS = `coalesce(
+  string_agg(concat_ws(chr(9), type, day, samples, details), chr(9)), '')`;
+
+/** A series for each type among days that were joined oldest first. */
+export function seriesInJoinedDays(joined: string, span: Span, shared: Map<string, SampleDetail>) {
+  const cells = joined.split('\t');
+  const byType: Partial<Record<ReadingType, ReadingSeries>> = {};
+  for (let i = 0; i + 3 < cells.length; i += 4) {
+    const type = READING_TYPES.find(known => known === cells[i])!;
+    const day = { day: Number(cells[i + 1]), samples: cells[i + 2]!, details: cells[i + 3]! };
+    appendDay((byType[type] ??= { type, times: [], values: [], details: [] }), day, span, shared);
+  }
+  return READING_TYPES.filter(type => byType[type]).map(type => withoutEchoes(byType[type]!));
 }

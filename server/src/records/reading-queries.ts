@@ -36,24 +36,17 @@ export const ALL_TIME: Span = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SA
 export class ReadingQueries {
   constructor(private readonly database: DataSource) {}
 
-  /** A series for every patient asked for. Its details carry no ids. */
-  async series(patientIds: readonly string[], type: ReadingType, span: Span) {
-    const days = await this.database.query<(ReadingDay & { patient: string })[]>(
-      `SELECT patient, days.* FROM unnest($1::uuid[]) patient, LATERAL (
-         SELECT day, samples, details FROM reading_days
-         WHERE patient_id = patient AND type = $2 AND day BETWEEN $3 AND $4 ORDER BY day) days`,
-      [patientIds, type, utcDayOf(span.from), utcDayOf(span.to - 1)],
-    );
-    const all = new Map<string, ReadingSeries>(
-      patientIds.map(id => [id, { type, times: [], values: [], details: [] }]),
-    );
-    const shared = new Map<string, SampleDetail>();
-    for (const day of days) appendDay(all.get(day.patient)!, day, span, shared);
-    return new Map([...all].map(([id, series]) => [id, withoutEchoes(series)]));
-  }
-
+  /** Its details carry no ids. */
   async seriesOf(patientId: string, type: ReadingType, span: Span): Promise<ReadingSeries> {
-    return (await this.series([patientId], type, span)).get(patientId)!;
+    const days = await this.database.query<ReadingDay[]>(
+      `SELECT day, samples, details FROM reading_days
+       WHERE patient_id = $1 AND type = $2 AND day BETWEEN $3 AND $4 ORDER BY day`,
+      [patientId, type, utcDayOf(span.from), utcDayOf(span.to - 1)],
+    );
+    const series: ReadingSeries = { type, times: [], values: [], details: [] };
+    const shared = new Map<string, SampleDetail>();
+    for (const day of days) appendDay(series, day, span, shared);
+    return withoutEchoes(series);
   }
 
   /** Newest first. */

@@ -7,7 +7,12 @@ import { CareLinkEntity } from '../links/care-link.entity';
 import { PushGateway } from '../push/push-gateway';
 import { TriageDigests } from './triage-digests';
 
-const ALERTING = { active: true, doseAlertsWanted: true, doseAlertsAllowed: true };
+type AlertingLink = Pick<CareLinkEntity, 'id' | 'memberId' | 'patientId' | 'doseAlertsSince'>;
+
+const ALERTING_LINKS = {
+  columns: 'link.id, member_id AS "memberId", dose_alerts_since AS "doseAlertsSince"',
+  where: 'dose_alerts_wanted AND dose_alerts_allowed',
+};
 
 /** Each minute, renews the digests and tells caregivers who asked that a dose was not marked. */
 @Injectable()
@@ -24,23 +29,17 @@ export class DoseAlerts {
 
   async run() {
     await this.digests.renewAll(this.clock.now());
-    const links = await this.database.manager.findBy(CareLinkEntity, ALERTING);
     const now = this.clock.now();
-    const digests = await this.digests.of(
-      links.map(link => link.patientId),
-      now,
+    const due = await this.digests.map(ALERTING_LINKS, now, (link: AlertingLink, digest) =>
+      hasNewlyUnmarkedDose(digest, Number(link.doseAlertsSince), now) ? [link] : [],
     );
-    for (const link of links) {
-      if (hasNewlyUnmarkedDose(digests.get(link.patientId)!, Number(link.doseAlertsSince), now)) {
-        await this.alert(link, now);
-      }
-    }
+    for (const link of due.flat()) await this.alert(link, now);
   }
 
   /** Sends nothing if the link has changed since it was read, so one dose brings one alert. */
-  private alert({ id, memberId, patientId, doseAlertsSince }: CareLinkEntity, now: Instant) {
+  private alert({ id, memberId, patientId, doseAlertsSince }: AlertingLink, now: Instant) {
     return this.database.transaction(async manager => {
-      const unchanged = { id, ...ALERTING, doseAlertsSince };
+      const unchanged = { id, active: true, doseAlertsSince };
       const moved = await manager.update(CareLinkEntity, unchanged, {
         doseAlertsSince: new Date(now),
       });

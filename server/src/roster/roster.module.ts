@@ -1,5 +1,5 @@
 import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
-import compression from 'compression';
+import { quickCompression } from '../common/compression';
 import { PushModule } from '../push/push.module';
 import { DigestBuilder } from './digest-builder';
 import { DoseAlerts } from './dose-alerts';
@@ -15,6 +15,6 @@ import { TriageDigests } from './triage-digests';
 })
 export class RosterModule implements NestModule {
   configure(consumer: MiddlewareConsumer) {
-    consumer.apply(compression({ level: 1 })).forRoutes(RosterController);
+    consumer.apply(quickCompression()).forRoutes(RosterController);
   }
 }

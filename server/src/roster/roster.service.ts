@@ -18,10 +18,17 @@ import { TriageDigests } from './triage-digests';
 interface LinkedPatient {
   patientId: string;
   displayName: string;
-  lastSyncAt: Date | null;
+  lastSyncAt: string | null;
   /** The concerns that this member has marked as reviewed. */
   seen: string[] | null;
 }
+
+const patientsOf = (memberId: string, only?: string[]) => ({
+  columns: `display_name AS "displayName", reviewed_concerns AS seen,
+    to_char(last_sync_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "lastSyncAt"`,
+  where: 'member_id = $2 AND ($3::uuid[] IS NULL OR link.patient_id = ANY ($3))',
+  values: [memberId, only],
+});
 
 function isReviewed(concerns: string[], seen: Set<string>): boolean {
   return concerns.length > 0 && concerns.every(concern => seen.has(concern));
@@ -30,7 +37,7 @@ function isReviewed(concerns: string[], seen: Set<string>): boolean {
 const itemOf = (patient: LinkedPatient, digest: TriageDigest, now: Instant): RosterItem => ({
   patientId: patient.patientId,
   displayName: patient.displayName,
-  lastSyncAt: patient.lastSyncAt?.toISOString() ?? null,
+  lastSyncAt: patient.lastSyncAt,
   reviewed: patient.seen !== null && isReviewed(concernsOf(digest, now), new Set(patient.seen)),
   ...triageOf(digest, now),
 });
@@ -44,34 +51,32 @@ export class RosterService {
   ) {}
 
   async list(memberId: string, only?: string[]): Promise<Roster> {
-    const { patients, digests, now } = await this.load(memberId, only);
-    const items = patients.map(patient => itemOf(patient, digests.get(patient.patientId)!, now));
+    const now = this.clock.now();
+    const items = await this.digests.map(
+      patientsOf(memberId, only),
+      now,
+      (patient: LinkedPatient, digest) => itemOf(patient, digest, now),
+    );
     return { items: items.sort(byTriage), asOf: toIso(now) };
   }
 
   async one(memberId: string, patientId: string) {
-    const { patients, digests, now } = await this.load(memberId, [patientId]);
-    if (!patients[0]) throw notFound();
-    const digest = digests.get(patientId)!;
-    return { summary: itemOf(patients[0], digest, now), concerns: concernsOf(digest, now) };
+    const now = this.clock.now();
+    const [found] = await this.digests.map(
+      patientsOf(memberId, [patientId]),
+      now,
+      (patient: LinkedPatient, digest) => ({
+        summary: itemOf(patient, digest, now),
+        concerns: concernsOf(digest, now),
+      }),
+    );
+    if (!found) throw notFound();
+    return found;
   }
 
   async review(memberId: string, patientId: string, concerns: string[] | null) {
     const link = { memberId, patientId, active: true };
     await this.database.manager.update(CareLinkEntity, link, { reviewedConcerns: concerns });
     return (await this.one(memberId, patientId)).summary;
-  }
-
-  private async load(memberId: string, only?: string[]) {
-    const patients = await this.database.query<LinkedPatient[]>(
-      `SELECT patient_id AS "patientId", display_name AS "displayName",
-              last_sync_at AS "lastSyncAt", reviewed_concerns AS seen
-       FROM care_links JOIN users ON users.id = patient_id LEFT JOIN change_counters USING (patient_id)
-       WHERE member_id = $1 AND active AND ($2::uuid[] IS NULL OR patient_id = ANY ($2))`,
-      [memberId, only],
-    );
-    const now = this.clock.now();
-    const patientIds = patients.map(patient => patient.patientId);
-    return { patients, digests: await this.digests.of(patientIds, now), now };
   }
 }

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
 import type { ChangeCounter } from '../records/change-counter';
-import { firstStay } from '../records/record-queries';
+import { firstStay } from '../records/record-lists';
 import { RecordWriter } from '../records/record-writer';
 
 const REMEMBERED_DEVICES = 12;

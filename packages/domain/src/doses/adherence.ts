@@ -23,8 +23,10 @@ export function adherenceOf(doses: readonly Dose[]): Adherence {
 }
 
 export function adherenceOfCounts(counts: Record<DoseStatus, number>): Adherence {
-  const due = counts.taken + counts.skipped + counts.missed;
-  return { ...counts, due, percent: due === 0 ? null : Math.floor((counts.taken * 100) / due) };
+  const { taken, skipped, missed, pending } = counts;
+  const due = taken + skipped + missed;
+  const percent = due === 0 ? null : Math.floor((taken * 100) / due);
+  return { taken, skipped, missed, pending, due, percent };
 }
 
 function adherenceBy(doses: readonly Dose[], groupOf: (dose: Dose) => string) {
