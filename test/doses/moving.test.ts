@@ -37,6 +37,54 @@ test("00:30 moved to 23:00 keeps tonight's dose, and moving it back adds none", 
   assert.deepEqual([MONDAY, TUESDAY].map(patient.day), [['00:30 taken'], ['00:30 pending']]);
 });
 
+const COURSES = {
+  'a course with an end date': { endDate: THURSDAY },
+  'a taper': { steps: [30, 20, 10, 5].map(amount => ({ days: 1, amount })) },
+  'a cycle': { cycle: { on: 4, off: 30 } },
+};
+const wholeCourse = patient => patient.doses('2027-01-01', '2027-01-20');
+
+for (const [name, course] of Object.entries(COURSES)) {
+  test(`${name} keeps each of its doses when a time crosses midnight, on any day`, () => {
+    for (const [from, to] of [
+      ['23:00', '00:30'],
+      ['00:30', '23:00'],
+    ]) {
+      for (const day of [MONDAY, TUESDAY, WEDNESDAY, THURSDAY]) {
+        const patient = newPatient(`${MONDAY} 00:00`);
+        const id = patient.add({ ...at('11:00', from), ...course });
+        const byPosition = () =>
+          new Map(wholeCourse(patient).map(dose => [dose.position, [dose.amount, dose.optional]]));
+        const before = byPosition();
+        assert.equal(before.size, 8);
+        patient.goTo(`${day} 12:00`);
+        for (const times of [at('11:00', to), at('10:00', to), at('10:00', from)]) {
+          patient.edit(id, times);
+          assert.deepEqual(byPosition(), before, `${from} to ${to} on ${day}`);
+          assert.ok(!patient.day().includes('12:00 pending'));
+        }
+      }
+    }
+  });
+}
+
+test('an end date that is picked after a move across midnight goes by the calendar', () => {
+  for (const course of [{}, { endDate: '2027-01-15' }]) {
+    const { patient, id } = takenOnMonday('00:30', course);
+    patient.edit(id, at('23:00'));
+    patient.edit(id, { endDate: THURSDAY });
+    assert.equal(wholeCourse(patient).at(-1).date, THURSDAY);
+  }
+});
+
+test('a course whose time is put right before its first dose starts that night, whole', () => {
+  const patient = newPatient(`${MONDAY} 12:00`);
+  const id = patient.add({ ...at('00:30'), ...COURSES['a taper'] });
+  patient.edit(id, at('23:00'));
+  assert.deepEqual(patient.day(), ['23:00 pending']);
+  assert.deepEqual(amounts(wholeCourse(patient)), [30, 20, 10, 5]);
+});
+
 test('a repeating notification marks its own dose after a move across midnight', () => {
   const { patient, id } = takenOnMonday('23:00');
   patient.edit(id, at('00:30'));

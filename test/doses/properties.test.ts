@@ -90,6 +90,27 @@ test('through any moves, flights and takes, a three-a-day medicine never has a f
   );
 });
 
+test('however its times are moved, a course keeps the doses and amounts that it had', () => {
+  const moves = fc.array(fc.record({ wait, timing: times(2).map(chosen => at(...chosen)) }));
+  const steps = [40, 30, 20, 10].map(amount => ({ days: 2, amount }));
+  fc.assert(
+    fc.property(zone, date, times(2), moves, (home, start, first, events) => {
+      const patient = newPatient(`${start} 00:00`, home);
+      const id = patient.add({ ...at(...first), steps });
+      const amounts = () => new Map(allDoses(patient).map(dose => [dose.position, dose.amount]));
+      const prescribed = amounts();
+      for (const event of events) {
+        const toCome = allDoses(patient).filter(dose => dose.dueAt > patient.time.now + event.wait);
+        live(patient, id, [event]);
+        const now = amounts();
+        for (const { position } of toCome) assert.ok(now.has(position), `${position} is lost`);
+        now.forEach((amount, position) => assert.equal(amount, prescribed.get(position), position));
+      }
+    }),
+    SEEDED,
+  );
+});
+
 test('flights alone never add or remove a dose', () => {
   fc.assert(
     fc.property(

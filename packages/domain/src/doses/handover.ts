@@ -10,7 +10,7 @@ export type PatientHistory = Pick<DoseSource, 'zone' | 'answers'>;
 
 const HALF_A_WEEK = 3.5 * DAY;
 
-function dosesAround(schedule: Schedule, now: Instant, patient: PatientHistory) {
+export function dosesAround(schedule: Schedule, now: Instant, patient: PatientHistory) {
   const around = widen({ from: now, to: now }, MAX_INTERVAL_HOURS * HOUR);
   return dosesIn({ ...patient, medicines: [], schedules: [schedule] }, around, now);
 }

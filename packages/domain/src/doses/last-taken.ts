@@ -36,7 +36,7 @@ function usualGap(dose: Dose): number {
   const [own, previous] = [revision.times[index], revision.times.at(index - 1)];
   if (!place || !own || !previous) return 0;
 
-  const [hasDoses, day] = [dayFilter(revision), dayNumber(place.date)];
+  const [hasDoses, day] = [dayFilter(revision, previous.courseShift ?? 0), dayNumber(place.date)];
   let daysBack = index === 0 ? 1 : 0;
   while (daysBack <= LOOK_BACK_DAYS && !hasDoses(day - daysBack)) daysBack++;
   const days = daysBack > LOOK_BACK_DAYS ? 1 : daysBack;

@@ -35,11 +35,12 @@ function isMonthDay(day: number, monthDays: readonly number[]): boolean {
 /** Day 0 was a Thursday. */
 const weekdayOfDay = (day: number) => ((((day + 3) % 7) + 7) % 7) + 1;
 
-/** Tells whether a `dayNumber` has doses. */
-export function dayFilter(timing: Timing): (day: number) => boolean {
+/** Tells whether a `dayNumber` has doses, for a time that runs `courseShift` days behind the dates. */
+export function dayFilter(timing: Timing, courseShift = 0): (day: number) => boolean {
   const { weekdays, cycle, monthDays } = timing;
   const lastDate = lastDateOf(timing);
-  const [first, last] = [dayNumber(timing.startDate), lastDate ? dayNumber(lastDate) : Infinity];
+  const first = dayNumber(timing.startDate) + courseShift;
+  const last = lastDate ? dayNumber(lastDate) + courseShift : Infinity;
   return day =>
     day >= first &&
     day <= last &&
@@ -96,13 +97,17 @@ export function patternDoses(revision: Revision, span: Span, patientZone: Zone):
     return doses;
   }
 
+  const filters = revision.times.map(({ courseShift }) =>
+    courseShift ? dayFilter(revision, courseShift) : hasDoses,
+  );
   const lastDay = localDayOf(span.to, zone);
   for (let day = localDayOf(span.from, zone); day <= lastDay; day++) {
-    if (!hasDoses(day)) continue;
-    revision.times.forEach(({ time, slot, dayShift, amount }, index, times) => {
+    revision.times.forEach(({ time, slot, dayShift, courseShift, amount }, index, times) => {
+      if (!filters[index]?.(day)) return;
+      const courseDay = day - (courseShift ?? 0);
       const date = rememberedDate(day - (dayShift ?? 0));
       const nextTime = times[(index + 1) % times.length]?.time ?? time;
-      add(clockPosition(date, slot), clockTimeOn(day, time, nextTime, zone), day, amount);
+      add(clockPosition(date, slot), clockTimeOn(day, time, nextTime, zone), courseDay, amount);
     });
   }
   return doses;

@@ -1,10 +1,11 @@
 import { localDayOf, toIso, type Instant, type Zone } from '../time';
-import { handover, type PatientHistory } from './handover';
+import { readClockPosition } from './dose';
+import { dosesAround, handover, type PatientHistory } from './handover';
 import type { Medicine } from './medicine';
 import { dayFilter, intervalStart } from './pattern';
 import { latestRevision, revisionsOf, tidyTiming } from './revisions';
 import { type Dosage, type Revision, type Schedule, type Timing } from './schedule';
-import { assignSlots } from './slots';
+import { assignSlots, withCourseShifts } from './slots';
 
 /** What a person decides about a revision; the rest is worked out. */
 export type Regimen = Timing & Dosage & Pick<Revision, 'paused'>;
@@ -38,20 +39,20 @@ function timingFields(earlier: readonly Revision[], latest: Revision) {
   };
 }
 
-function newRevision(
-  regimen: Regimen,
-  earlier: readonly Revision[],
-  from: Instant,
-  zone: Zone,
-): Revision {
-  const [tidy, today] = [tidyRegimen(regimen), localDayOf(from, zone)];
-  const nightly = [today, today + 1].every(dayFilter(tidy));
-  return { ...tidy, times: assignSlots(tidy.times, earlier, nightly), from: toIso(from) };
+/** Tells which slots come round night after night, and have begun to. */
+function nightlySlots(schedule: Schedule, next: Timing, now: Instant, patient: PatientHistory) {
+  const today = localDayOf(now, patient.zone);
+  const hasDoses = dayFilter({ ...next, endDate: null, steps: null, cycle: null });
+  const unbegun = dosesAround(schedule, now, patient)
+    .filter(dose => dose.optional)
+    .map(dose => readClockPosition(dose.position)?.slot);
+  return (slot: number) => hasDoses(today) && hasDoses(today + 1) && !unbegun.includes(slot);
 }
 
 /** The timing fields of a new schedule. */
 export function firstTimingFields(regimen: Regimen, now: Instant, zone: Zone) {
-  const revision = newRevision(regimen, [], now, zone);
+  const tidy = tidyRegimen(regimen);
+  const revision: Revision = { ...tidy, times: assignSlots(tidy.times, []), from: toIso(now) };
   if (revision.everyHours)
     revision.firstDose = { at: toIso(intervalStart(revision, zone)), number: 0 };
   return timingFields([], revision);
@@ -65,12 +66,16 @@ export function revised(
   patient: PatientHistory,
 ): Schedule {
   const [earlier, previous] = [revisionsOf(schedule), latestRevision(schedule)];
-  if (JSON.stringify(tidyRegimen(regimen)) === JSON.stringify(tidyRegimen(previous))) {
+  const tidy = tidyRegimen(regimen);
+  if (JSON.stringify(tidy) === JSON.stringify(tidyRegimen(previous))) {
     return { ...schedule, revisions: earlier };
   }
   const from = Math.max(now, Date.parse(previous.from));
+  const times = assignSlots(tidy.times, earlier, nightlySlots(schedule, tidy, from, patient));
   const revision = {
-    ...newRevision(regimen, earlier, from, patient.zone),
+    ...tidy,
+    times: withCourseShifts(times, previous, tidy),
+    from: toIso(from),
     ...handover(schedule, regimen, from, patient),
   };
   return { ...schedule, ...timingFields(earlier, revision) };

@@ -74,10 +74,14 @@ function checkTiming(timing: Timing, context: z.RefinementCtx) {
 
 export const timingSchema = timingParts.superRefine(checkTiming);
 
+const midnightsSchema = z.int().min(-MAX_REVISIONS).max(MAX_REVISIONS).nullish();
+
 const slottedTimeSchema = doseTimeSchema.extend({
   slot: z.int().min(0).lt(MAX_TIMES),
   /** Midnights that the time has been moved across. Its doses keep the dates they had before. */
-  dayShift: z.int().min(-MAX_REVISIONS).max(MAX_REVISIONS).nullish(),
+  dayShift: midnightsSchema,
+  /** Those of them crossed during this course. Its end, cycle and steps move with the time. */
+  courseShift: midnightsSchema,
 });
 
 /** The timing in force from one moment until the next revision. */

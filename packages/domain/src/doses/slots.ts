@@ -43,12 +43,12 @@ function likeliestMoves(possible: Move[]): Move[] {
 /**
  * Gives each time the slot of the time that it replaces, looking through the latest revision first.
  * A slot is new only when every earlier one is in use, so no run of edits adds a dose to a day.
- * With `nightly`, a short move across midnight is the same night's dose, not the same date's.
+ * Where `isNightly`, a short move across midnight is the same night's dose, not the same date's.
  */
 export function assignSlots(
   times: Timing['times'],
   earlier: readonly Revision[],
-  nightly = false,
+  isNightly: (slot: number) => boolean = () => false,
 ): SlottedTime[] {
   const places = new Map<LocalTime, Place>();
   const isFree = (slot: number) => [...places.values()].every(place => place.slot !== slot);
@@ -57,7 +57,7 @@ export function assignSlots(
     const unplaced = times.filter(({ time }) => !places.has(time));
     const possible = revision.times
       .filter(({ slot }) => isFree(slot))
-      .flatMap(old => unplaced.map(({ time }) => moveOf(old, time, nightly)));
+      .flatMap(old => unplaced.map(({ time }) => moveOf(old, time, isNightly(old.slot))));
     for (const { old, time, midnights } of likeliestMoves(possible)) {
       const dayShift = (old.dayShift ?? 0) + midnights;
       places.set(time, { slot: old.slot, ...(dayShift !== 0 && { dayShift }) });
@@ -69,5 +69,23 @@ export function assignSlots(
     const place = places.get(entry.time) ?? { slot: freeSlot() };
     places.set(entry.time, place);
     return { ...entry, ...place };
+  });
+}
+
+const countsDays = ({ cycle, steps }: Timing) => Boolean(cycle ?? steps);
+
+/** Dates that a person picks anew mean the calendar's days. */
+const continuesCourse = (previous: Timing, next: Timing) =>
+  !previous.everyHours &&
+  previous.startDate === next.startDate &&
+  (countsDays(next) ? countsDays(previous) : next.endDate && next.endDate === previous.endDate);
+
+/** Lets a course follow each time across midnight, so that the move neither adds nor drops a dose. */
+export function withCourseShifts(times: SlottedTime[], previous: Revision, next: Timing) {
+  if (!continuesCourse(previous, next)) return times;
+  return times.map((time): SlottedTime => {
+    const old = previous.times.find(({ slot }) => slot === time.slot) ?? time;
+    const courseShift = (old.courseShift ?? 0) + (time.dayShift ?? 0) - (old.dayShift ?? 0);
+    return courseShift === 0 ? time : { ...time, courseShift };
   });
 }
