@@ -1,6 +1,7 @@
 import {
-  isPaused,
+  courseStateOn,
   lastDateOf,
+  latestRevision,
   timingOf,
   type LocalDate,
   type Medicine,
@@ -17,9 +18,9 @@ export interface Course {
 
 export function courseOf(schedule: Schedule, today: LocalDate): Course | undefined {
   const timing = timingOf(schedule);
-  const lastDate = lastDateOf(timing);
-  const hasEnded = schedule.archived || (lastDate !== null && lastDate < today);
-  return hasEnded ? undefined : { timing, lastDate, paused: isPaused(schedule) };
+  const state = courseStateOn(latestRevision(schedule), today);
+  if (schedule.archived || state === 'ended') return undefined;
+  return { timing, lastDate: lastDateOf(timing), paused: state === 'paused' };
 }
 
 /** How a medicine is taken today; null once it has been deleted or all its schedules have ended. */

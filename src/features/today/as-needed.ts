@@ -1,8 +1,7 @@
 import {
-  isPaused,
-  lastDateOf,
+  courseStateOn,
+  latestRevision,
   scheduleOfMedicine,
-  timingOf,
   type DoseSource,
   type LocalDate,
   type Medicine,
@@ -15,10 +14,8 @@ export interface AsNeeded {
 }
 
 function isOffered(schedule: Schedule, date: LocalDate): boolean {
-  const timing = timingOf(schedule);
-  const running =
-    !isPaused(schedule) && date >= timing.startDate && date <= (lastDateOf(timing) ?? date);
-  return running && timing.times.length === 0;
+  const course = latestRevision(schedule);
+  return course.times.length === 0 && courseStateOn(course, date) === 'running';
 }
 
 /** The medicines without times that may be taken on a date, by name. */

@@ -1,5 +1,6 @@
 export * from './adherence';
 export * from './answers';
+export * from './course';
 export * from './dose';
 export * from './dose-lists';
 export * from './generator';
@@ -11,7 +12,7 @@ export * from './occurrence';
 export { dayFilter } from './pattern';
 export * from './plain-records';
 export * from './problems';
-export { isPaused, lastDateOf, latestRevision, revisionsOf, timingOf } from './revisions';
+export { isPaused, latestRevision, revisionsOf, timingOf } from './revisions';
 export * from './schedule';
 export * from './schedule-edits';
 export * from './schedule-text';

@@ -7,10 +7,11 @@ import {
   type Span,
   type Zone,
 } from '../time';
+import { courseStateOn, lastDateOf } from './course';
 import type { DoseSource } from './dose';
 import type { Medicine } from './medicine';
 import { taperAmount } from './pattern';
-import { lastDateOf, revisionsOf } from './revisions';
+import { revisionsOf } from './revisions';
 import type { Revision, Schedule } from './schedule';
 
 /** A moment at which a treatment changed, to mark on a chart. Moving a time is not one. */
@@ -50,8 +51,7 @@ function treatmentOn(revision: Revision, medicine: Medicine, date: string) {
   };
   const amounts = times.map(({ amount }) => stepAmount ?? amount ?? dosage.amount).sort();
   const frequency = [weekdays.length, everyHours, cycle?.on, cycle?.off, monthDays?.length];
-  const running =
-    !revision.paused && date >= revision.startDate && date <= (lastDateOf(revision) ?? date);
+  const running = courseStateOn(revision, date) === 'running';
   return { dosage, signature: running ? JSON.stringify([dosage, amounts, frequency]) : null };
 }
 

@@ -10,8 +10,8 @@ import {
   type Zone,
 } from '../time';
 import { clockTimeOn, rememberedDate } from './clock-time';
+import { lastDateOf } from './course';
 import { clockPosition } from './dose';
-import { lastDateOf } from './revisions';
 import type { Revision, Timing } from './schedule';
 
 /** A dose as one revision alone would have it. */

@@ -1,4 +1,4 @@
-import { shiftDays, type Instant, type LocalDate } from '../time';
+import type { Instant } from '../time';
 import type { Revision, Schedule, Timing } from './schedule';
 import { assignSlots } from './slots';
 
@@ -43,10 +43,3 @@ export const tidyTiming = (timing: Timing): Timing => ({
 
 /** The current timing, as an editor shows it. */
 export const timingOf = (schedule: Schedule): Timing => tidyTiming(latestRevision(schedule));
-
-/** The end date or the end of the taper, whichever comes first; null if it goes on. */
-export function lastDateOf({ startDate, endDate, steps }: Timing): LocalDate | null {
-  if (!steps) return endDate ?? null;
-  const taperEnd = shiftDays(startDate, steps.reduce((days, step) => days + step.days, 0) - 1);
-  return endDate && endDate < taperEnd ? endDate : taperEnd;
-}

@@ -1,4 +1,10 @@
-import { isPaused, lastDateOf, timingOf, type LocalDate, type Schedule } from '@daykeel/domain';
+import {
+  courseStateOn,
+  lastDateOf,
+  latestRevision,
+  type LocalDate,
+  type Schedule,
+} from '@daykeel/domain';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/Pill';
@@ -8,13 +14,13 @@ import { useFormat } from '../../../i18n/WordingProvider';
 export function CoursePill({ schedule, today }: { schedule: Schedule; today: LocalDate }) {
   const { t } = useTranslation('medicines');
   const format = useFormat();
-  const timing = timingOf(schedule);
-  const lastDate = lastDateOf(timing);
-  if (lastDate && lastDate < today) return <Pill label={t('course.ended')} />;
-  if (isPaused(schedule)) return <Pill label={t('course.paused')} tone="caution" icon={Pause} />;
-  if (timing.startDate > today) {
+  const course = latestRevision(schedule);
+  const [state, lastDate] = [courseStateOn(course, today), lastDateOf(course)];
+  if (state === 'ended') return <Pill label={t('course.ended')} />;
+  if (state === 'paused') return <Pill label={t('course.paused')} tone="caution" icon={Pause} />;
+  if (state === 'upcoming') {
     return (
-      <Pill label={t('course.starts', { date: format.date(timing.startDate) })} tone="action" />
+      <Pill label={t('course.starts', { date: format.date(course.startDate) })} tone="action" />
     );
   }
   return lastDate ? (
