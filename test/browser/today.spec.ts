@@ -11,6 +11,9 @@ const groupNames = ({ page }) =>
     .getByRole('group', { name: /\d\d:\d\d$/ })
     .evaluateAll(groups => groups.map(({ ariaLabel }) => ariaLabel));
 
+const topsOf = rows =>
+  rows.evaluateAll(all => all.map(row => Math.round(row.getBoundingClientRect().top)));
+
 /** Today's answers, as the server has them. */
 async function answers(phone) {
   await phone.sync();
@@ -89,10 +92,7 @@ for (const [look, options] of Object.entries({
       [METFORMIN, RAMIPRIL, early],
       options,
     );
-    const places = () =>
-      button(/^(Metformin|Ramipril|Levothyroxine)/).evaluateAll(rows =>
-        rows.map(row => Math.round(row.getBoundingClientRect().top)),
-      );
+    const places = () => topsOf(button(/^(Metformin|Ramipril|Levothyroxine)/));
     await text('Due now').waitFor();
     await page.evaluate(() => document.fonts.ready);
     const before = await places();
@@ -112,6 +112,58 @@ for (const [look, options] of Object.entries({
     }
   });
 }
+
+const TALL = { viewport: { width: 320, height: 1800 } };
+
+test('a Take that concerns an earlier row leaves its own in place', async ({ world }) => {
+  const treatment = [{ ...METFORMIN, times: ['08:00', '09:30'] }];
+  const phone = await phoneWith(world, '09:35', treatment, TALL);
+  const places = () => topsOf(phone.button(/^Metformin/));
+  const take = phone.button(/^Take Metformin.*09:30/);
+  await take.hover();
+  const before = await places();
+  await take.click();
+  await expect(take).toBeHidden();
+  expect(await places()).toEqual(before);
+
+  await world.setTime('09:36');
+  await expect(group(phone, '08:00')).toContainText('Last taken 09:35');
+  await phone.button(/^09:30 Metformin/).click();
+  const warned = await places();
+  await phone.button(/^Undo Metformin/).click();
+  await expect(phone.text(/^Last taken/)).toBeHidden();
+  expect(await places()).toEqual(warned);
+});
+
+test('an Undo that makes a dose missed brings no banner under the finger', async ({ world }) => {
+  const phone = await phoneWith(world, '09:50', [METFORMIN], TALL);
+  await phone.button(TAKE_METFORMIN).click();
+  await world.setTime('10:05');
+  await phone.button(/^08:00 Metformin/).click();
+  const before = await topsOf(group(phone, '08:00'));
+  await phone.button(/^Undo Metformin/).click();
+  await expect(phone.button(/^Record as taken/)).toBeVisible();
+  expect(await topsOf(group(phone, '08:00'))).toEqual(before);
+
+  await world.setTime('10:06');
+  await expect(phone.text('1 missed dose today')).toBeVisible();
+});
+
+test('a dose turns missed on screen only once the hand has left it', async ({ world }) => {
+  const phone = await phoneWith(world, '09:50', [METFORMIN, RAMIPRIL], TALL);
+  const { clock } = world.server;
+  const places = () => topsOf(phone.button(/^(Metformin|Ramipril)/));
+  clock.set(at('10:00') - 8000);
+  await phone.page.evaluate(() => daykeel.phone.clock.follow());
+  await phone.text('Due now').click();
+  const before = await places();
+  while (clock.now() < at('10:00') + 3000) await phone.text('Due now').click({ delay: 500 });
+  await phone.button(TAKE_METFORMIN).click();
+  expect(await places()).toEqual(before);
+
+  await expect(phone.text('1 missed dose today')).toBeVisible();
+  expect(await answers(phone)).toMatchObject([{ status: 'taken', lateRecorded: true }]);
+});
 
 test('Take all answers a shared time offline, and the group is folded on the next visit', async ({
   world,

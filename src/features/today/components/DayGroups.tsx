@@ -1,21 +1,8 @@
-import {
-  lastTakenWarning,
-  type Dose,
-  type DoseSource,
-  type Instant,
-  type LocalDate,
-} from '@daykeel/domain';
-import { useState } from 'react';
+import type { Dose, DoseSource, Instant, LocalDate } from '@daykeel/domain';
+import { useHeld } from '../hooks/use-held';
+import { useLastTaken } from '../hooks/use-last-taken';
 import { groupByTime, sectionOf, SECTIONS } from '../time-groups';
 import { GroupCard } from './GroupCard';
-
-/** The value as it was when `key` last changed. */
-function useHeld<T>(value: T, key: string): T {
-  const [held, setHeld] = useState({ key, value });
-  if (held.key === key) return held.value;
-  setHeld({ key, value });
-  return value;
-}
 
 interface DayGroupsProps {
   source: DoseSource;
@@ -36,19 +23,24 @@ export function DayGroups({ source, doses, date, isToday, visit, now }: DayGroup
     groups.map(group => (isToday ? sectionOf(group) : 'open')),
     [visit, ...groups.map(({ dueAt }) => dueAt)].join(),
   );
-  return SECTIONS.flatMap(section =>
-    groups
-      .filter((_, index) => sections[index] === section)
-      .map(group => (
-        <GroupCard
-          key={group.dueAt}
-          group={group}
-          date={date}
-          folded={section === 'folded'}
-          lastTaken={group.doses.map(dose => lastTakenWarning(source, dose, now))}
-          zone={source.zone}
-          now={now}
-        />
-      )),
+  const ordered = SECTIONS.flatMap(section =>
+    groups.filter((_, index) => sections[index] === section),
   );
+  const lastTaken = useLastTaken(
+    source,
+    ordered.flatMap(group => group.doses),
+    visit,
+    now,
+  );
+  return ordered.map(group => (
+    <GroupCard
+      key={group.dueAt}
+      group={group}
+      date={date}
+      folded={sections[groups.indexOf(group)] === 'folded'}
+      lastTaken={group.doses.map(dose => lastTaken.get(dose.key) ?? null)}
+      zone={source.zone}
+      now={now}
+    />
+  ));
 }

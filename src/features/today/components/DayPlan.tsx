@@ -18,7 +18,6 @@ import { useDoseSource } from '../../../services/doses/use-doses';
 import { useLook } from '../../../theme';
 import { NoMedicines } from '../../medicines/components/NoMedicines';
 import { asNeededOn } from '../as-needed';
-import { useVisit } from '../hooks/use-visit';
 import { AsNeededCard } from './AsNeededCard';
 import { DayGroups } from './DayGroups';
 import { MissedBanner } from './MissedBanner';
@@ -26,6 +25,7 @@ import { ProgressCard } from './ProgressCard';
 
 interface DayPlanProps {
   date: LocalDate;
+  visit: number;
   now: Instant;
   /** Shown between the gauge and the doses. */
   banners: ReactNode;
@@ -33,12 +33,11 @@ interface DayPlanProps {
 }
 
 /** Everything on Today that an answer can change. */
-export function DayPlan({ date, now, banners, onPick }: DayPlanProps) {
+export function DayPlan({ date, visit, now, banners, onPick }: DayPlanProps) {
   const { t } = useTranslation(['today', 'medicines']);
   const format = useFormat();
   const { largeText } = useLook();
   const source = useDoseSource();
-  const visit = useVisit();
   const isToday = date === localDateOf(now, source.zone);
   const doses = isToday ? dosesToday(source, now) : dosesOnDates(source, date, date, now);
   const isUnstarted = isToday && !source.medicines.some(({ active }) => active);
@@ -60,7 +59,7 @@ export function DayPlan({ date, now, banners, onPick }: DayPlanProps) {
       {!largeText && progress}
       {banners}
       {isToday ? (
-        <MissedBanner source={source} visit={visit} now={now} />
+        <MissedBanner source={source} doses={doses} visit={visit} now={now} />
       ) : (
         <Pager
           title={format.date(date, 'long')}

@@ -1,6 +1,6 @@
 import { HOUR, isMedicineDose, type Dose, type Instant, type Zone } from '@daykeel/domain';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -99,6 +99,8 @@ function PlainDoseRow({ lastTakenAt, ...props }: DoseRowProps) {
   const { dose, zone, now } = props;
   const text = useMedicineText();
   const marking = useMarking();
+  const [warnedAt, setWarnedAt] = useState<Instant>();
+  if (lastTakenAt && warnedAt !== now) setWarnedAt(now);
   return (
     <SubjectRow
       medicine={dose.medicine}
@@ -106,6 +108,7 @@ function PlainDoseRow({ lastTakenAt, ...props }: DoseRowProps) {
       dosage={text.dosage(dose)}
       answered={Boolean(dose.answer)}
       footnote={lastTakenAt ? <LastTaken caution at={lastTakenAt} zone={zone} now={now} /> : null}
+      keepsHeight={!lastTakenAt && warnedAt === now}
       onOpen={() => marking.open(dose)}
     >
       {dose.answer || isFarOff(dose, zone, now) ? <Answer {...props} /> : <Buttons {...props} />}

@@ -28,6 +28,8 @@ interface SubjectRowProps {
   answered?: boolean;
   /** A line under the name and the buttons. */
   footnote?: ReactNode;
+  /** A tap elsewhere has just taken the footnote away. */
+  keepsHeight?: boolean;
   onOpen(): void;
   /** The buttons. */
   children: ReactNode;
@@ -40,6 +42,7 @@ export function SubjectRow({
   dosage,
   answered,
   footnote,
+  keepsHeight,
   onOpen,
   children,
 }: SubjectRowProps) {
@@ -50,7 +53,7 @@ export function SubjectRow({
   const buttonRow = [styles.buttonRow, answered === false && styles.roomForAnswer];
   const beside = [styles.greedy, { flexBasis: roomFor(name, font('strong').fontSize) }];
   return (
-    <Steady hold={Boolean(answered)} style={styles.frame}>
+    <Steady hold={Boolean(answered || keepsHeight)} style={styles.frame}>
       <View style={largeText ? styles.stack : styles.wrap}>
         <Tappable style={[styles.subject, !largeText && beside]} onPress={onOpen}>
           {hasTile && <SubjectTile medicine={medicine} schedule={schedule} />}

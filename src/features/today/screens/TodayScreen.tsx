@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
+import { Column } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { Placeholder } from '../../../components/Placeholder';
 import { RoundButton } from '../../../components/RoundButton';
@@ -11,7 +12,6 @@ import { useStack } from '../../../navigation/screen-types';
 import { usePatientZone } from '../../../services/records/use-records';
 import { usePorts } from '../../../services/services-context';
 import { useHasRecentRecords } from '../../../services/sync/use-sync-status';
-import { useNow } from '../../../services/use-now';
 import { PermissionRemovedBanner } from '../../connections/components/PermissionRemovedBanner';
 import { NotesBell } from '../../notes/components/NotesBell';
 import { LatestReadings } from '../../readings/components/LatestReadings';
@@ -21,6 +21,8 @@ import { SyncNotice } from '../../sync/components/SyncNotice';
 import { DayPlan } from '../components/DayPlan';
 import { LowSupplyBanners } from '../components/LowSupplyBanners';
 import { Marking } from '../components/Marking';
+import { useRestingClock } from '../hooks/use-resting-clock';
+import { useVisit } from '../hooks/use-visit';
 
 /** Another day is shown only until the person leaves, so that it is never mistaken for today. */
 function usePickedDay() {
@@ -40,7 +42,8 @@ export function TodayScreen() {
   const format = useFormat();
   const navigation = useStack();
   const hasRecords = useHasRecentRecords();
-  const now = useNow();
+  const visit = useVisit();
+  const { now, noteTouch } = useRestingClock(visit);
   const today = localDateOf(now, usePatientZone());
   const [picked, setPicked] = usePickedDay();
   const date = picked ?? today;
@@ -66,31 +69,34 @@ export function TodayScreen() {
 
   return (
     <Marking>
-      <Page
-        title={format.day(date, today)}
-        subtitle={format.date(date, isToday ? 'long' : 'month')}
-        actions={actions}
-      >
-        <SyncBanner />
-        {hasRecords ? (
-          <DayPlan
-            date={date}
-            now={now}
-            banners={isToday && <ReminderBanner />}
-            onPick={day => setPicked(day === today ? null : day)}
-          />
-        ) : (
-          <Placeholder />
-        )}
-        {hasRecords && isToday && (
-          <>
-            <LowSupplyBanners />
-            <PermissionRemovedBanner />
-            <LatestReadings />
-          </>
-        )}
-        <SyncNotice />
-      </Page>
+      <Column fill onStartShouldSetResponderCapture={noteTouch}>
+        <Page
+          title={format.day(date, today)}
+          subtitle={format.date(date, isToday ? 'long' : 'month')}
+          actions={actions}
+        >
+          <SyncBanner />
+          {hasRecords ? (
+            <DayPlan
+              date={date}
+              visit={visit}
+              now={now}
+              banners={isToday && <ReminderBanner />}
+              onPick={day => setPicked(day === today ? null : day)}
+            />
+          ) : (
+            <Placeholder />
+          )}
+          {hasRecords && isToday && (
+            <>
+              <LowSupplyBanners />
+              <PermissionRemovedBanner />
+              <LatestReadings />
+            </>
+          )}
+          <SyncNotice />
+        </Page>
+      </Column>
     </Marking>
   );
 }
