@@ -65,9 +65,9 @@ test('a report with nothing in it is one page that says so', async t => {
   assert.match(text, /No medicines are listed.*Nothing was measured/);
 });
 
-test('fifteen medicines, every measure and 200 flagged readings fit two pages, and no measure is crowded out', async t => {
+test('thirty medicines, every measure and 200 flagged readings fit two pages, and no measure is crowded out', async t => {
   const { patient } = await variedPatient(server);
-  const names = Array.from({ length: 14 }, (_, i) => `Medicine ${i + 10}`);
+  const names = Array.from({ length: 29 }, (_, i) => `Medicine ${i + 10}`);
   const highs = Array.from({ length: 196 }, (_, i) =>
     aReading(NOW - i * 10 * MINUTE, { value1: 200 + i }),
   );

@@ -16,13 +16,15 @@ const WANTED_FLAGGED = 12;
 const LEAST_FLAGGED = 3;
 
 const CHART_SIZES: ChartSize[] = [
-  { plotHeight: 115, wide: 2 },
-  { plotHeight: 95, wide: 2 },
-  { plotHeight: 80, wide: 2 },
-  { plotHeight: 95, wide: 0 },
-  { plotHeight: 80, wide: 0 },
-  { plotHeight: 65, wide: 0 },
-  { plotHeight: 50, wide: 0 },
+  { plotHeight: 115, wide: 2, across: 2 },
+  { plotHeight: 95, wide: 2, across: 2 },
+  { plotHeight: 80, wide: 2, across: 2 },
+  { plotHeight: 95, wide: 0, across: 2 },
+  { plotHeight: 80, wide: 0, across: 2 },
+  { plotHeight: 65, wide: 0, across: 2 },
+  { plotHeight: 50, wide: 0, across: 2 },
+  { plotHeight: 65, wide: 0, across: 3 },
+  { plotHeight: 50, wide: 0, across: 3 },
 ];
 
 function paginate(blocks: readonly Block[], pageHeight: number): Block[][] {

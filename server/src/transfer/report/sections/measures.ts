@@ -7,6 +7,8 @@ import { drawPlot } from './plot';
 
 const ABOVE_PLOT = 52;
 const BENEATH_PLOT = 37;
+/** A card narrower than this says its range and its flags without words. */
+const ROOM_FOR_WORDS = 200;
 
 function figuresOf(
   { type, figures, previous, shares, chart }: ChartedMeasure,
@@ -64,11 +66,19 @@ function drawFigures(measure: ChartedMeasure, printing: Printing, lane: Lane, to
 }
 
 /** What the shaded band or the dashed line stands for. */
-function legendOf({ type, chart }: ChartedMeasure, { reader }: Printing): string {
+function legendOf({ type, chart }: ChartedMeasure, { reader }: Printing, { width }: Lane): string {
   const limits = chart.ranges[type];
-  if (limits) return reader.t('measures.safeRange', { range: reader.range(type, limits) });
+  const range = limits && reader.range(type, limits);
+  if (range) return width < ROOM_FOR_WORDS ? range : reader.t('measures.safeRange', { range });
   if (!hasDailyTotals(chart)) return '';
   return reader.t('measures.goal', { target: reader.value({ type, value1: chart.goal.target }) });
+}
+
+function warningOf({ figures }: ChartedMeasure, { reader: { t, format } }: Printing, lane: Lane) {
+  const { above, below } = figures;
+  return lane.width < ROOM_FOR_WORDS
+    ? dotted(above > 0 && `▲${format.number(above)}`, below > 0 && `▼${format.number(below)}`)
+    : t('measures.outOfRange', { number: format.number(above + below) });
 }
 
 function headlineMeaning({ chart, figures }: ChartedMeasure, { reader: { t } }: Printing) {
@@ -88,7 +98,7 @@ function drawHeadline(measure: ChartedMeasure, printing: Printing, lane: Lane, t
     top + 19,
   );
   paper.text(
-    legendOf(measure, printing),
+    legendOf(measure, printing, lane),
     TEXT.small,
     paper.part(lane, titleWidth + PADDING + 6),
     top + 19,
@@ -96,7 +106,7 @@ function drawHeadline(measure: ChartedMeasure, printing: Printing, lane: Lane, t
   );
 
   const outOfRange = figures.below + figures.above;
-  const warning = reader.t('measures.outOfRange', { number: reader.format.number(outOfRange) });
+  const warning = warningOf(measure, printing, lane);
   const pill = paper.aligned(
     lane,
     outOfRange && paper.widthOf(warning, TEXT.warning) + PADDING,
@@ -108,7 +118,7 @@ function drawHeadline(measure: ChartedMeasure, printing: Printing, lane: Lane, t
   }
   const figureWidth = paper.text(
     reader.value({ type, ...figures.average }),
-    TEXT.figure,
+    lane.width < ROOM_FOR_WORDS ? TEXT.section : TEXT.figure,
     lane,
     top + 41,
   );
@@ -151,15 +161,17 @@ export interface ChartSize {
   plotHeight: number;
   /** At least this many of the first measures get the page's whole width. */
   wide: number;
+  /** The others share it in rows of up to this many. */
+  across: number;
 }
 
-export function measureCards(printing: Printing, { plotHeight, wide }: ChartSize): Block[] {
+export function measureCards(printing: Printing, { plotHeight, wide, across }: ChartSize): Block[] {
   const { paper, reader } = printing;
   const waiting = [...printing.content.measures];
   const rows: Block[] = [];
   while (waiting.length > 0) {
-    const isAlone = rows.length < wide || waiting.length % 2 === 1;
-    rows.push(measureRow(waiting.splice(0, isAlone ? 1 : 2), plotHeight, printing));
+    const count = rows.length < wide ? 1 : waiting.length % across || across;
+    rows.push(measureRow(waiting.splice(0, count), plotHeight, printing));
   }
   return [
     sectionTitle(paper, reader.t('measures.title')),
