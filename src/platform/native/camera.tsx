@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { useEffect, useImperativeHandle, useSyncExternalStore } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
@@ -8,6 +8,7 @@ import {
   VisionCamera,
   type CameraOutput,
   type CameraPhotoOutput,
+  type CameraRef,
 } from 'react-native-vision-camera';
 import {
   useBarcodeScannerOutput,
@@ -33,6 +34,14 @@ function BackCamera({
 }) {
   const lens = useCameraDevice('back');
   const active = useSyncExternalStore(device.onForeground, device.isForeground);
+  const view = useRef<CameraRef>(null);
+  const [running, setRunning] = useState(false);
+
+  // The `torchMode` prop is applied before Android's camera is open, and fails the whole view.
+  useEffect(() => {
+    if (!running || torch === undefined) return;
+    view.current?.controller?.setTorchMode(torch ? 'on' : 'off').catch(() => undefined);
+  }, [running, torch]);
 
   useEffect(() => {
     if (lens) return;
@@ -41,15 +50,16 @@ function BackCamera({
   }, [lens, onError]);
 
   if (!lens) return null;
-  const torchMode = torch ? 'on' : 'off';
   return (
     <CameraView
+      ref={view}
       style={StyleSheet.absoluteFill}
       device={lens}
       isActive={active}
       outputs={[output]}
-      torchMode={lens.hasTorch ? torchMode : undefined}
       enableNativeTapToFocusGesture
+      onStarted={() => setRunning(true)}
+      onStopped={() => setRunning(false)}
       onError={onError}
     />
   );
