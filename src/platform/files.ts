@@ -18,6 +18,6 @@ export interface Files {
   pickCsv(): Promise<PickedFile | null>;
   /** Streams a download to a private file and offers it on the share sheet. Rejects unless 200. */
   downloadAndShare(download: Download): Promise<void>;
-  /** Removes the private copies that picking and sharing left behind. */
+  /** Removes the private copies that sharing left behind. */
   clear(): Promise<void>;
 }

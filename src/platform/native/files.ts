@@ -16,7 +16,10 @@ export const files: Files = {
     try {
       // Apps label their CSV files with all kinds of types, so a filter would hide real ones.
       const [{ uri, name, size }] = await pick({ type: types.allFiles });
-      return { name: name ?? '', size: size ?? 0, read: async () => (await fetch(uri)).blob() };
+      // iOS removes the picker's copy within minutes, perhaps between the preview and the import.
+      let content: Blob | undefined;
+      const read = async () => (content ??= await (await fetch(uri)).blob());
+      return { name: name ?? '', size: size ?? 0, read };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
       throw error;
