@@ -8,6 +8,12 @@ import tseslint from 'typescript-eslint';
 
 const TESTS = ['test/**', '**/*.test.ts'];
 const EXTENSIONS = ['.ts', '.tsx', '.js', '.json'];
+/** Without `node`, typeorm would not resolve, and the rules pass over what does not. */
+const CONDITIONS = ['node', 'import', 'require', 'default'];
+
+const listed = options => ({
+  'import-x/no-extraneous-dependencies': ['error', { includeTypes: true, ...options }],
+});
 
 const zone = (target, from, message) => ({ target, from, message });
 const ONE_WAY = 'Imports run from features to services and the kit, to ports, to the domain.';
@@ -46,7 +52,9 @@ export default defineConfig(
     plugins: { 'import-x': importX },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/resolver-next': [createNodeResolver({ extensions: EXTENSIONS })],
+      'import-x/resolver-next': [
+        createNodeResolver({ extensions: EXTENSIONS, conditionNames: CONDITIONS }),
+      ],
     },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
@@ -55,8 +63,18 @@ export default defineConfig(
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
       ],
       'import-x/no-duplicates': 'error',
+      ...listed({ packageDir: import.meta.dirname }),
     },
   },
+  {
+    files: ['index.js', '{src,server/src,packages/*/src}/**'],
+    ignores: TESTS,
+    rules: listed({ devDependencies: false }),
+  },
+  ['packages/domain', 'server'].map(workspace => ({
+    files: [`${workspace}/**/*.test.ts`],
+    rules: listed({ packageDir: [import.meta.dirname, `${import.meta.dirname}/${workspace}`] }),
+  })),
   {
     ignores: TESTS,
     rules: {
