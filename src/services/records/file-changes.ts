@@ -1,4 +1,5 @@
 import {
+  isDerivedId,
   READING_TYPES,
   type Entity,
   type Reading,
@@ -9,15 +10,7 @@ import {
 import { groupBy } from '../collections';
 import type { Sliced } from '../slices';
 import { isTombstone, lastOfEach } from './changes';
-import {
-  isDerivedId,
-  isImported,
-  isPinned,
-  isSample,
-  toSample,
-  type Sample,
-  type SampleState,
-} from './sample';
+import { isImported, isPinned, isSample, toSample, type Sample, type SampleState } from './sample';
 import { bucketOf, type Located } from './sample-shelves';
 import type { Shelves } from './shelves';
 

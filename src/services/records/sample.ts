@@ -1,5 +1,6 @@
 import {
   importedReadingId,
+  isDerivedId,
   toIso,
   type Instant,
   type Reading,
@@ -40,10 +41,6 @@ const ISO_GAP = '\0i';
 const MILLISECONDS_GAP = '\0m';
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const UUID_LENGTH = 36;
-const UUID_VERSION_AT = 14;
-
-/** Derived ids are UUIDs of version 5. */
-export const isDerivedId = (id: string): boolean => id[UUID_VERSION_AT] === '5';
 
 export const isImported = (reading: Reading): reading is ImportedReading =>
   Boolean(reading.externalId) && isDerivedId(reading.id);

@@ -7,3 +7,8 @@ export const newId = (): string => v4();
 
 /** The same id for the same parts on every device and on the server. */
 export const derivedId = (...parts: (string | number)[]): string => v5(parts.join('|'), NAMESPACE);
+
+const UUID_VERSION_AT = 14;
+
+/** Derived ids are UUIDs of version 5. */
+export const isDerivedId = (id: string): boolean => id[UUID_VERSION_AT] === '5';

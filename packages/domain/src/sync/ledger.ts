@@ -1,3 +1,4 @@
+import { isDerivedId } from '../common';
 import {
   archivedSchedule,
   matchOccurrence,
@@ -28,8 +29,6 @@ export const RECORD_LIMITS: Partial<Record<Entity, number>> = {
 
 const MAX_REVISIONS_IN_ALL = 10_000;
 
-const UUID_VERSION_AT = 14;
-
 export const recordKey = (entity: string, id: string) => `${entity}/${id}`;
 
 const withFields = (entry: LedgerEntry, fields: object) =>
@@ -51,8 +50,8 @@ export function identified(version: Version, patientId: string): LedgerEntry {
   if (!('externalId' in record && record.externalId)) return version;
   const derived = importedReadingId(patientId, record.externalId);
   if (record.id === derived) return version;
-  // Phones do not store ids of version 5: they derive them again.
-  return record.id[UUID_VERSION_AT] === '5'
+  // Phones do not store derived ids: they derive them again.
+  return isDerivedId(record.id)
     ? withFields({ ...version, alias: record.id }, { id: derived })
     : { ...version, alias: derived };
 }
