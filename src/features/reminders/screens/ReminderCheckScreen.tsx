@@ -41,7 +41,6 @@ export function ReminderCheckScreen() {
             good={readiness.notifications === 'allowed'}
             onFix={fixes.allowNotifications}
           />
-          <CheckItem name="zone" icon={Globe} good={inOwnZone} onFix={fixes.adoptZone} />
           {readiness.exactAlarms !== null && (
             <CheckItem
               name="exactAlarms"
@@ -58,6 +57,7 @@ export function ReminderCheckScreen() {
               onFix={() => fixes.open('battery')}
             />
           )}
+          <CheckItem name="zone" icon={Globe} good={inOwnZone} onFix={fixes.adoptZone} />
         </RowGroup>
       )}
       {readiness?.hasPowerManager && (

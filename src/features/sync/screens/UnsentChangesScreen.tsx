@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
+import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Page, useListPadding } from '../../../components/Page';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -43,12 +45,16 @@ export function UnsentChangesScreen() {
       title={t('title')}
       ownScroll
       footer={
-        <ActionButton
-          label={online ? t(refused.length > 0 ? 'common:retry' : 'syncNow') : t('offline')}
-          busy={busy}
-          disabled={!online}
-          onPress={() => void sendNow()}
-        />
+        online ? (
+          <ActionButton
+            label={t(refused.length > 0 ? 'common:retry' : 'syncNow')}
+            height="main"
+            busy={busy}
+            onPress={() => void sendNow()}
+          />
+        ) : (
+          refused.length > 0 && <Banner icon={CloudOff} tone="quiet" title={t('offline')} />
+        )
       }
     >
       <FlashList
