@@ -96,6 +96,11 @@ body {
   text-align: start;
   cursor: pointer;
 }
+.panel button:disabled {
+  opacity: 0.45;
+  cursor: default;
+}
+
 .panel label {
   display: flex;
   align-items: center;

@@ -21,11 +21,13 @@ const ZONES = [
   'Australia/Sydney',
 ];
 
-export function ClockControls({ phone: { clock, switches } }: { phone: BrowserPhone }) {
+export function ClockControls({ phone }: { phone: BrowserPhone }) {
+  const { clock, switches, standIns } = phone;
   const { timeZone } = useStore(switches);
   const [now, setNow] = useState(clock.now);
   const zone = namedZone(timeZone);
   const [date, time] = [localDateOf(now, zone), localTimeOf(now, zone)];
+  const nextReminder = standIns.reminders.system.nextFiringTime();
 
   useEffect(() => {
     const timer = setInterval(() => setNow(clock.now()), 250);
@@ -58,6 +60,9 @@ export function ClockControls({ phone: { clock, switches } }: { phone: BrowserPh
             Next {next}
           </button>
         ))}
+        <button disabled={nextReminder === Infinity} onClick={() => clock.moveTo(nextReminder)}>
+          Next reminder
+        </button>
         <button onClick={() => clock.moveTo(null)}>Real time</button>
       </div>
       <form className="buttons" action={setFrom}>
