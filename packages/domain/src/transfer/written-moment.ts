@@ -22,7 +22,7 @@ export interface WrittenMoment {
 
 const EPOCH = /^\d{10}(\d{3})?$/;
 /** A spreadsheet's own count of days, as it shows in a cell without a date format. */
-const SERIAL_DAY = /^[3-6]\d{4}([.,]\d+)?$/;
+const SERIAL_DAY = /^[2-6]\d{4}([.,]\d+)?$/;
 const SERIAL_DAY_ZERO = '1899-12-30';
 const HALF_OF_DAY = '([ap]\\.? ?m\\.?|ص|م)';
 const CLOCK = new RegExp(
