@@ -50,3 +50,10 @@ test('calendar steps respect week starts and short months', () => {
   assert.equal(shiftMonths('2027-01-31', 1), '2027-02-28');
   assert.deepEqual(datesBetween('2027-02-28', '2027-03-01'), ['2027-02-28', '2027-03-01']);
 });
+
+test('a phone that names its zone by an offset is understood', () => {
+  assert.deepEqual(
+    ['GMT+05:30', 'GMT-0800'].map(name => localTimeOf(0, namedZone(name))),
+    ['05:30', '16:00'],
+  );
+});

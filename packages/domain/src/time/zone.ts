@@ -8,7 +8,7 @@ import {
   type LocalTime,
 } from './calendar';
 import { zoneClock } from './zone-clock';
-import { DAY, MINUTE, type Instant, type Span } from './durations';
+import { DAY, HOUR, MINUTE, type Instant, type Span } from './durations';
 
 /** A time zone, as the milliseconds that its wall clock is ahead of UTC at an instant. */
 export type Zone = (instant: Instant) => number;
@@ -22,10 +22,22 @@ interface Block {
   after: number;
 }
 
+const OFFSET = /^(?:z|utc|gmt|(?:utc|gmt)? ?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)$/i;
+
+/** Reads "Z", "+0100" or "UTC+05:30". */
+export function fixedZone(text: string): Zone | undefined {
+  const offset = OFFSET.exec(text);
+  if (!offset) return undefined;
+  const [, sign, hours = 0, minutes = 0] = offset;
+  const ahead = (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
+  return () => ahead;
+}
+
 const zones = new Map<string, Zone>();
 
 /**
- * The zone with an IANA name; throws a RangeError for an unknown one.
+ * The zone with an IANA name, or one such as "GMT+05:30" from a phone that has none. Throws
+ * a RangeError for an unknown one.
  *
  * It reads numeric clock fields, which Hermes formats for any zone. Hermes lacks the `longOffset`
  * name that zone libraries rely on, and its `Date` keeps the zone that it started in.
@@ -33,7 +45,7 @@ const zones = new Map<string, Zone>();
 export function namedZone(name: string): Zone {
   const key = name.toLowerCase();
   let zone = zones.get(key);
-  if (!zone) zones.set(key, (zone = cachedByBlock(offsetReader(name))));
+  if (!zone) zones.set(key, (zone = fixedZone(name) ?? cachedByBlock(offsetReader(name))));
   return zone;
 }
 

@@ -2,6 +2,7 @@ import {
   DAY,
   dateOfDayNumber,
   dayNumber,
+  fixedZone,
   HOUR,
   isZoneName,
   MINUTE,
@@ -30,19 +31,12 @@ const CLOCK = new RegExp(
 );
 /** A cell that holds "8 pm", "8h", "8.30" or "0830". */
 const LOOSE_CLOCK = new RegExp(`^(\\d{1,2})(?:\\.?(\\d\\d))?\\s*(?:uhr|h|${HALF_OF_DAY})?$`);
-const OFFSET = /^(?:z|utc|gmt|(?:utc|gmt)? ?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)$/i;
 
 export const UTC_ZONE: Zone = () => 0;
 
-/** Reads "Z", "+0100", "UTC+05:30" or "Europe/Berlin". */
-export function readZone(text: string): Zone | undefined {
-  const offset = OFFSET.exec(text);
-  // Names such as "IST" and "CST" stand for several zones.
-  if (!offset) return text.includes('/') && isZoneName(text) ? namedZone(text) : undefined;
-  const [, sign, hours = 0, minutes = 0] = offset;
-  const ahead = (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
-  return () => ahead;
-}
+/** Reads an offset or "Europe/Berlin". Names such as "IST" and "CST" stand for several zones. */
+export const readZone = (text: string): Zone | undefined =>
+  text.includes('/') && isZoneName(text) ? namedZone(text) : fixedZone(text);
 
 function clockOf(
   [hours, minutes = '0', seconds = '0', fraction = '0']: (string | undefined)[],
