@@ -11,6 +11,8 @@ export interface Notice {
   link: string;
 }
 
+export const wordsIn = ({ title, body }: Notice): string => `${title}\n${body}`;
+
 /** The sets of buttons that a reminder can have. Android shows three at most. */
 export const BUTTON_SETS = {
   medicine: ['take', 'skip', 'snooze'],
@@ -63,7 +65,7 @@ export interface Reminders {
   /** Adds a reminder outside the plan, at once if its time has come. */
   add(reminder: TimedNotice): Promise<void>;
   /** The reminders on screen, newest first. */
-  shown(): Promise<{ id: string; target?: ReminderTarget }[]>;
+  shown(): Promise<{ id: string; target?: ReminderTarget; words?: string }[]>;
   /** Puts this in the place of a reminder on screen, without ringing. */
   reword(id: string, reminder: TimedNotice): Promise<void>;
   withdraw(id: string): Promise<void>;

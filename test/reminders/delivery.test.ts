@@ -96,6 +96,24 @@ for (const os of PLATFORMS) {
       assert.equal(tomorrows.title, 'Metformin and Ramipril');
     });
 
+    test('a reminder on screen follows a new amount, and the choice to hide names', async () => {
+      const { phone, patient } = await phoneWith(at('08:00'));
+      await phone.configure({ showNames: true });
+      await phone.waitUntil('08:05');
+      const words = () =>
+        phone
+          .shown()
+          .map(({ title, body }) => `${title} ${body}`)
+          .join();
+
+      await phone.use(() => patient.edit(patient.doses()[0].medicine.id, {}, { doseAmount: 2 }));
+      assert.match(words(), /2\stablets/);
+      await phone.configure({ showNames: false });
+      assert.doesNotMatch(words(), /Metformin|tablet/);
+      await phone.press('Take');
+      assert.deepEqual(patient.day(), ['08:00 taken']);
+    });
+
     test("Take after midnight marks last night's dose and never tonight's", async () => {
       const { phone, patient } = await phoneWith(at('23:00'));
       await phone.waitUntil('2027-01-05 00:20');

@@ -9,7 +9,12 @@ import {
 import type { Wording } from '../../i18n/wording';
 import type { Clock } from '../../platform/clock';
 import type { Device } from '../../platform/device';
-import type { ReminderButton, Reminders, TimedNotice } from '../../platform/reminders';
+import {
+  wordsIn,
+  type ReminderButton,
+  type Reminders,
+  type TimedNotice,
+} from '../../platform/reminders';
 import { createDoseActions } from '../../services/doses/dose-actions';
 import { doseSourceOf } from '../../services/doses/dose-source';
 import type { Account } from '../../services/session/session';
@@ -55,22 +60,30 @@ export function createReconciler({
   const dosesOf = (target: ReminderTarget) =>
     dosesOfTarget(doseSourceOf(records), target, clock.now(), namedZone(clock.timeZone()));
 
-  /** Takes off the screen each dose that is answered, missed, snoozed, gone or on a newer reminder. */
+  /**
+   * Takes off the screen each dose that is answered, missed, snoozed, gone or on a newer reminder,
+   * and puts right the words of the rest.
+   */
   async function tidyScreen() {
     const shown = await reminders.shown();
     const current = situation();
     const { enabled, now, snoozes: snoozedUntil } = current;
+    const noticeOf = createNoticeWriter(current);
     const onScreen = new Set<string>();
-    for (const { id, target } of shown) {
+    for (const { id, target, words } of shown) {
       if (!target) continue;
       const open = dosesOf(target).filter(
         ({ key, status }) =>
           status === 'pending' && !onScreen.has(key) && (snoozedUntil[key] ?? 0) <= now,
       );
       open.forEach(({ key }) => onScreen.add(key));
-      if (open.length === 0 || !enabled) await reminders.withdraw(id);
-      else if (open.length < doseCountOf(target))
-        await reminders.reword(id, createNoticeWriter(current)(reminderAt(now, open)));
+      if (!open[0] || !enabled) {
+        await reminders.withdraw(id);
+        continue;
+      }
+      const asItShouldBe = noticeOf(reminderAt('at' in target ? target.at : open[0].dueAt, open));
+      if (open.length < doseCountOf(target) || words !== wordsIn(asItShouldBe))
+        await reminders.reword(id, noticeOf(reminderAt(now, open)));
     }
   }
 

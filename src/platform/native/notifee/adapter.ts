@@ -9,6 +9,7 @@ import {
   reminderNotification,
   silenced,
   targetOf,
+  wordsOf,
 } from './notifications';
 import { readinessOf } from './readiness';
 import { createTriggers, outsidePlan, type WallClock } from './triggers';
@@ -50,7 +51,9 @@ export function remindersOn(notifee: Notifee, os: Device['os'], clock: WallClock
       const displayed = await notifee.getDisplayedNotifications();
       return displayed
         .sort((a, b) => Number(b.date) - Number(a.date))
-        .flatMap(({ id, notification }) => (id ? [{ id, target: targetOf(notification) }] : []));
+        .flatMap(({ id, notification }) =>
+          id ? [{ id, target: targetOf(notification), words: wordsOf(notification) }] : [],
+        );
     },
     async reword(shownId, reminder) {
       // On iOS, showing a repeat's id again would also replace its pending trigger.

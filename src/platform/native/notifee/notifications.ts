@@ -6,7 +6,13 @@ import type {
   TimestampTrigger,
 } from '@notifee/react-native';
 import type { Device } from '../../device';
-import { BUTTON_SETS, type Notice, type ReminderLabels, type TimedNotice } from '../../reminders';
+import {
+  BUTTON_SETS,
+  wordsIn,
+  type Notice,
+  type ReminderLabels,
+  type TimedNotice,
+} from '../../reminders';
 import {
   BIG_TEXT,
   DAILY,
@@ -66,7 +72,10 @@ export function reminderNotification(
   const plain = noticeNotification(reminder, os);
   return {
     ...plain,
-    data: { ...plain.data, ...(target && { target: JSON.stringify(target) }) },
+    data: {
+      ...plain.data,
+      ...(target && { target: JSON.stringify(target), words: wordsIn(reminder) }),
+    },
     android: {
       ...plain.android,
       channelId: REMINDER_CHANNEL,
@@ -97,6 +106,9 @@ export const silenced = ({ android, ios: { sound, ...ios } = {}, ...rest }: Noti
       foregroundPresentationOptions: { banner: false, sound: false },
     },
   }) satisfies Notification;
+
+export const wordsOf = ({ data }: Notification) =>
+  typeof data?.words === 'string' ? data.words : undefined;
 
 export function targetOf({ data }: Notification): ReminderTarget | undefined {
   return typeof data?.target === 'string' ? (JSON.parse(data.target) as ReminderTarget) : undefined;
