@@ -94,3 +94,42 @@ test('signing up offline says so and keeps what was typed', async ({ world }) =>
   await expect(phone.text(/^No connection to the server/)).toBeVisible();
   await expect(phone.field('Email')).toHaveValue('maria@example.com');
 });
+
+test('signing up with an address that has an account says so before signing in to it', async ({
+  world,
+}) => {
+  const { email } = await world.server.signUp();
+  const phone = await world.phone();
+  await press('Create account', /^Doctor/)(phone);
+  await phone.field('Your name').fill('Dr. Lopez');
+  await phone.field('Email').fill(email);
+  await phone.button('Continue').click();
+  await enterMailedCode(phone, world, email);
+  await expect(phone.text(/^This address belongs to Maria Lopez \(Patient\)/)).toBeVisible();
+
+  await phone.button('Use another address').click();
+  await expect(phone.field('Your name')).toHaveValue('Dr. Lopez');
+  await phone.button('Continue').click();
+  await enterMailedCode(phone, world, email);
+  await phone.button('Sign in').click();
+  await expect(phone.page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
+
+test('a new password whose reply was lost is saved by trying again with the same code', async ({
+  world,
+}) => {
+  const { email } = await world.server.signUp({ password: 'the forgotten one' });
+  const phone = await world.phone();
+  await phone.page.route('**/account/password', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await press('Sign in', 'Forgot password?')(phone);
+  await phone.field('Email').fill(email);
+  await phone.field('New password').fill(PASSWORD);
+  await phone.button('Send code').click();
+  await enterMailedCode(phone, world, email);
+  await expect(phone.text(/^No connection to the server/)).toBeVisible();
+
+  await phone.button('Continue').click();
+  await expect(phone.page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});

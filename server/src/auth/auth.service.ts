@@ -45,7 +45,7 @@ export class AuthService {
         deviceName: deviceName || null,
         mayResetPassword: known !== null,
       });
-      return { token, user: toUser(user) };
+      return { token, user: toUser(user), ...(known && profile && { profileIgnored: true }) };
     });
   }
 

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import {
   DAY,
   MINUTE,
+  SIGN_IN_CODE_DIGITS,
   SIGN_IN_CODE_MINUTES,
   SIGN_IN_CODE_TRIES,
   type Language,
@@ -43,7 +44,7 @@ export class SignInCodes {
   /** Mails a new code, which ends the one before. */
   async send(email: string, language: Language) {
     for (const allowance of CODES_PER_ADDRESS) await this.limits.spend(allowance, email);
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
     const expiresAt = new Date(this.clock.now() + SIGN_IN_CODE_MINUTES * MINUTE);
     const row = { ...this.hashes(email, code), wrongTries: 0, expiresAt };
     await this.codes.upsert(row, ['emailHash']);

@@ -21,4 +21,18 @@ export const stops: Stop[] = [
       await phone.field('Code').fill('4821');
     },
   },
+  {
+    name: 'existing-account',
+    as: 'visitor',
+    async go(phone, { server }) {
+      const { email } = await server.signUp({ email: 'maria.lopez@example.com' });
+      await press('Create account', /^Patient/)(phone);
+      await phone.field('Your name').fill('Maria');
+      await phone.field('Email').fill(email);
+      await phone.button('Continue').click();
+      await phone.field('Code').waitFor();
+      await phone.field('Code').fill(server.mailbox.codeFor(email));
+      await phone.button('Use another address').waitFor();
+    },
+  },
 ];

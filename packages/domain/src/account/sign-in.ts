@@ -3,6 +3,7 @@ import { commonProblems, textSchema } from '../common';
 import { accountProblems } from './problems';
 import { emailSchema, passwordSchema, unitChoicesSchema, userSchema, type User } from './user';
 
+export const SIGN_IN_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const SIGN_IN_CODE_TRIES = 5;
 
@@ -30,7 +31,7 @@ export const codeSignInSchema = z.object({
   code: z
     .string()
     .trim()
-    .regex(/^\d{6}$/, accountProblems.badCode),
+    .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`), accountProblems.badCode),
   profile: signUpProfileSchema.optional(),
   deviceName,
 });
@@ -52,6 +53,8 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export interface SignInGrant {
   token: string;
   user: User;
+  /** A profile was sent for an address that has an account, which stays as it was. */
+  profileIgnored?: true;
 }
 
 export interface SignedInDevice {

@@ -1,5 +1,6 @@
 import type { PasswordSignIn, SignInGrant, SignUpProfile } from '@daykeel/domain';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useWording } from '../../../i18n/WordingProvider';
 import { useStack } from '../../../navigation/screen-types';
 import { hasCode } from '../../../services/http/has-code';
@@ -23,22 +24,38 @@ export function useSendCode() {
   });
 }
 
-/** A right code for an address that has no account leads on to signing up. */
+/**
+ * A right code for an address that has no account leads on to signing up. Signing up with one that
+ * has an account stops short of the session, so that the person can be told.
+ */
 export function useCodeSignIn() {
   const stack = useStack();
   const { api, session, ports } = useServices();
+  // A code works once, so trying again after a later step has failed must not send it again.
+  const granted = useRef(new Map<string, SignInGrant>());
+
+  async function grantFor(proof: CodeErrand & { code: string }) {
+    const request = { ...proof, deviceName: ports.device.name };
+    const grant =
+      granted.current.get(proof.code) ??
+      (await api.post<SignInGrant>('/auth/verify', request)).data;
+    granted.current.set(proof.code, grant);
+    return grant;
+  }
+
   return useMutation({
     async mutationFn({ newPassword, ...proof }: CodeErrand & { code: string }) {
-      const { data: grant } = await api.post<SignInGrant>('/auth/verify', {
-        ...proof,
-        deviceName: ports.device.name,
-      });
+      const grant = await grantFor(proof);
+      if (proof.profile && grant.profileIgnored) return { existing: grant.user };
       if (newPassword) {
         const headers = { Authorization: `Bearer ${grant.token}` };
-        await api.put('/account/password', { password: newPassword }, { headers });
+        // It is the current one too, if only the reply to an earlier try was lost.
+        const change = { password: newPassword, currentPassword: newPassword };
+        await api.put('/account/password', change, { headers });
         grant.user.hasPassword = true;
       }
       await session.signIn(grant);
+      return {};
     },
     onError(error, { email, code }) {
       if (hasCode(error, 'profile_required'))

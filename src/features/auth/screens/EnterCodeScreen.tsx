@@ -1,8 +1,9 @@
-import { latinDigits, SIGN_IN_CODE_MINUTES } from '@daykeel/domain';
+import { latinDigits, SIGN_IN_CODE_DIGITS as DIGITS, SIGN_IN_CODE_MINUTES } from '@daykeel/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { CodeBoxes } from '../../../components/CodeBoxes';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { Page } from '../../../components/Page';
 import { useSnack } from '../../../components/Snackbar';
@@ -11,15 +12,17 @@ import { hasCode } from '../../../services/http/has-code';
 import { Opening } from '../components/Opening';
 import { useCodeSignIn, useSendCode } from '../hooks/use-sign-in';
 
-const DIGITS = 6;
-
-export function EnterCodeScreen({ route: { params: errand } }: ScreenProps<'EnterCode'>) {
+export function EnterCodeScreen({
+  navigation,
+  route: { params: errand },
+}: ScreenProps<'EnterCode'>) {
   const { t } = useTranslation(['auth', 'common', 'problems']);
   const snack = useSnack();
   const signIn = useCodeSignIn();
   const sendCode = useSendCode();
   const [code, setCode] = useState('');
   const wrong = hasCode(signIn.error, 'code_invalid');
+  const existing = signIn.data?.existing;
 
   function type(text: string) {
     if (signIn.isPending) return;
@@ -69,6 +72,22 @@ export function EnterCodeScreen({ route: { params: errand } }: ScreenProps<'Ente
         busy={sendCode.isPending}
         onPress={sendAgain}
       />
+      {existing && (
+        <ConfirmSheet
+          title={t('existing.title')}
+          message={t('existing.message', {
+            name: existing.displayName,
+            role: t(`common:roles.${existing.role}`),
+          })}
+          confirmLabel={t('signIn.submit')}
+          cancelLabel={t('existing.another')}
+          onConfirm={() => signIn.mutate({ email: errand.email, code })}
+          onClose={() => {
+            signIn.reset();
+            navigation.goBack();
+          }}
+        />
+      )}
     </Page>
   );
 }
