@@ -1,8 +1,10 @@
+import { PushGateway } from '../../server/src/push/push-gateway';
 import { DoseAlerts } from '../../server/src/roster/dose-alerts';
 import { link, linkedPair } from '../support/care-team';
 import { aMedicine, aReading, aSchedule } from '../support/changes';
 import { syncDevice } from '../support/sync-device';
 import { at, expect, test } from './support/fixtures';
+import { storedText } from './support/stored-text';
 
 test('a doctor reviews the flagged patients with one tap each, and a new flag brings one back', async ({
   world,
@@ -123,6 +125,21 @@ test('a caregiver who asked is notified of a dose not marked, opens the patient 
   await phone.button(/^Leave care team/).click();
   await phone.button('Leave care team').click();
   await expect(phone.text('No linked patients.')).toBeVisible();
+});
+
+test('an alert leaves no name on the caregiver’s phone once the patient has unlinked', async ({
+  world,
+}) => {
+  const { patient, member, linkId } = await linkedPair(world.server, 'caregiver');
+  const phone = await world.phone(member);
+  await world.server.app
+    .get(PushGateway)
+    .send(member.id, { kind: 'check_in', patientId: patient.id });
+  await phone.button(/^Maria Lopez has not marked a reminder/).waitFor();
+
+  await patient.delete(`/links/${linkId}`);
+  await expect(phone.text('No linked patients.')).toBeVisible();
+  await expect.poll(() => storedText(phone)).not.toContain('Maria Lopez');
 });
 
 test('a roster of 4,000 mounts a screenful of rows, also after a visit to a patient', async ({

@@ -12,6 +12,8 @@ import { replaceRows, rosterQuery } from './queries/roster';
 
 const lastLinked = storedValue<string[]>('care.linked', []);
 
+const NAMING_EVERYONE: unknown[] = [...careKeys.sentNotes(), ...careKeys.links];
+
 /** Drops all that is held about patients who are no longer on the roster. */
 function purgeUnlinked(cache: CareCache, { store }: Account, roster: Roster) {
   const linked = new Set<unknown>(roster.items.map(item => item.patientId));
@@ -20,7 +22,7 @@ function purgeUnlinked(cache: CareCache, { store }: Account, roster: Roster) {
   cache.drop(
     ([root, patientId]) =>
       (root === careKeys.everyPatient[0] && !linked.has(patientId)) ||
-      (root === careKeys.sentNotes()[0] && someoneLeft),
+      (NAMING_EVERYONE.includes(root) && someoneLeft),
   );
   if (someoneLeft || before.length !== linked.size) {
     lastLinked(store).set(roster.items.map(item => item.patientId));
