@@ -14,7 +14,7 @@ const ALERTING_LINKS = {
   where: 'dose_alerts_wanted AND dose_alerts_allowed',
 };
 
-/** Each minute, renews the digests and tells caregivers who asked that a dose was not marked. */
+/** Each minute, tells caregivers who asked that a dose was not marked. */
 @Injectable()
 export class DoseAlerts {
   constructor(
@@ -28,7 +28,6 @@ export class DoseAlerts {
   }
 
   async run() {
-    await this.digests.renewAll(this.clock.now());
     const now = this.clock.now();
     const due = await this.digests.map(ALERTING_LINKS, now, (link: AlertingLink, digest) =>
       hasNewlyUnmarkedDose(digest, Number(link.doseAlertsSince), now) ? [link] : [],

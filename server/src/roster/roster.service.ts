@@ -1,6 +1,7 @@
 import {
   byTriage,
   concernsOf,
+  isReviewed,
   toIso,
   triageOf,
   type Instant,
@@ -30,15 +31,11 @@ const patientsOf = (memberId: string, only?: string[]) => ({
   values: [memberId, only],
 });
 
-function isReviewed(concerns: string[], seen: Set<string>): boolean {
-  return concerns.length > 0 && concerns.every(concern => seen.has(concern));
-}
-
 const itemOf = (patient: LinkedPatient, digest: TriageDigest, now: Instant): RosterItem => ({
   patientId: patient.patientId,
   displayName: patient.displayName,
   lastSyncAt: patient.lastSyncAt,
-  reviewed: patient.seen !== null && isReviewed(concernsOf(digest, now), new Set(patient.seen)),
+  reviewed: patient.seen !== null && isReviewed(digest, patient.seen, now),
   ...triageOf(digest, now),
 });
 

@@ -2,6 +2,8 @@ import type { Instant, TriageDigest } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { DataSource } from 'typeorm';
+import { Clock } from '../common/clock';
+import { Jobs } from '../jobs/jobs';
 import { DigestBuilder } from './digest-builder';
 
 const BATCH = 50;
@@ -39,7 +41,11 @@ export class TriageDigests {
   constructor(
     private readonly database: DataSource,
     private readonly builder: DigestBuilder,
-  ) {}
+    clock: Clock,
+    jobs: Jobs,
+  ) {
+    jobs.every('renew-digests', '* * * * *', () => this.renewAll(clock.now()));
+  }
 
   /**
    * What `read` makes of each selected link and its patient's digest, in no order. Digests are

@@ -103,6 +103,12 @@ export function concernsOf(digest: TriageDigest, now: Instant): string[] {
   ];
 }
 
+/** Whether a member who marked the `seen` concerns has seen all that there are now. */
+export function isReviewed(digest: TriageDigest, seen: readonly string[], now: Instant): boolean {
+  const [concerns, marked] = [concernsOf(digest, now), new Set(seen)];
+  return concerns.length > 0 && concerns.every(concern => marked.has(concern));
+}
+
 /** Whether a dose went unmarked for too long at some moment after `since`. */
 export const hasNewlyUnmarkedDose = (digest: TriageDigest, since: Instant, now: Instant): boolean =>
   digest.doses.unanswered.some(dueAt => isMissedAt(dueAt, now) && !isMissedAt(dueAt, since));
