@@ -72,6 +72,18 @@ test('another device can be signed out from the list', async ({ world }) => {
   expect((await patient.get('/account')).status).toBe(401);
 });
 
+test('a device that signed itself out meanwhile leaves the list without an error', async ({
+  world,
+}) => {
+  const patient = await world.server.signUp();
+  const phone = await world.phone(await world.server.signUp({ email: patient.email }));
+  await press('Settings', 'Signed-in devices')(phone);
+  await phone.button('Sign out Unnamed device').waitFor();
+  await patient.post('/auth/logout');
+  await phone.button('Sign out Unnamed device').click();
+  await expect(phone.button(/^Sign out/)).toHaveCount(0);
+});
+
 test('signing out warns of unsent changes, then erases the phone', async ({ world }) => {
   const phone = await world.phone(await world.server.signUp());
   await phone.flip({ offline: true });

@@ -1,5 +1,6 @@
 import type { SignedInDevice } from '@daykeel/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { unlessGone } from '../../../services/care/is-gone';
 import { useServices } from '../../../services/services-context';
 
 const queryKey = ['devices'];
@@ -18,7 +19,7 @@ export function useDevices() {
 export function useSignOutDevice() {
   const { api, queries } = useServices();
   return useMutation({
-    mutationFn: (id: string) => api.delete(`/account/sessions/${id}`),
+    mutationFn: (id: string) => unlessGone(api.delete(`/account/sessions/${id}`)),
     onSuccess: () => queries.invalidateQueries({ queryKey }),
   });
 }
