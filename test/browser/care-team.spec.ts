@@ -1,7 +1,8 @@
-import { aNote, linkedPair } from '../support/care-team';
+import { aNote, link, linkedPair } from '../support/care-team';
 import { aReading } from '../support/changes';
 import { syncDevice } from '../support/sync-device';
 import { at, expect, test } from './support/fixtures';
+import { storedText } from './support/stored-text';
 
 const SHOWN_CODE = /^\w{4} \w{4}$/;
 const heading = (phone, name) => phone.page.getByRole('heading', { name, exact: true });
@@ -97,14 +98,7 @@ test('acceptance 11: once the patient unlinks, the doctor’s roster and phone n
   await doctor.openTab('Patients');
   await doctor.button(/Maria Lopez/).click();
   await expect(doctor.text('Recent readings')).toBeVisible();
-  const stored = () =>
-    doctor.page.evaluate(() => {
-      const { store } = daykeel.services.session.state.getState().account;
-      return store
-        .keys()
-        .map(key => key + store.getString(key))
-        .join();
-    });
+  const stored = () => storedText(doctor);
   expect(await stored()).toContain(patient.id);
 
   await maria.openTab('Care team');
@@ -184,4 +178,40 @@ test('a note fetched in the background can be read offline, and the doctor learn
   expect(await readAt()).toBeNull();
   await maria.flip({ offline: false });
   await expect.poll(readAt).not.toBeNull();
+});
+
+test('a link that a restored server has brought back is ended again by the patient’s phone', async ({
+  world,
+}) => {
+  const { patient, member, linkId } = await linkedPair(world.server);
+  const maria = await world.phone(patient);
+  await maria.openTab('Care team');
+  await maria.button('Unlink Dr. Amara Osei').click();
+  await maria.button('Unlink').click();
+  await expect(maria.text('Nobody else can see your records')).toBeVisible();
+  const patientCount = async () => (await member.get('/roster')).body.items.length;
+
+  await world.server.sql('UPDATE care_links SET active = true WHERE id = $1', [linkId]);
+  await maria.restart();
+  await expect.poll(patientCount).toBe(0);
+
+  await link(patient, member);
+  await expect(notifications(maria)).toContainText('Dr. Amara Osei joined your care team');
+  await maria.openTab('Care team');
+  await expect(maria.button('Unlink Dr. Amara Osei')).toBeVisible();
+  expect(await patientCount()).toBe(1);
+});
+
+test('the patient is told of those who linked and left again before the phone heard of it', async ({
+  world,
+}) => {
+  const { patient, member, linkId } = await linkedPair(world.server);
+  await member.delete(`/links/${linkId}`);
+  const stranger = await world.server.signUp({ role: 'caregiver' });
+  await link(patient, stranger);
+  await stranger.delete('/account');
+
+  const maria = await world.phone(patient);
+  await expect(notifications(maria)).toContainText('Dr. Amara Osei used your code');
+  await expect(notifications(maria)).toContainText('Someone used your code');
 });

@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import type { Caller } from '../auth/caller';
 import { Sessions } from '../auth/sessions';
 import { SignInCodes } from '../auth/sign-in-codes';
 import { Jobs } from '../jobs/jobs';
+import { logRevocation } from '../restore/revocation-log';
 import { UserEntity } from './user.entity';
 
-type DeletionHook = (manager: EntityManager, user: Caller) => Promise<unknown>;
+type Leaver = Pick<UserEntity, 'id' | 'email' | 'role'>;
+type DeletionHook = (manager: EntityManager, user: Leaver) => Promise<unknown>;
 
 /** Removes an account in one transaction. Its rows go with it, by cascading foreign keys. */
 @Injectable()
@@ -25,7 +26,7 @@ export class AccountDeletion {
     this.hooks.push(hook);
   }
 
-  async delete(user: Caller) {
+  async delete(user: Leaver) {
     await this.database.transaction(async manager => {
       // Holds back new sessions, links and the like, which the steps below would miss.
       await manager.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [user.id]);
@@ -35,5 +36,6 @@ export class AccountDeletion {
       await this.codes.forget(manager, user.email);
       await manager.delete(UserEntity, user.id);
     });
+    logRevocation({ kind: 'account', id: user.id });
   }
 }

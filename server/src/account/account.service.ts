@@ -12,6 +12,7 @@ import { Passwords } from '../auth/passwords';
 import { accountDeleted } from '../auth/refusals';
 import { Sessions } from '../auth/sessions';
 import { invalidField } from '../common/refusal';
+import { logRevocation, printOf } from '../restore/revocation-log';
 import { toUser, UserEntity } from './user.entity';
 
 @Injectable()
@@ -41,10 +42,12 @@ export class AccountService {
     if (!allowed) throw invalidField('currentPassword', accountProblems.wrongPassword);
 
     const passwordHash = await this.passwords.hash(password);
-    await this.users.manager.transaction(async manager => {
+    const signedOut = await this.users.manager.transaction(async manager => {
       await manager.update(UserEntity, caller.id, { passwordHash });
-      await this.sessions.afterPasswordChange(manager, caller);
+      return this.sessions.afterPasswordChange(manager, caller);
     });
+    for (const id of signedOut) logRevocation({ kind: 'session', id });
+    if (current) logRevocation({ kind: 'password', id: caller.id, print: printOf(current) });
   }
 
   private async find(id: string): Promise<UserEntity> {

@@ -2,11 +2,12 @@ import { createHash, randomBytes } from 'node:crypto';
 import { DAY, MINUTE, newId, PASSWORD_RESET_MINUTES, type SignedInDevice } from '@daykeel/domain';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { LessThanOrEqual, MoreThan, Not, Repository, type EntityManager } from 'typeorm';
+import { LessThanOrEqual, MoreThan, Repository, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
 import type { Refusal } from '../common/refusal';
 import { prepared } from '../database/prepared';
 import { CleanUp } from '../jobs/clean-up';
+import { logRevocation } from '../restore/revocation-log';
 import type { Caller } from './caller';
 import { accountDeleted, signedOut } from './refusals';
 import { SessionEntity } from './session.entity';
@@ -81,7 +82,9 @@ export class Sessions {
 
   /** False if the user has no such session. */
   async end(userId: string, id: string): Promise<boolean> {
-    return (await this.sessions.delete({ id, userId })).affected === 1;
+    const ended = (await this.sessions.delete({ id, userId })).affected === 1;
+    if (ended) logRevocation({ kind: 'session', id });
+    return ended;
   }
 
   mayResetPassword(id: string): Promise<boolean> {
@@ -89,9 +92,14 @@ export class Sessions {
     return this.sessions.existsBy({ id, mayResetPassword: true, createdAt });
   }
 
+  /** Ends the user's other sessions, and returns their ids. */
   async afterPasswordChange(manager: EntityManager, { id: userId, sessionId }: Caller) {
-    await manager.delete(SessionEntity, { userId, id: Not(sessionId) });
+    const [ended] = await manager.query<[{ id: string }[]]>(
+      'DELETE FROM sessions WHERE user_id = $1 AND id <> $2 RETURNING id',
+      [userId, sessionId],
+    );
     await manager.update(SessionEntity, sessionId, { mayResetPassword: false });
+    return ended.map(({ id }) => id);
   }
 
   /** Keeps just enough to tell the user's other devices, however late they call, to wipe. */

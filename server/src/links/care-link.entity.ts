@@ -44,6 +44,8 @@ export class CareLinkEntity {
   reviewedConcerns!: string[] | null;
 }
 
+export const ENDED = { active: false, reviewedConcerns: null };
+
 export const toCareLink = (link: CareLinkEntity): CareLink => ({
   id: link.id,
   patientId: link.patientId,

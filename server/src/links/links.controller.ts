@@ -41,6 +41,12 @@ export class LinksController {
     return this.redemption.redeem(caller, address, code);
   }
 
+  @Get(':id')
+  @Roles('patient')
+  one(@CurrentUser() caller: Caller, @IdParam() id: string) {
+    return this.links.everOf(caller.id, id);
+  }
+
   @Put(':id/dose-alerts')
   @Roles('patient', 'caregiver')
   setDoseAlerts(

@@ -6,9 +6,12 @@ import type { Caller } from '../auth/caller';
 import { Clock } from '../common/clock';
 import { notFound } from '../common/refusal';
 import { LiveEvents } from '../push/live-events';
-import { CareLinkEntity, toCareLink } from './care-link.entity';
+import { logRevocation } from '../restore/revocation-log';
+import { CareLinkEntity, ENDED, toCareLink } from './care-link.entity';
 
 type Which = { id?: string; patientId?: string };
+
+const BOTH_SIDES = { patient: true, member: true };
 
 @Injectable()
 export class LinksService {
@@ -23,7 +26,7 @@ export class LinksService {
     const side = caller.role === 'patient' ? { patientId: caller.id } : { memberId: caller.id };
     const links = await this.links.find({
       where: { ...which, ...side, active: true },
-      relations: { patient: true, member: true },
+      relations: BOTH_SIDES,
       order: { createdAt: 'ASC', id: 'ASC' },
     });
     return links.map(toCareLink);
@@ -35,9 +38,17 @@ export class LinksService {
     return link;
   }
 
+  /** Ended or not, so that nobody can link, look and leave without the patient learning who. */
+  async everOf(patientId: string, id: string): Promise<CareLink> {
+    const link = await this.links.findOne({ where: { id, patientId }, relations: BOTH_SIDES });
+    if (!link) throw notFound();
+    return toCareLink(link);
+  }
+
   async end(caller: Caller, id: string) {
     const link = await this.find(caller, { id });
-    await this.links.update(id, { active: false, reviewedConcerns: null });
+    await this.links.update(id, ENDED);
+    logRevocation({ kind: 'link', id });
     await this.signalChange(link);
   }
 

@@ -1,23 +1,26 @@
-import type { PushMessage } from '@daykeel/domain';
+import type { CareLink, PushMessage } from '@daykeel/domain';
 import type { Notice } from '../../platform/reminders';
 import { fetchAnew } from '../../services/care/fetch-anew';
+import { unlessGone } from '../../services/care/is-gone';
 import { linksQuery } from '../../services/care/links-query';
 import type { Services } from '../../services/services';
 import type { Account } from '../../services/session/session';
 import { storedValue } from '../../services/stored-value';
 import { inboxQuery } from './inbox';
 
+type NoticeKey = 'note' | 'linked' | 'linkedAndLeft' | 'linkedAndDeleted' | 'checkIn' | 'test';
+
 const REMEMBERED = 200;
 const handledIds = storedValue<string[]>('push.handled', []);
 
-/** Null once the message is out of date: its note was read elsewhere, or its link has ended. */
+/** Null once the message is out of date: its note was read elsewhere, or its patient unlinked. */
 async function describe(
   { api, queries, wording }: Services,
   account: Account,
   message: PushMessage,
 ): Promise<Notice | null> {
   const t = wording.getState().i18n.getFixedT(null, 'notes');
-  const notice = (key: 'note' | 'linked' | 'checkIn' | 'test', path: string, name?: string) => ({
+  const notice = (key: NoticeKey, path: string, name?: string) => ({
     id: message.id,
     title: t(`notices.${key}.title`, { name }),
     body: t(`notices.${key}.body`),
@@ -30,11 +33,12 @@ async function describe(
     const note = notes.find(({ id, readAt }) => id === message.noteId && !readAt);
     return note ? notice('note', `notes/${note.id}`, note.authorName) : null;
   }
-  const links = await fetchAnew(queries, linksQuery(api));
   if (message.kind === 'linked') {
-    const link = links.find(({ id }) => id === message.linkId);
-    return link ? notice('linked', 'care-team', link.memberName) : null;
+    const link = (await unlessGone(api.get<CareLink>(`/links/${message.linkId}`)))?.data;
+    if (!link) return notice('linkedAndDeleted', 'care-team');
+    return notice(link.active ? 'linked' : 'linkedAndLeft', 'care-team', link.memberName);
   }
+  const links = await fetchAnew(queries, linksQuery(api));
   const link = links.find(({ patientId }) => patientId === message.patientId);
   return link ? notice('checkIn', `patients/${link.patientId}`, link.patientName) : null;
 }

@@ -1,9 +1,9 @@
 import type { LiveSignal, LiveTopic } from '@daykeel/domain';
 import { careKeys } from '../../services/care/care-keys';
 import { fetchAnew } from '../../services/care/fetch-anew';
-import { linksQuery } from '../../services/care/links-query';
 import type { Services } from '../../services/services';
 import type { Account } from '../../services/session/session';
+import { endedLinks, refreshLinks } from '../sharing/ended-links';
 import { inboxQuery } from './inbox';
 import { announce } from './notices';
 
@@ -29,13 +29,14 @@ function followSession({ ports: { push, device, connectivity }, session }: Servi
   reconcile();
 }
 
-async function refreshPatient({ api, queries }: Services, account: Account, signal: LiveSignal) {
+async function refreshPatient(services: Services, account: Account, signal: LiveSignal) {
+  const { api, queries } = services;
   const refreshers: Record<LiveTopic, () => Promise<unknown>> = {
     records: account.sync.run,
     notes: () => fetchAnew(queries, inboxQuery(api, account.store)),
     links: () =>
       Promise.all([
-        fetchAnew(queries, linksQuery(api)),
+        refreshLinks(services, account.store),
         queries.invalidateQueries({ queryKey: careKeys.linkCode }),
       ]),
   };
@@ -53,8 +54,16 @@ export function startPush(services: Services): void {
     else if (state.user.role === 'patient') await refreshPatient(services, state.account, message);
   });
   ports.background.onWake(async () => {
-    await session.ready();
+    const state = await session.ready();
     await ports.push.collect();
+    if (
+      state.status === 'signedIn' &&
+      state.user.role === 'patient' &&
+      endedLinks(state.account.store).getState().length > 0
+    ) {
+      // Offline, the next wake-up tries again.
+      await refreshLinks(services, state.account.store).catch(() => undefined);
+    }
   });
   followSession(services);
 }

@@ -2,10 +2,12 @@ import type { CareLink } from '@daykeel/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useAttempt } from '../../../components/Snackbar';
 import { careKeys } from '../../../services/care/care-keys';
-import { isGone } from '../../../services/care/is-gone';
 import { linksQuery } from '../../../services/care/links-query';
 import { useServices } from '../../../services/services-context';
+import { useAccount } from '../../../services/session/use-session';
+import { endedLinks, endLink } from '../ended-links';
 
 /** The patient's care team, fetched again whenever the screen comes into view. */
 export function useLinks() {
@@ -15,15 +17,15 @@ export function useLinks() {
   return query;
 }
 
-/** Ends a link from either side. One that has already ended counts as done. */
+/** Ends a link from either side. */
 export function useUnlink(onUnlinked: () => void) {
   const { api, queries } = useServices();
+  const ended = endedLinks(useAccount().store);
+  const attempt = useAttempt();
   return useMutation({
-    mutationFn: (link: CareLink) =>
-      api.delete(`/links/${link.id}`).catch((error: unknown) => {
-        if (!isGone(error)) throw error;
-      }),
+    mutationFn: (link: CareLink) => endLink(api, link),
     onSuccess(_reply, { id }) {
+      attempt(() => ended.set([...ended.getState(), id]));
       onUnlinked();
       queries.setQueryData<CareLink[]>(careKeys.links, links =>
         links?.filter(link => link.id !== id),
