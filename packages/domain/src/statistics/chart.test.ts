@@ -8,8 +8,10 @@ import {
   UNITS,
   type Sample,
 } from '../../../../test/support/chart-facts';
+import { fromStored } from '../readings';
 import { HOUR, MINUTE } from '../time';
 import { changeBetween } from './figures';
+import { levelExtents } from './glucose';
 import { periodAround, shiftPeriod } from './period';
 import { plotOf } from './plot';
 
@@ -197,4 +199,26 @@ test('a change is the difference between the figures as they are shown', () => {
     changeBetween({ value1: 132.6, value2: 83.4 }, { value1: 129.4, value2: 80.6 }, 'mmHg'),
     { value1: -4, value2: -2 },
   );
+});
+
+test('the glucose levels meet without overlapping, and a wide range leaves no low or high', () => {
+  const usual = { low: 70, high: 180 };
+  const { low, high } = levelExtents(usual, 'mg/dL');
+  assert.deepEqual(
+    [low, high],
+    [
+      { low: 54, high: 69 },
+      { low: 181, high: 250 },
+    ],
+  );
+
+  const molar = levelExtents(usual, 'mmol/L');
+  const ends = [molar.low, molar.inRange, molar.high].flatMap(Object.values);
+  assert.deepEqual(
+    ends.map(end => fromStored(end, 'mmol/L')),
+    [3, 3.8, 3.9, 10, 10.1, 13.9],
+  );
+
+  const wide = levelExtents({ low: 54, high: 250 }, 'mg/dL');
+  assert.deepEqual(Object.keys(wide), ['veryLow', 'inRange', 'veryHigh']);
 });

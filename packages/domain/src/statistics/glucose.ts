@@ -1,10 +1,14 @@
 import {
+  decimalsOf,
   flagOfValue,
+  fromStored,
   MEAL_TAGS,
+  toStored,
   URGENT_LIMITS,
   type MealTag,
   type RangeLimits,
   type ReadingSeries,
+  type ReadingUnit,
 } from '../readings';
 import { figuresOf, type Figures } from './figures';
 import { groupSamples, sumOf } from './samples';
@@ -14,7 +18,7 @@ export const GLUCOSE_LEVELS = ['veryLow', 'low', 'inRange', 'high', 'veryHigh'] 
 export type GlucoseLevel = (typeof GLUCOSE_LEVELS)[number];
 
 /** In mg/dL. */
-export const FAR_GLUCOSE = { below: URGENT_LIMITS.glucoseBelow, above: 250 } as const;
+const FAR_GLUCOSE = { below: URGENT_LIMITS.glucoseBelow, above: 250 } as const;
 
 export interface GlucoseShares {
   /** Shares of time need a sensor; finger-sticks give shares of readings. */
@@ -32,6 +36,26 @@ function levelOf(value: number, limits?: RangeLimits): GlucoseLevel {
   if (flag === 'normal') return 'inRange';
   if (flag === 'low') return value < FAR_GLUCOSE.below ? 'veryLow' : 'low';
   return value > FAR_GLUCOSE.above ? 'veryHigh' : 'high';
+}
+
+/** In mg/dL. The outer levels lie beyond a value, and the others between two that they include. */
+export type LevelExtent = { side: 'under' | 'over'; value: number } | RangeLimits;
+
+/** What each level covers, in steps that `unit` shows. A wide range can leave no low or no high. */
+export function levelExtents(
+  { low, high }: RangeLimits,
+  unit: ReadingUnit,
+): Partial<Record<GlucoseLevel, LevelExtent>> {
+  const { below, above } = FAR_GLUCOSE;
+  const stepped = (value: number, steps: number) =>
+    toStored(fromStored(value, unit) + steps * 10 ** -decimalsOf(unit), unit);
+  return {
+    veryLow: { side: 'under', value: Math.min(low, below) },
+    ...(stepped(low, -1) >= below && { low: { low: below, high: stepped(low, -1) } }),
+    inRange: { low, high },
+    ...(stepped(high, 1) <= above && { high: { low: stepped(high, 1), high: above } }),
+    veryHigh: { side: 'over', value: Math.max(high, above) },
+  };
 }
 
 /** Whatever happened at all gets at least 1%, so that a short low is never rounded away. */

@@ -1,8 +1,10 @@
 import {
   FAR_GLUCOSE,
+  levelExtents,
   percentInRange,
   type GlucoseLevel,
   type GlucoseShares,
+  type LevelExtent,
   type RangeLimits,
 } from '@daykeel/domain';
 import { StyleSheet, View } from 'react-native';
@@ -41,17 +43,19 @@ export function SharesBar({ shares }: { shares: GlucoseShares }) {
 }
 
 export function SharesPanel({ shares, limits }: { shares: GlucoseShares; limits: RangeLimits }) {
-  const { t, format, measure } = useChartWords();
+  const { t, format, measure, units } = useChartWords();
   const colors = useLevelColors();
-  const beyond = (side: 'under' | 'over', value1: number) =>
-    t(`glucose.${side}`, { value: measure.value({ type: 'glucose', value1 }) });
-  const bounds: Record<GlucoseLevel, string> = {
-    veryLow: beyond('under', Math.min(limits.low, FAR_GLUCOSE.below)),
-    low: beyond('under', limits.low),
-    inRange: measure.range('glucose', limits),
-    high: beyond('over', limits.high),
-    veryHigh: beyond('over', Math.max(limits.high, FAR_GLUCOSE.above)),
-  };
+  const extents = levelExtents(limits, units.glucoseUnit);
+  const extentText = (extent: LevelExtent) =>
+    'side' in extent
+      ? t(`glucose.${extent.side}`, {
+          value: measure.full({ type: 'glucose', value1: extent.value }),
+        })
+      : measure.range('glucose', extent);
+  const rows = shares.levels.flatMap(share => {
+    const extent = extents[share.level];
+    return extent ? { ...share, extent } : [];
+  });
   return (
     <Panel>
       <Captioned heading title={t(`glucose.shares.${shares.of}`)}>
@@ -59,13 +63,13 @@ export function SharesPanel({ shares, limits }: { shares: GlucoseShares; limits:
       </Captioned>
       <SharesBar shares={shares} />
       <Column gap="sm">
-        {[...shares.levels].reverse().map(({ level, percent }) => (
+        {rows.reverse().map(({ level, percent, extent }) => (
           <Row key={level} accessible>
             <View style={[styles.swatch, { backgroundColor: colors[level] }]} />
             <Row fill wrap align="baseline" style={{ rowGap: 0 }}>
               <Text variant="label">{t(`glucose.levels.${level}`)}</Text>
               <Text variant="caption" color="quiet">
-                {bounds[level]}
+                {extentText(extent)}
               </Text>
             </Row>
             <Text variant="label" color={percent > 0 ? 'text' : 'quiet'} tabular>
