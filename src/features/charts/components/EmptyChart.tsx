@@ -39,6 +39,9 @@ export function EmptyChart({ chart: { type, period }, lastDate, onShow }: EmptyC
           onPress={() => onShow(lastDate)}
         />
       )}
+      {own && !lastDate && (
+        <ActionButton kind="tinted" label={t('empty.connect')} onPress={own.openConnections} />
+      )}
     </Panel>
   );
 }

@@ -17,6 +17,7 @@ export interface OwnActions {
   openReading(reading: { type: ReadingType; takenAt: Instant; id?: string }): void;
   openHistory(type: ReadingType): void;
   logReading(type?: ReadingType): void;
+  openConnections(): void;
   /** Throws if it cannot be saved. */
   setGoal(type: GoalType, target: number): void;
 }

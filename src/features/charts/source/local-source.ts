@@ -40,6 +40,7 @@ function useOwnActions(): OwnActions {
       openReading: reading => stack.navigate('ReadingDetail', reading),
       openHistory: type => stack.navigate('ReadingHistory', { type }),
       logReading: type => stack.navigate('LogReading', { type }),
+      openConnections: () => stack.navigate('Connections'),
       setGoal: (type, target) =>
         records.apply([{ entity: 'goal', record: goalRecord(userId, type, target) }]),
     }),
