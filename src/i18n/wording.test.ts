@@ -68,7 +68,7 @@ test('Arabic isolates addresses, signed numbers, readings and ranges', () => {
   assert.ok(change.includes('\u2068+4\u2069'));
   assert.equal(
     measures.full({ type: 'bp', value1: 128, value2: 82 }),
-    '\u2068\u2068128/82\u2069 mmHg\u2069',
+    '\u2068\u2068128/82\u2069\u00a0mmHg\u2069',
   );
   const range = measures.range('glucose', { low: 70, high: 180 });
   assert.ok(range.includes('\u2066\u206870\u2069–\u2068180\u2069\u2069'));

@@ -36,7 +36,7 @@ test('a touch shows value, time, flag, source and note, and leads to the reading
   const phone = await touchablePhone(world);
   await phone.plot.tap({ position: { x: 70, y: 100 } });
   await expect(phone.page.getByTestId('plot-bubble')).toHaveText(
-    /146\/93 mmHg · High\s*Mon 4 Jan 07:20/,
+    /146\/93\u00a0mmHg · High\s*Mon 4 Jan 07:20/,
   );
   await phone.button('High · Typed After a short night Open reading').click();
   await expect(phone.button(/^Delete/)).toBeVisible();

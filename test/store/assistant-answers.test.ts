@@ -63,7 +63,10 @@ test('the week’s figures cover seven days, in the patient’s unit', async () 
   glucose(250, '10');
   const answer = text({ glucoseUnit: 'mmol/L' }).answer('figures');
   assert.match(answer, /Blood pressure: no readings/);
-  assert.match(answer, /2 readings\n• Average 10.0 mmol\/L\n• Lowest 6.1, highest 13.9\n• 1 above/);
+  assert.match(
+    answer,
+    /2 readings\n• Average 10.0\u00a0mmol\/L\n• Lowest 6.1, highest 13.9\n• 1 above/,
+  );
 });
 
 test('the visit’s topics are what was out of range and what was not taken', async () => {

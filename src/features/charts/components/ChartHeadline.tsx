@@ -7,6 +7,7 @@ import { Pill } from '../../../components/Pill';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Text } from '../../../components/Text';
 import { useIsCramped } from '../../../components/use-is-cramped';
+import { useLook } from '../../../theme';
 import { usePlotStyle } from '../hooks/use-plot-style';
 import { averageText, flagCounts } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
@@ -39,6 +40,7 @@ function RangePills({ chart }: { chart: Chart }) {
 export function ChartHeadline({ chart, figures }: { chart: Chart; figures: Figures }) {
   const words = useChartWords();
   const { t } = words;
+  const { largeText } = useLook();
   const { type, period } = chart;
   const [style, setStyle] = usePlotStyle(type);
   return (
@@ -47,7 +49,10 @@ export function ChartHeadline({ chart, figures }: { chart: Chart; figures: Figur
         <Text variant="detail" color="quiet">
           {averageText(words, type, figures.average.count, period.length)}
         </Text>
-        <MeasureFigure variant="figure" measurement={{ type, ...headlineOf(figures) }} />
+        <MeasureFigure
+          variant={largeText ? 'title' : 'figure'}
+          measurement={{ type, ...headlineOf(figures) }}
+        />
       </Column>
       {hasBothStyles(chart) && (
         <SegmentSwitch

@@ -11,6 +11,7 @@ import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useFailureText } from '../../../components/use-failure-text';
+import { useLook } from '../../../theme';
 import { SpokenChange } from '../components/SpokenChange';
 import { useChartWords } from '../words/use-chart-words';
 
@@ -25,6 +26,7 @@ interface GoalSheetProps {
 
 export function GoalSheet({ type, initial, onSave, onClose }: GoalSheetProps) {
   const { t, measure } = useChartWords();
+  const { largeText } = useLook();
   const failureText = useFailureText();
   const [target, setTarget] = useState(initial);
   const [failure, setFailure] = useState<string>();
@@ -39,19 +41,23 @@ export function GoalSheet({ type, initial, onSave, onClose }: GoalSheetProps) {
     }
   }
 
+  const figure = (
+    <Column fill={!largeText} align="center" aria-live="polite">
+      <MeasureFigure centered variant="figure" measurement={{ type, value1: target }} />
+    </Column>
+  );
   return (
     <Sheet title={t(`goal.title.${type}`)} onClose={onClose}>
       <Text color="quiet">{t('goal.about')}</Text>
-      <Row>
+      {largeText && figure}
+      <Row justify="space-evenly">
         <RoundButton
           icon={Minus}
           label={t('goal.less')}
           disabled={target <= least}
           onPress={() => setTarget(Math.max(least, target - step))}
         />
-        <Column fill align="center" aria-live="polite">
-          <MeasureFigure centered variant="figure" measurement={{ type, value1: target }} />
-        </Column>
+        {!largeText && figure}
         <RoundButton
           icon={Plus}
           label={t('goal.more')}

@@ -30,7 +30,7 @@ interface MeasureCardProps {
 
 function Figure({ label, value, flagged }: { label: string; value: string; flagged?: boolean }) {
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" justify="space-between" style={{ flexGrow: 1 }}>
       <Text variant="caption" color="quiet">
         {label}
       </Text>

@@ -3,13 +3,15 @@ import type { ChartWords } from './use-chart-words';
 
 const needsYear = (date: LocalDate, today: LocalDate) => daysBetween(date, today) > 180;
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 export const datesText = (
   { t, format, today }: ChartWords,
   { first, last }: Omit<Period, 'length'>,
 ) =>
   t('period.dates', {
-    first: format.date(first),
-    last: format.date(last, needsYear(last, today) ? 'withYear' : 'short'),
+    first: unbroken(format.date(first)),
+    last: unbroken(format.date(last, needsYear(last, today) ? 'withYear' : 'short')),
   });
 
 export function periodText(words: ChartWords, period: Period): string {

@@ -8,6 +8,7 @@ import { Grid } from '../../../components/Grid';
 import { Page } from '../../../components/Page';
 import { useAttempt, useSnack } from '../../../components/Snackbar';
 import { StoredPhoto } from '../../../components/StoredPhoto';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { useMeasureText } from '../../../components/use-measure-text';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
@@ -20,6 +21,7 @@ import { addressOf, findReading } from '../reading-lookup';
 export function ReadingDetailScreen({ navigation, route }: ScreenProps<'ReadingDetail'>) {
   const { t } = useTranslation(['readings', 'common']);
   const text = useMeasureText();
+  const cramped = useIsCramped();
   const snack = useSnack();
   const attempt = useAttempt();
   const actions = useReadingActions();
@@ -48,7 +50,7 @@ export function ReadingDetailScreen({ navigation, route }: ScreenProps<'ReadingD
         <Grid gap="sm">
           <ActionButton
             label={t('common:delete')}
-            icon={Trash}
+            icon={cramped ? undefined : Trash}
             kind="tinted"
             tone="danger"
             height="main"
@@ -57,7 +59,7 @@ export function ReadingDetailScreen({ navigation, route }: ScreenProps<'ReadingD
           />
           <ActionButton
             label={t('common:edit')}
-            icon={Pencil}
+            icon={cramped ? undefined : Pencil}
             height="main"
             onPress={() => navigation.navigate('EditReading', addressOf(reading))}
           />
