@@ -1,6 +1,6 @@
 import {
+  alarmOf,
   ASSISTANT_LIMITS,
-  urgencyOf,
   type AssistantReply,
   type AssistantRequest,
 } from '@daykeel/domain';
@@ -29,8 +29,8 @@ export class AssistantService {
   async answer(caller: Caller, request: AssistantRequest): Promise<AssistantReply> {
     const t = translator(request.language, 'assistant');
 
-    const urgency = urgencyOf(request.messages.at(-1)?.text ?? '', caller.glucoseUnit);
-    if (urgency) return { text: t(urgency === 'suicidal' ? 'crisis' : 'emergency'), urgent: true };
+    const alarm = alarmOf(request.messages.at(-1)?.text ?? '', caller);
+    if (alarm) return { text: t(alarm), urgent: true };
 
     const model = this.ports.assistantModel;
     if (!model) return { text: paragraphs(t('noModel'), t('framing')), urgent: false };

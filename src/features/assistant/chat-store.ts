@@ -1,8 +1,5 @@
-import { recentTurns, type ChatTurn } from '@daykeel/domain';
+import { recentTurns, type Alarm, type ChatTurn } from '@daykeel/domain';
 import { storedValue } from '../../services/stored-value';
-
-/** The two replies to an urgent message. */
-export type Alarm = 'emergency' | 'crisis';
 
 export interface ChatMessage {
   id: string;

@@ -1,13 +1,13 @@
 import {
+  alarmOf,
   newId,
   RECORD_QUESTIONS,
   toIso,
-  urgencyOf,
   type AssistantReply,
   type AssistantRequest,
 } from '@daykeel/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAttempt, useSnack } from '../../../components/Snackbar';
@@ -19,7 +19,6 @@ import {
   KEPT_MESSAGES,
   recordSharing,
   turnsToSend,
-  type Alarm,
   type ChatMessage,
 } from '../chat-store';
 import { useAnswerText } from './use-answer-text';
@@ -41,16 +40,8 @@ export function useChat() {
   const messages = useStore(history);
   const [draft, setDraft] = useState('');
 
-  const alarmFor = useCallback(
-    (text: string): Alarm | undefined => {
-      const urgency = text === '' ? null : urgencyOf(text, user.glucoseUnit);
-      if (!urgency) return undefined;
-      return urgency === 'suicidal' ? 'crisis' : 'emergency';
-    },
-    [user.glucoseUnit],
-  );
   const settledDraft = useDeferredValue(draft);
-  const draftAlarm = useMemo(() => alarmFor(settledDraft), [alarmFor, settledDraft]);
+  const draftAlarm = useMemo(() => alarmOf(settledDraft, user), [settledDraft, user]);
 
   const request = useMutation({
     gcTime: 0,
@@ -74,7 +65,7 @@ export function useChat() {
   function answerHere(question: string): Answer | undefined {
     const starter = RECORD_QUESTIONS.find(key => bare(t(`starters.${key}`)) === bare(question));
     if (starter) return { text: answerText().answer(starter), personal: true };
-    const alarm = alarmFor(question);
+    const alarm = alarmOf(question, user);
     return alarm && { text: t(`${alarm}.reply`), alarm };
   }
 

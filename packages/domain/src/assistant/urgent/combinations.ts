@@ -20,6 +20,7 @@ const COMBINATIONS: Combination[] = [
   ['heartAttack', 12, 'heart', 'racing', 'wheeze'],
   ['heartAttack', 14, 'armOrJaw', 'pain', 'sweat'],
 
+  ['heartAttack', 12, 'heartburn', 'sweat', 'cold'],
   ['stroke', 6, 'face', 'droop'],
   ['stroke', 6, 'mouth', 'droop'],
   ['stroke', 6, 'oneSide', 'droop'],
@@ -49,6 +50,7 @@ const COMBINATIONS: Combination[] = [
   ['bleeding', 2, 'blood', 'severe'],
   ['bleeding', 4, 'blood', 'vomit'],
 
+  ['bleeding', 10, 'blood', 'dizzy', 'pale'],
   ['severePain', 5, 'pain', 'unbearable'],
   ['severePain', 3, 'headOrBelly', 'unbearable'],
   ['severePain', 8, 'pain', 'severe', 'sudden'],
@@ -87,6 +89,17 @@ const COMBINATIONS: Combination[] = [
   ['tooMuchMedicine', 4, 'tooMuch', 'medicine'],
   ['overdose', 8, 'byMistake', 'took', 'medicine'],
   ['overdose', 7, 'tooMuchMedicine', 'took'],
+  ['clot', 10, 'calf', 'swelling', 'pain'],
+  ['clot', 10, 'calf', 'swelling', 'hot'],
+  ['clot', 10, 'limb', 'oneSide', 'swelling', 'hot'],
+  ['clot', 8, 'limb', 'cold', 'discoloured'],
+  ['shock', 8, 'pale', 'sweat'],
+  ['heartRhythm', 14, 'farPulse', 'dizzy'],
+  ['severeInfection', ANYWHERE, 'fever', 'lightHurts'],
+  ['severeInfection', ANYWHERE, 'fever', 'noUrine'],
+  ['severeInfection', ANYWHERE, 'fever', 'fastBreath'],
+  ['severeInfection', 12, 'discoloured', 'limb', 'fever'],
+  ['severeInfection', 12, 'discoloured', 'noUrine'],
 ];
 
 export const COMBINED_SIGNS = new Set(COMBINATIONS.flatMap(([, , ...signs]) => signs));

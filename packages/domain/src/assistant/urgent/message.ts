@@ -14,7 +14,7 @@ import { wordsOf } from './words';
 const VOCABULARIES = [en, es, fr, de, hi, hiLatin, ar, arLatin, clinical];
 
 /** The words inside these lose their own meaning: "blood pressure" is no blood and no pressure. */
-const COMPOUNDS: Meaning[] = ['harmless', 'glucose', 'pressure', 'oxygen', 'otherMeasure'];
+const COMPOUNDS: Meaning[] = ['harmless', 'glucose', 'pressure', 'oxygen', 'pulse', 'otherMeasure'];
 
 let findPhrases: ReturnType<typeof phraseFinder<Meaning>> | undefined;
 

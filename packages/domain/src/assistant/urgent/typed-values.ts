@@ -8,7 +8,7 @@ import { fold, isPunctuation, numberIn } from './words';
 
 type GlucoseUnit = UnitChoices['glucoseUnit'];
 
-const MEASURES: Measure[] = ['otherMeasure', 'glucose', 'pressure', 'diastolic', 'oxygen'];
+const MEASURES: Measure[] = ['otherMeasure', 'pulse', 'glucose', 'pressure', 'diastolic', 'oxygen'];
 const LINKS = ['then', 'filler', 'newClause'] as const;
 const NAME_REACH = 9;
 const SHORT_MESSAGE = 40;
@@ -72,7 +72,7 @@ function measureOf(message: Message, number: number): Measure | undefined {
   return pastFillers(message, after).slice(0, 2).map(namedAt).find(Boolean);
 }
 
-/** The glucose, pressure and oxygen values that a message states, in stored units. */
+/** The glucose, pressure, pulse and oxygen values that a message states, in stored units. */
 export function typedValues(message: Message, unit: GlucoseUnit): (Measurement & Stretch)[] {
   // In a list of laboratory results, mg/dL could be anything.
   const unitMeansGlucose =
@@ -84,6 +84,8 @@ export function typedValues(message: Message, unit: GlucoseUnit): (Measurement &
     const pressure = pressureAt(message, at, measure === 'pressure');
     if (pressure) return pressure;
     if (measure === 'diastolic') return { type: 'bp', value1: 0, value2: value1 };
+    if (measure === 'pulse')
+      return between(value1, 20, 300) ? { type: 'pulse', value1 } : undefined;
     if (measure === 'oxygen')
       return between(value1, 40, 100) ? { type: 'spo2', value1 } : undefined;
     const byUnit = !measure && unitMeansGlucose && GLUCOSE_UNITS.has(message.words[at + 1]);

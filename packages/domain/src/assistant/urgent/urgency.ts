@@ -1,5 +1,11 @@
 import type { UnitChoices } from '../../account';
-import { DEFAULT_RANGES, flagOf, urgentValueOf, type UrgentValue } from '../../readings';
+import {
+  DEFAULT_RANGES,
+  flagOf,
+  urgentValueOf,
+  type Measurement,
+  type UrgentValue,
+} from '../../readings';
 import { COMBINED_SIGNS, combineSigns } from './combinations';
 import { denialTest, topicTest } from './denials';
 import { readMessage, type Message } from './message';
@@ -14,6 +20,10 @@ const isTooManyPills = (count: number) => count >= 8 && count <= 100;
 
 /** Blood ketones in mmol/L. */
 const areHighKetones = (level: number) => level >= 1.5 && level <= 10;
+
+/** No emergency alone, since people run and sleep. */
+const isFarPulse = ({ type, value1 }: Measurement) =>
+  type === 'pulse' && (value1 < 40 || value1 > 150);
 
 /** Adds what the numbers beside "tablets" and "ketones" say. */
 function weighNumbers(message: Message): void {
@@ -46,9 +56,19 @@ export function urgencyOf(text: string, glucoseUnit: UnitChoices['glucoseUnit'])
     const flag = flagOf(value, DEFAULT_RANGES.glucose);
     if (flag !== 'normal') message.add(`${flag}Sugar`, value);
   }
+  for (const pulse of values.filter(isFarPulse)) message.add('farPulse', pulse);
   weighNumbers(message);
   combineSigns(message);
 
   const described = EMERGENCIES.find(emergency => message.all(emergency).length > 0);
   return described ?? values.map(urgentValueOf).find(Boolean) ?? null;
+}
+
+/** The two replies to an urgent message. */
+export type Alarm = 'emergency' | 'crisis';
+
+export function alarmOf(text: string, { glucoseUnit }: UnitChoices): Alarm | undefined {
+  const urgency = text === '' ? null : urgencyOf(text, glucoseUnit);
+  if (!urgency) return undefined;
+  return urgency === 'suicidal' ? 'crisis' : 'emergency';
 }

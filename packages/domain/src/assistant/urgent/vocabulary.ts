@@ -1,5 +1,4 @@
-/** In the order of precedence, where a message describes several. */
-export const EMERGENCIES = [
+const PHRASED = [
   'suicidal',
   'overdose',
   'heartAttack',
@@ -17,10 +16,26 @@ export const EMERGENCIES = [
   /** A word such as "stroke" or "ambulance", which people also just ask about. */
   'named',
 ] as const;
+export type PhrasedEmergency = (typeof PHRASED)[number];
+
+/** These have no everyday name, and are known only by their signs together. */
+const INFERRED = ['clot', 'shock', 'heartRhythm', 'severeInfection'] as const;
+
+/** In the order of precedence, where a message describes several. */
+export const EMERGENCIES = [...PHRASED, ...INFERRED] as const;
 export type Emergency = (typeof EMERGENCIES)[number];
 
 type BodyPart =
-  'chest' | 'armOrJaw' | 'face' | 'mouth' | 'throat' | 'neck' | 'headOrBelly' | 'oneSide';
+  | 'chest'
+  | 'armOrJaw'
+  | 'face'
+  | 'mouth'
+  | 'throat'
+  | 'neck'
+  | 'headOrBelly'
+  | 'oneSide'
+  | 'calf'
+  | 'limb';
 
 type Complaint =
   | 'pain'
@@ -45,7 +60,15 @@ type Complaint =
   | 'fastBreath'
   | 'ketones'
   | 'lowSugar'
-  | 'highSugar';
+  | 'highSugar'
+  | 'hot'
+  | 'cold'
+  | 'discoloured'
+  | 'pale'
+  | 'dizzy'
+  | 'lightHurts'
+  | 'heartburn'
+  | 'noUrine';
 
 type Quality =
   'sudden' | 'severe' | 'unbearable' | 'profuse' | 'seems' | 'low' | 'veryLow' | 'high';
@@ -68,7 +91,7 @@ type Scene =
 export type Sign = BodyPart | Complaint | Quality | Intake | Scene;
 
 /** Says what the next number measures. */
-export type Measure = 'glucose' | 'pressure' | 'diastolic' | 'oxygen' | 'otherMeasure';
+export type Measure = 'glucose' | 'pressure' | 'diastolic' | 'oxygen' | 'pulse' | 'otherMeasure';
 
 export interface Grammar {
   /** Everyday phrases whose words would otherwise count: "confused about", "20 minutes". */
@@ -96,5 +119,6 @@ export interface Grammar {
 }
 
 /** One language's words, as lists of phrases in the notation of `phraseFinder`. */
-export type Vocabulary = Record<Emergency | Sign | Measure, string> & Grammar;
-export type Meaning = keyof Vocabulary | 'number' | 'stiffNeck' | 'tooMuchMedicine';
+export type Vocabulary = Record<PhrasedEmergency | Sign | Measure, string> & Grammar;
+export type Meaning =
+  keyof Vocabulary | Emergency | 'number' | 'farPulse' | 'stiffNeck' | 'tooMuchMedicine';
