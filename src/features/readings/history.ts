@@ -1,4 +1,5 @@
 import {
+  isEnteredByHand,
   localDateOf,
   spanOfDates,
   type Instant,
@@ -81,8 +82,7 @@ export function daysToFill(readDays: (count: number) => HistoryDay[], rowCount: 
   }
 }
 
-const isPersonal = ({ source, note }: SampleDetail) =>
-  source === 'manual' || source === 'photo' || Boolean(note);
+const isPersonal = ({ source, note }: SampleDetail) => isEnteredByHand(source) || Boolean(note);
 
 function samplesWhere(series: ReadingSeries, keep: (detail: SampleDetail) => boolean) {
   const kept = (_: unknown, index: number) => keep(series.details[index]!);

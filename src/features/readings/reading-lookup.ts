@@ -1,5 +1,6 @@
 import {
   comesWithPulse,
+  isDailyTotal,
   localDateOf,
   READING_TYPES,
   shiftDays,
@@ -21,10 +22,6 @@ export const addressOf = ({ type, takenAt, id }: Reading): ReadingAddress => ({
   id,
 });
 
-/** Whether a connection keeps this reading up to date, and would overwrite a changed value. */
-export const isFromDevice = ({ source }: Reading): boolean =>
-  source === 'health_connect' || source === 'wearable';
-
 const readingsAt = (records: PatientRecords, type: ReadingType, instant: Instant) =>
   records.readings(type, { from: instant, to: instant + 1 });
 
@@ -45,7 +42,7 @@ export function pulseTakenWith(records: PatientRecords, reading: Reading): Readi
 /** A type's newest reading. For steps and sleep it carries that day's total, overlaps removed. */
 export function latestFigure(records: PatientRecords, type: ReadingType): Reading | undefined {
   const [latest] = records.latestReadings(type, 1);
-  if (!latest || (type !== 'steps' && type !== 'sleep')) return latest;
+  if (!latest || !isDailyTotal(type)) return latest;
   const zone = records.zone();
   const date = localDateOf(Date.parse(latest.takenAt), zone);
   const series = records.series(type, spanOfDates(shiftDays(date, -1), date, zone));

@@ -1,10 +1,15 @@
-import type { Reading, ReadingSeries, ReadingSource, ReadingType } from '../readings';
+import {
+  CONNECTED_SOURCES,
+  isDailyTotal,
+  type Reading,
+  type ReadingSeries,
+  type ReadingSource,
+  type ReadingType,
+} from '../readings';
 import { MINUTE } from '../time';
 
-const CONNECTED: readonly ReadingSource[] = ['health_connect', 'wearable'];
-
 /** The ways in which a device's measurement arrives. Of its copies, the earliest route's counts. */
-const ROUTES: readonly ReadingSource[] = [...CONNECTED, 'file'];
+const ROUTES: readonly ReadingSource[] = [...CONNECTED_SOURCES, 'file'];
 
 /** Some routes drop the seconds. */
 const SAME_MOMENT = MINUTE;
@@ -33,7 +38,7 @@ function echoesIn(series: ReadingSeries): Set<number> {
   for (let index = 1; index < times.length; index++) {
     for (let twin = index - 1; twin >= 0 && times[twin] === times[index]; twin--) {
       const { source } = details[index]!;
-      if (!CONNECTED.includes(source) || echoes.has(index)) break;
+      if (!CONNECTED_SOURCES.includes(source) || echoes.has(index)) break;
       if (details[twin]!.source === source && agree(twin, index)) echoes.add(index);
     }
   }
@@ -59,13 +64,11 @@ function echoesIn(series: ReadingSeries): Set<number> {
   return echoes;
 }
 
-/** Steps and sleep cover stretches of time, and their totals have overlap rules of their own. */
-const isMoment = (type: ReadingType) => type !== 'steps' && type !== 'sleep';
-
 /** The series with each measurement once, however many routes delivered it. */
 export function withoutEchoes(series: ReadingSeries): ReadingSeries {
   const { type, times, values, details } = series;
-  const echoes = isMoment(type) && echoesIn(series);
+  // Steps and sleep cover stretches of time, and their totals have overlap rules of their own.
+  const echoes = !isDailyTotal(type) && echoesIn(series);
   if (!echoes || echoes.size === 0) return series;
   const counts = (_: unknown, index: number) => !echoes.has(index);
   return {

@@ -11,6 +11,10 @@ export const READING_TYPES = [
 ] as const;
 export type ReadingType = (typeof READING_TYPES)[number];
 
+/** Sleep and steps are judged by each day's total, and everything else by the reading. */
+export const isDailyTotal = (type: ReadingType): type is 'sleep' | 'steps' =>
+  type === 'sleep' || type === 'steps';
+
 /** The numbers of a reading, in stored units. */
 export interface Measurement {
   type: ReadingType;

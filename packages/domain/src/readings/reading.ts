@@ -9,6 +9,12 @@ import { readUnit, STORED_UNITS, toStored } from './units';
 export const READING_SOURCES = ['manual', 'photo', 'health_connect', 'wearable', 'file'] as const;
 export type ReadingSource = (typeof READING_SOURCES)[number];
 
+/** The sources that keep their readings up to date, and would overwrite a changed value. */
+export const CONNECTED_SOURCES: readonly ReadingSource[] = ['health_connect', 'wearable'];
+
+export const isEnteredByHand = (source: ReadingSource): boolean =>
+  source === 'manual' || source === 'photo';
+
 export const MEAL_TAGS = ['fasting', 'before_meal', 'after_meal', 'bedtime'] as const;
 export type MealTag = (typeof MEAL_TAGS)[number];
 

@@ -1,5 +1,5 @@
 import { dosesIn, medicineChanges, type Dose, type MedicineChange } from '../doses';
-import type { RangeTable } from '../readings';
+import { isDailyTotal, type RangeTable } from '../readings';
 import {
   instantOf,
   localDateOf,
@@ -70,7 +70,7 @@ export type Chart = Insights & {
 export type ChartOf<Type extends ChartType> = Chart & { type: Type };
 
 export const hasDailyTotals = (chart: Chart): chart is ChartOf<'sleep' | 'steps'> =>
-  chart.type === 'sleep' || chart.type === 'steps';
+  isDailyTotal(chart.type);
 
 export const daysMeetingGoal = ({ days, goal }: ChartOf<'sleep' | 'steps'>): number =>
   days.filter(day => day.total >= goal.target).length;

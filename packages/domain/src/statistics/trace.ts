@@ -1,6 +1,7 @@
 import {
   flagOf,
   flagOfValue,
+  isEnteredByHand,
   type MealTag,
   type RangeLimits,
   type ReadingSeries,
@@ -50,7 +51,7 @@ const STREAMED_BY_WATCHES: readonly ReadingType[] = ['heart_rate', 'spo2'];
 
 export function isContinuous(type: ReadingType, { sensor, source }: SampleDetail): boolean {
   if (type === 'glucose') return sensor === true;
-  return source !== 'manual' && source !== 'photo' && STREAMED_BY_WATCHES.includes(type);
+  return !isEnteredByHand(source) && STREAMED_BY_WATCHES.includes(type);
 }
 
 /** The longest silence that a line is drawn across. */

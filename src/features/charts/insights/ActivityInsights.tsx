@@ -4,8 +4,8 @@ import { Panel } from '../../../components/Panel';
 import { dotted } from '../../../i18n/medicine-text';
 import { useChartContext } from '../hooks/chart-context';
 import { useChartWords } from '../words/use-chart-words';
+import { Captioned } from './Captioned';
 import { GoalPanel } from './GoalPanel';
-import { Captioned } from './parts';
 import { TasksPanel } from './TasksPanel';
 
 function StepsCalendar({ chart: { days, goal, period } }: { chart: ChartOf<'steps'> }) {

@@ -5,7 +5,7 @@ import { Panel, Rule } from '../../../components/Panel';
 import { dotted } from '../../../i18n/medicine-text';
 import { readingsCountText, spreadText } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
-import { Captioned } from './parts';
+import { Captioned } from './Captioned';
 import { SharesPanel } from './SharesPanel';
 
 export function GlucoseInsights({ chart }: { chart: ChartOf<'glucose'> }) {

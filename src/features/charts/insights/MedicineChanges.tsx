@@ -5,7 +5,7 @@ import { useMedicineText } from '../../../components/use-medicine-text';
 import { dotted } from '../../../i18n/medicine-text';
 import { medicineChangeText } from '../words/stop-text';
 import { useChartWords } from '../words/use-chart-words';
-import { Captioned } from './parts';
+import { Captioned } from './Captioned';
 
 export function MedicineChanges({ changes }: { changes: MedicineChange[] }) {
   const words = useChartWords();

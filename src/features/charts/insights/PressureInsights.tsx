@@ -8,7 +8,8 @@ import { dotted } from '../../../i18n/medicine-text';
 import { readingsCountText } from '../words/figure-text';
 import { datesText } from '../words/period-text';
 import { useChartWords } from '../words/use-chart-words';
-import { Captioned, FigureTile, NO_FIGURE } from './parts';
+import { Captioned } from './Captioned';
+import { FigureTile, NO_FIGURE } from './FigureTile';
 
 const PARTS_OF_DAY = ['morning', 'evening'] as const;
 

@@ -1,5 +1,4 @@
 import {
-  FAR_GLUCOSE,
   levelExtents,
   percentInRange,
   type GlucoseLevel,
@@ -13,7 +12,7 @@ import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
 import { faded, radius, space, useLook } from '../../../theme';
 import { useChartWords } from '../words/use-chart-words';
-import { Captioned } from './parts';
+import { Captioned } from './Captioned';
 
 function useLevelColors(): Record<GlucoseLevel, string> {
   const { danger, good, sun, weight } = useLook().colors;

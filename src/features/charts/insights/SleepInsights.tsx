@@ -4,8 +4,8 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/Panel';
 import { clockSpanText } from '../words/stop-text';
 import { useChartWords } from '../words/use-chart-words';
+import { FigureTile } from './FigureTile';
 import { GoalPanel } from './GoalPanel';
-import { FigureTile } from './parts';
 
 const EDGES = ['bed', 'wake'] as const;
 

@@ -4,7 +4,7 @@ import { Meter } from '../../../components/Meter';
 import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
 import { useChartWords } from '../words/use-chart-words';
-import { Captioned } from './parts';
+import { Captioned } from './Captioned';
 
 export function TasksPanel({ tasks }: { tasks: TaskTally[] }) {
   const { t, format } = useChartWords();

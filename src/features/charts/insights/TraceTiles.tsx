@@ -3,7 +3,7 @@ import { Grid } from '../../../components/Grid';
 import { traceName } from '../plot/legend-entries';
 import { spreadText } from '../words/figure-text';
 import { useChartWords } from '../words/use-chart-words';
-import { FigureTile } from './parts';
+import { FigureTile } from './FigureTile';
 
 /** A watch and a cuff measure at different moments, so each gets its own average. */
 export function TraceTiles({ traces }: { traces: Trace[] }) {

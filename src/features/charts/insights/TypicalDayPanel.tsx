@@ -16,7 +16,7 @@ import { PlotPicture } from '../plot/PlotPicture';
 import { usePlotLayout } from '../plot/use-plot-layout';
 import { datesText } from '../words/period-text';
 import { useChartWords, type ChartWords } from '../words/use-chart-words';
-import { Captioned } from './parts';
+import { Captioned } from './Captioned';
 
 const SHADES = { outer: 0.18, inner: 0.3, both: 0.43 };
 

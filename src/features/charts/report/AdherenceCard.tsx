@@ -8,8 +8,9 @@ import { Text } from '../../../components/Text';
 import { dotted } from '../../../i18n/medicine-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { size, space, useLook } from '../../../theme';
+import { Captioned } from '../insights/Captioned';
 import { ChangeLine } from '../insights/ChangeLine';
-import { Captioned, NO_FIGURE } from '../insights/parts';
+import { NO_FIGURE } from '../insights/FigureTile';
 
 function directionOf(before: number, after: number) {
   if (after === before) return 'level';

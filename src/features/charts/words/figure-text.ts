@@ -2,6 +2,7 @@ import {
   changeBetween,
   decimalsOf,
   headlineOf,
+  isDailyTotal,
   unitOf,
   type Amount,
   type Chart,
@@ -23,7 +24,7 @@ export function averageText(
   count: number,
   length: PeriodLength,
 ): string {
-  if (type === 'sleep' || type === 'steps') {
+  if (isDailyTotal(type)) {
     return length === 'day' ? t(`headline.dayTotal.${type}`) : t(`headline.${type}`, { count });
   }
   return t('headline.readings', { count, number: format.number(count) });
@@ -96,10 +97,9 @@ export function describeChange(words: ChartWords, { type, before, after, length 
           value: parts.map(sizeOf).join('/'),
           unit: measure.unit(type),
         });
-  const [up, down] =
-    type === 'sleep' || type === 'steps'
-      ? (['more', 'less'] as const)
-      : (['higher', 'lower'] as const);
+  const [up, down] = isDailyTotal(type)
+    ? (['more', 'less'] as const)
+    : (['higher', 'lower'] as const);
   const text = t(`change.${rose ? up : down}.${length}`, { amount });
   return { direction: rose ? 'up' : 'down', text } as const;
 }

@@ -1,4 +1,4 @@
-import { limitsFor, localDateOf, type Reading } from '@daykeel/domain';
+import { isDailyTotal, limitsFor, localDateOf, type Reading } from '@daykeel/domain';
 import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { ReadingFlags } from '../../../components/FlagPill';
@@ -28,7 +28,7 @@ function PlainLatestTile({ reading }: { reading: Reading }) {
 
   const takenAt = Date.parse(reading.takenAt);
   const date = localDateOf(takenAt, zone);
-  const timed = date === today && type !== 'steps' && type !== 'sleep';
+  const timed = date === today && !isDailyTotal(type);
   const when = timed ? format.timeAt(takenAt, zone) : format.day(date, today);
 
   return (

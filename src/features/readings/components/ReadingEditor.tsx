@@ -1,4 +1,5 @@
 import {
+  CONNECTED_SOURCES,
   urgentValueOf,
   type EnteredReadings,
   type EntryContext,
@@ -24,7 +25,6 @@ import { usePorts } from '../../../services/services-context';
 import { useUser } from '../../../services/session/use-session';
 import { useReadingActions } from '../hooks/use-reading-actions';
 import { useReadingForm } from '../hooks/use-reading-form';
-import { isFromDevice } from '../reading-lookup';
 import { MealRow } from './MealRow';
 import { NoteRow } from './NoteRow';
 import { NumberFields } from './NumberFields';
@@ -95,7 +95,7 @@ export function ReadingEditor(props: ReadingEditorProps) {
   }
   const submit = () => void form.handleSubmit(entered => attempt(() => finish(entered)))();
 
-  const fromDevice = original !== undefined && isFromDevice(original);
+  const fromDevice = original !== undefined && CONNECTED_SOURCES.includes(original.source);
   const Fields = type === 'sleep' ? SleepFields : NumberFields;
   return (
     <Page

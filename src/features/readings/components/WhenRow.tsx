@@ -1,4 +1,10 @@
-import { instantOf, localDateOf, localTimeOf, type EntryContext } from '@daykeel/domain';
+import {
+  instantOf,
+  isDailyTotal,
+  localDateOf,
+  localTimeOf,
+  type EntryContext,
+} from '@daykeel/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useController } from 'react-hook-form';
@@ -21,7 +27,7 @@ export function WhenRow({ form, context }: { form: ReadingForm; context: EntryCo
   const { ask, dialog } = useDateTimePrompt();
   const { field, fieldState } = useController({ control: form.control, name: 'takenAt' });
 
-  const dayOnly = type === 'sleep' || type === 'steps';
+  const dayOnly = isDailyTotal(type);
   const dayTitle = t(type === 'sleep' ? 'form.wakeDay' : 'form.day');
 
   async function pick() {
