@@ -64,6 +64,28 @@ test('changing the password needs the current one, and signs out the other devic
   await expect(tablet.text('You were signed out')).toBeVisible();
 });
 
+test('a forgotten password is replaced with a mailed code, without signing out', async ({
+  world: { server, phone: open },
+}) => {
+  const patient = await server.signUp({ password: 'the forgotten one' });
+  const { email } = patient;
+  const phone = await open(patient);
+  await press('Settings', 'Change password', 'Forgot password?')(phone);
+  await phone.field('Code').waitFor();
+  const code = server.mailbox.codeFor(email);
+  await phone.field('Code').fill(code === '111111' ? '222222' : '111111');
+  await phone.field('New password').fill('the new password');
+  await phone.button('Save password').click();
+  await expect(phone.text('This code is wrong or has expired')).toBeVisible();
+
+  await phone.field('Code').fill(code);
+  await phone.button('Save password').click();
+  await expect(phone.text('Password saved')).toBeVisible();
+  const login = await server.nobody.post('/auth/login', { email, password: 'the new password' });
+  const again = await patient.put('/account/password', { code, password: 'yet another one' });
+  expect([login.status, again.status]).toEqual([200, 410]);
+});
+
 test('another device can be signed out from the list', async ({ world }) => {
   const patient = await world.server.signUp();
   const phone = await world.phone(await world.server.signUp({ email: patient.email }));

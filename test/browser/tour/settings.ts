@@ -8,6 +8,14 @@ export const stops: Stop[] = [
   { name: 'language', as: 'freshPatient', go: press('Settings', /^Language/) },
   { name: 'password', as: 'newPatient', go: press('Settings', 'Change password') },
   {
+    name: 'password-forgotten',
+    as: 'newPatient',
+    async go(phone) {
+      await press('Settings', 'Change password', 'Forgot password?')(phone);
+      await phone.field('Code').waitFor();
+    },
+  },
+  {
     name: 'devices',
     as: 'freshPatient',
     async go(phone, { server }) {

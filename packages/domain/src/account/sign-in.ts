@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { commonProblems, textSchema } from '../common';
+import { commonProblems, latinDigits, textSchema } from '../common';
 import { accountProblems } from './problems';
 import { emailSchema, passwordSchema, unitChoicesSchema, userSchema, type User } from './user';
 
@@ -11,6 +11,11 @@ export const SIGN_IN_CODE_TRIES = 5;
 export const PASSWORD_RESET_MINUTES = 15;
 
 const typedPassword = z.string().max(200, commonProblems.tooLong);
+const mailedCode = z
+  .string()
+  .overwrite(latinDigits)
+  .trim()
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`), accountProblems.badCode);
 const deviceName = textSchema(80).optional();
 
 export const codeRequestSchema = z.object({
@@ -28,10 +33,7 @@ export type SignUpProfile = z.infer<typeof signUpProfileSchema>;
 
 export const codeSignInSchema = z.object({
   email: emailSchema,
-  code: z
-    .string()
-    .trim()
-    .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`), accountProblems.badCode),
+  code: mailedCode,
   profile: signUpProfileSchema.optional(),
   deviceName,
 });
@@ -46,6 +48,8 @@ export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 
 export const passwordChangeSchema = z.object({
   currentPassword: typedPassword.optional(),
+  /** In place of a forgotten `currentPassword`. */
+  code: mailedCode.optional(),
   password: passwordSchema,
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;

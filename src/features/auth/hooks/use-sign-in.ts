@@ -13,15 +13,19 @@ export interface CodeErrand {
   newPassword?: string;
 }
 
-/** Mails a code, then opens the screen that takes it. */
-export function useSendCode() {
+export function useMailCode(onSent: (errand: CodeErrand) => void) {
   const { api } = useServices();
   const { language } = useWording().choices;
-  const stack = useStack();
   return useMutation({
     mutationFn: ({ email }: CodeErrand) => api.post('/auth/code', { email, language }),
-    onSuccess: (_, errand) => stack.navigate('EnterCode', errand),
+    onSuccess: (_, errand) => onSent(errand),
   });
+}
+
+/** Mails a code, then opens the screen that takes it. */
+export function useSendCode() {
+  const stack = useStack();
+  return useMailCode(errand => stack.navigate('EnterCode', errand));
 }
 
 /**
