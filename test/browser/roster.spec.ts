@@ -1,9 +1,10 @@
 import { PushGateway } from '../../server/src/push/push-gateway';
 import { DoseAlerts } from '../../server/src/roster/dose-alerts';
-import { link, linkedPair } from '../support/care-team';
+import { aNote, link, linkedPair } from '../support/care-team';
 import { aMedicine, aReading, aSchedule } from '../support/changes';
 import { syncDevice } from '../support/sync-device';
 import { at, expect, test } from './support/fixtures';
+import { press } from './support/press';
 import { storedText } from './support/stored-text';
 
 test('a doctor reviews the flagged patients with one tap each, and a new flag brings one back', async ({
@@ -34,6 +35,45 @@ test('a doctor reviews the flagged patients with one tap each, and a new flag br
   await expect(doctor.text('Reviewed')).toHaveCount(1);
   await doctor.field('Search patients').fill('rivera tomas');
   await expect(doctor.button(/mg\/dL/)).toHaveText([/Tomás Rivera/]);
+});
+
+test('reviewing from one group stays in that group', async ({ world }) => {
+  const { patient, member } = await linkedPair(world.server);
+  await syncDevice(patient).store([aReading(at('07:00'), { value1: 250 })]);
+  for (const displayName of ['Quiet Ann', 'Quiet Ben']) {
+    await link(await world.server.signUp({ displayName }), member);
+  }
+  const doctor = await world.phone(member);
+  await doctor.page.getByRole('checkbox', { name: /Gone quiet/ }).click();
+  await press('Next unreviewed', 'Reviewed, next')(doctor);
+  await expect(doctor.page.getByRole('heading', { name: 'Quiet Ben' })).toBeVisible();
+  await expect(doctor.button('Mark reviewed')).toBeVisible();
+});
+
+test('on a Monday, a finding opens the chart of the week that holds it', async ({ world }) => {
+  const { patient, member } = await linkedPair(world.server);
+  await syncDevice(patient, 'Europe/Berlin').store([aReading(at('07:00'), { value1: 52 })]);
+  await world.setTime('08:30', '2027-01-11');
+  const doctor = await world.phone(member);
+  await doctor.button(/Maria Lopez/).click();
+  await doctor.button(/^1 low, at 52/).click();
+  await expect(doctor.text(/^4\sJan\s–\s10\sJan$/)).toBeVisible();
+});
+
+test('a sent note leads to its patient, and a note to one who has unlinked says why it fails', async ({
+  world,
+}) => {
+  const { patient, member, linkId } = await linkedPair(world.server);
+  await member.post('/notes', aNote(patient));
+  const doctor = await world.phone(member);
+  await doctor.openTab('Notes');
+  await press(/^Measure twice a day/, /^Patient.*Maria Lopez/, 'Send note')(doctor);
+  await doctor.field('Title').fill('Your pressure');
+  await doctor.field('Message').fill('Please call me.');
+  await patient.delete(`/links/${linkId}`);
+  await doctor.button('Send note').click();
+  await expect(doctor.text('You are not linked with this patient')).toBeVisible();
+  await expect(doctor.field('Message')).toHaveValue('Please call me.');
 });
 
 test('a range typed in the doctor’s units shows in the patient’s, with who set it, until it is reset', async ({

@@ -60,7 +60,7 @@ test('the author sees when a note was first read, which may have been offline', 
   const readAt = toIso(server.clock.now() + HOUR);
   server.clock.set(server.clock.now() + 2 * HOUR);
   await patient.put(`/notes/${id}/read`, { readAt });
-  await patient.put(`/notes/${id}/read`, {});
+  assert.equal((await patient.put(`/notes/${id}/read`)).status, 200);
   assert.equal((await notesOf(member))[0].readAt, readAt);
 });
 

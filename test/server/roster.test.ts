@@ -33,7 +33,7 @@ test('the status follows the records and the clock', async () => {
   const low = aReading(SEVEN - HOUR, { value1: 52 });
   await phone.store([low]);
   assert.deepEqual((await row()).findings, [
-    { type: 'glucose', flag: 'low', value1: 52, count: 1 },
+    { type: 'glucose', flag: 'low', value1: 52, count: 1, worstAt: toIso(SEVEN - HOUR) },
   ]);
   await phone.store([deleted(low, SEVEN)]);
   server.clock.set(SEVEN + 71 * HOUR);
@@ -85,7 +85,9 @@ test('a measure without a standard range is judged once a member sets one', asyn
   assert.equal((await row()).status, 'stable');
   await member.put(`${path}/ranges/weight`, { low: 60, high: 90 });
   const { findings, lastSyncAt } = await row();
-  assert.deepEqual(findings, [{ type: 'weight', flag: 'high', value1: 95, count: 1 }]);
+  assert.deepEqual(findings, [
+    { type: 'weight', flag: 'high', value1: 95, count: 1, worstAt: toIso(SEVEN) },
+  ]);
   assert.match(lastSyncAt, /^2027-03-01T07:00:\d\d\.\d{3}Z$/);
 });
 

@@ -9,7 +9,9 @@ import { NotesService } from './notes.service';
 const MAX_PAGE = 200;
 
 class NewNoteDto extends createZodDto(newNoteSchema) {}
-class NoteReadDto extends createZodDto(z.object({ readAt: instantSchema.optional() })) {}
+class NoteReadDto extends createZodDto(
+  z.object({ readAt: instantSchema.optional() }).default({}),
+) {}
 class NoteFilterDto extends createZodDto(
   z.object({
     patientId: idSchema.optional(),

@@ -11,8 +11,11 @@ const BATCH = 50;
 /** PostgreSQL reads for some batches while another is worked out, and connections remain for syncs. */
 const BATCHES_AT_ONCE = 3;
 
+/** Raise it when a digest's shape or rules change, so that the kept ones are rebuilt. */
+const EDITION = 2;
+
 /** Changes whenever the patient's records do. */
-const VERSION = `concat(counter.seq, ':', counter.mark, ':', counter.first_zone)`;
+const VERSION = `concat('${EDITION}:', counter.seq, ':', counter.mark, ':', counter.first_zone)`;
 
 /** The active links, each with its patient's counter and their digest, if that is still good at $1. */
 const LINKS_WITH_DIGESTS = `care_links link JOIN users patient ON patient.id = patient_id AND active

@@ -1,4 +1,4 @@
-import type { ReadingType, SafeRange } from '@daykeel/domain';
+import type { ReadingType, RosterStatus, SafeRange } from '@daykeel/domain';
 import type { ScreenTable } from '../../navigation/screen-types';
 import { LinkPatientScreen } from './screens/LinkPatientScreen';
 import { PatientDetailScreen } from './screens/PatientDetailScreen';
@@ -8,7 +8,8 @@ import { ScanCodeScreen } from './screens/ScanCodeScreen';
 export type RosterRoutes = {
   LinkPatient: { code?: string } | undefined;
   ScanCode: undefined;
-  PatientDetail: { patientId: string };
+  /** With `only`, reviewing stays within that group. */
+  PatientDetail: { patientId: string; only?: RosterStatus | null };
   RangeEditor: { patientId: string; patientName: string; type: ReadingType; range?: SafeRange };
 };
 

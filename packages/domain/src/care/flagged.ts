@@ -13,6 +13,8 @@ export interface Flagged extends Measurement {
   flag: 'low' | 'high';
   /** For a spell, the time of its last sample; the values are those of its worst. */
   at: Instant;
+  /** How far beyond the limit. For blood pressure, that of the part that is further out. */
+  excess: number;
 }
 
 export const isUrgentMeasurement = (measurement: Measurement): boolean =>
@@ -20,11 +22,20 @@ export const isUrgentMeasurement = (measurement: Measurement): boolean =>
 
 /** Of two with the same type and flag, the one further out. */
 export function worseOf(a: Flagged, b: Flagged): Flagged {
-  const outward = a.flag === 'high' ? 1 : -1;
   const lead =
-    Number(isUrgentMeasurement(b)) - Number(isUrgentMeasurement(a)) ||
-    outward * (b.value1 - a.value1 || (b.value2 ?? 0) - (a.value2 ?? 0));
+    Number(isUrgentMeasurement(b)) - Number(isUrgentMeasurement(a)) || b.excess - a.excess;
   return lead > 0 ? b : a;
+}
+
+function excessOf(
+  { value1, value2 }: Pick<Measurement, 'value1' | 'value2'>,
+  flag: Flagged['flag'],
+  limits: RangeLimits,
+) {
+  const outward = flag === 'high' ? 1 : -1;
+  const limit2 = flag === 'high' ? limits.high2 : limits.low2;
+  const second = value2 == null || limit2 == null ? 0 : outward * (value2 - limit2);
+  return Math.max(outward * (value1 - limits[flag]), second);
 }
 
 function flaggedSamples({ type, times, values, details }: ReadingSeries, limits: RangeLimits) {
@@ -34,7 +45,14 @@ function flaggedSamples({ type, times, values, details }: ReadingSeries, limits:
     const [at, value1, value2] = [times[index]!, values[index]!, detail.value2];
     const flag = flagOf({ value1, value2 }, limits);
     if (flag === 'normal') return;
-    const sample = { type, flag, at, value1, value2 };
+    const sample = {
+      type,
+      flag,
+      at,
+      value1,
+      value2,
+      excess: excessOf({ value1, value2 }, flag, limits),
+    };
     const spell = spells[flag];
     if (!isContinuous(type, detail)) {
       found.push(sample);
@@ -60,7 +78,8 @@ function flaggedDays(series: ReadingSeries, limits: RangeLimits, zone: Zone, now
   return days.flatMap((day): Flagged[] => {
     const flag = flagOf(day, limits);
     const mayYetRise = flag === 'low' && series.type === 'steps' && day.at > now;
-    return flag === 'normal' || mayYetRise ? [] : [{ ...day, type: series.type, flag }];
+    if (flag === 'normal' || mayYetRise) return [];
+    return [{ ...day, type: series.type, flag, excess: excessOf(day, flag, limits) }];
   });
 }
 

@@ -9,8 +9,10 @@ export type RosterStatus = (typeof ROSTER_STATUSES)[number];
 const LOW_ADHERENCE_BELOW = 70;
 
 /** The week's lows, or highs, of one type. The values are those of the worst. */
-export interface Finding extends Omit<Flagged, 'at'> {
+export interface Finding extends Omit<Flagged, 'at' | 'excess'> {
   count: number;
+  /** A phone's saved copy may lack it. */
+  worstAt?: string;
 }
 
 export interface Triage {
@@ -63,7 +65,14 @@ function findingsOf(flagged: Flagged[]): Finding[] {
     groups.set(one.type + one.flag, { worst: worseOf(worst, one), count: count + 1 });
   }
   return [...groups.values()]
-    .map(({ worst: { at, ...worst }, count }) => ({ ...worst, count }))
+    .map(({ worst: { type, flag, value1, value2, at }, count }) => ({
+      type,
+      flag,
+      value1,
+      value2,
+      count,
+      worstAt: toIso(at),
+    }))
     .sort((a, b) => severityOf(b) - severityOf(a));
 }
 

@@ -8,12 +8,14 @@ import { Pill } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useOwnTime } from '../../../components/use-own-time';
+import { useStack } from '../../../navigation/screen-types';
 import { NoteRow } from './NoteRow';
 
 /** A note that this member sent, and whether it was read. It opens in a sheet. */
 export function SentRow({ note }: { note: Note }) {
   const { t } = useTranslation('notes');
   const time = useOwnTime();
+  const stack = useStack();
   const [openId, setOpenId] = useState<string | null>(null);
   return (
     <>
@@ -33,7 +35,14 @@ export function SentRow({ note }: { note: Note }) {
         <Sheet title={note.title} onClose={() => setOpenId(null)}>
           <Text selectable>{note.body}</Text>
           <RowGroup>
-            <ListRow title={t('sent.patient')} value={note.patientName} />
+            <ListRow
+              title={t('sent.patient')}
+              value={note.patientName}
+              onPress={() => {
+                setOpenId(null);
+                stack.navigate('PatientDetail', { patientId: note.patientId });
+              }}
+            />
             <ListRow title={t('sent.sentAt')} value={time.moment(note.sentAt)} />
             <ListRow
               title={t('sent.read')}

@@ -12,17 +12,17 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { FieldError, FormField } from '../../../components/Field';
+import { FormField } from '../../../components/Field';
 import { Column } from '../../../components/Layout';
 import { useLeaveGuard } from '../../../components/LeaveGuard';
 import { Page } from '../../../components/Page';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { useSnack } from '../../../components/Snackbar';
 import { Text } from '../../../components/Text';
-import { useFailureText } from '../../../components/use-failure-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { size } from '../../../theme';
+import { PatientFailure } from '../../roster/components/PatientFailure';
 import { useSendNote } from '../hooks/use-sent-notes';
 
 export function ComposeNoteScreen({ route, navigation }: ScreenProps<'ComposeNote'>) {
@@ -30,7 +30,6 @@ export function ComposeNoteScreen({ route, navigation }: ScreenProps<'ComposeNot
   const { t } = useTranslation('notes');
   const format = useFormat();
   const snack = useSnack();
-  const failureText = useFailureText();
   const sending = useSendNote();
   const [draftId] = useState(newId);
   const { control, handleSubmit, setValue, watch } = useForm<NoteContent>({
@@ -75,7 +74,7 @@ export function ComposeNoteScreen({ route, navigation }: ScreenProps<'ComposeNot
       subtitle={t('sent.to', { name })}
       footer={
         <>
-          <FieldError message={sending.error ? failureText(sending.error) : undefined} />
+          <PatientFailure error={sending.error} />
           <ActionButton
             label={t(`compose.send.${draft.kind}`)}
             icon={Send}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { useFormat } from '../../../i18n/WordingProvider';
 import { radius, size, space, themedStyles, tintOf, useLook } from '../../../theme';
 import { STATUS_LOOKS } from './status-look';
@@ -17,7 +18,8 @@ interface GroupTilesProps {
 export function GroupTiles({ items, only, onChange }: GroupTilesProps) {
   const { t } = useTranslation('roster');
   const styles = useStyles();
-  const { colors } = useLook();
+  const { colors, largeText } = useLook();
+  const narrow = useIsCramped() && !largeText;
   const format = useFormat();
   return (
     <Row wrap align="stretch" role="group" aria-label={t('filter')}>
@@ -32,6 +34,7 @@ export function GroupTiles({ items, only, onChange }: GroupTilesProps) {
             aria-checked={chosen}
             style={[
               styles.tile,
+              narrow && styles.narrow,
               { backgroundColor: ground, borderColor: chosen ? colors[tone] : ground },
             ]}
             onPress={() => onChange(chosen ? null : status)}
@@ -61,4 +64,5 @@ const useStyles = themedStyles(({ largeText }) => ({
     borderRadius: radius.tile,
     borderWidth: size.ring,
   },
+  narrow: { paddingHorizontal: space.sm - size.ring },
 }));

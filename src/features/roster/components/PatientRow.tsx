@@ -12,22 +12,20 @@ import { Text } from '../../../components/Text';
 import { TrendLine } from '../../../components/TrendLine';
 import { useIsCramped } from '../../../components/use-is-cramped';
 import { dotted } from '../../../i18n/medicine-text';
-import { useStack } from '../../../navigation/screen-types';
 import { size, space, useLook } from '../../../theme';
 import type { TriageText } from '../hooks/use-triage-text';
 import { STATUS_LOOKS } from './status-look';
 
-export const PatientRow = memo(function PatientRow({
-  item,
-  text,
-}: {
+interface PatientRowProps {
   item: RosterItem;
   text: TriageText;
-}) {
+  onOpen(patientId: string): void;
+}
+
+export const PatientRow = memo(function PatientRow({ item, text, onOpen }: PatientRowProps) {
   const { t } = useTranslation('roster');
   const { largeText } = useLook();
   const cramped = useIsCramped();
-  const stack = useStack();
   const { patientId, status, findings, adherence, spark } = item;
   const lapsed = isLowAdherence(adherence);
   const otherReasons = dotted(
@@ -36,7 +34,7 @@ export const PatientRow = memo(function PatientRow({
     findings.length > 0 && lapsed && text.adherence(adherence),
   );
   return (
-    <Tappable style={styles.row} onPress={() => stack.navigate('PatientDetail', { patientId })}>
+    <Tappable style={styles.row} onPress={() => onOpen(patientId)}>
       {!largeText && <Monogram name={item.displayName} />}
       <Column fill gap="xxs">
         <Row>

@@ -2,7 +2,7 @@ import { awaitsReview, searchRoster, type RosterItem, type RosterStatus } from '
 import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
@@ -30,6 +30,10 @@ export function RosterList({ items, notice }: { items: RosterItem[]; notice: Rea
   const found = useMemo(() => searchRoster(items, sought), [items, sought]);
   const shown = useMemo(() => found.filter(item => !only || item.status === only), [found, only]);
   const next = shown.find(awaitsReview);
+  const open = useCallback(
+    (patientId: string) => stack.navigate('PatientDetail', { patientId, only }),
+    [stack, only],
+  );
 
   const heading = (status: RosterStatus) => (
     <View style={{ paddingVertical: next?.status === status ? space.xs : space.md }}>
@@ -41,7 +45,7 @@ export function RosterList({ items, notice }: { items: RosterItem[]; notice: Rea
               label={t('review.next')}
               kind="plain"
               height="compact"
-              onPress={() => stack.navigate('PatientDetail', { patientId: next.patientId })}
+              onPress={() => open(next.patientId)}
             />
           )
         }
@@ -96,7 +100,7 @@ export function RosterList({ items, notice }: { items: RosterItem[]; notice: Rea
           <>
             {first && heading(item.status)}
             <GroupedRow first={first} last={shown[index + 1]?.status !== item.status}>
-              <PatientRow item={item} text={text} />
+              <PatientRow item={item} text={text} onOpen={open} />
             </GroupedRow>
           </>
         );

@@ -1,4 +1,10 @@
-import { timelineZone, type PatientOverview, type ReadingType } from '@daykeel/domain';
+import {
+  localDateOf,
+  timelineZone,
+  type Finding,
+  type PatientOverview,
+  type Zone,
+} from '@daykeel/domain';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,12 +29,18 @@ import { useHeldRoster } from '../queries/roster';
 
 const PARTS = ['overview', 'charts', 'reports', 'care'] as const;
 
+/** The roster looks back seven days, so the worst reading may lie in the calendar's last week. */
+const chartOf = ({ type, worstAt }: Finding, zone: Zone) => ({
+  type,
+  date: worstAt && localDateOf(Date.parse(worstAt), zone),
+});
+
 export function PatientDetailScreen({ route }: ScreenProps<'PatientDetail'>) {
   // The key leaves nothing of one patient on screen when the next takes their place.
-  return <PatientPage key={route.params.patientId} patientId={route.params.patientId} />;
+  return <PatientPage key={route.params.patientId} {...route.params} />;
 }
 
-function PatientPage({ patientId }: { patientId: string }) {
+function PatientPage({ patientId, only }: ScreenProps<'PatientDetail'>['route']['params']) {
   const { t } = useTranslation('roster');
   const stack = useStack();
   const text = useTriageText();
@@ -53,7 +65,7 @@ function PatientPage({ patientId }: { patientId: string }) {
     <Page
       title={summary?.displayName ?? ''}
       subtitle={summary && text.synced(summary)}
-      footer={query.data && <PatientActions overview={query.data} />}
+      footer={query.data && <PatientActions overview={query.data} only={only} />}
     >
       <SavedCopyNotice query={query} />
       <Fetched query={query}>{overview => <PatientParts overview={overview} />}</Fetched>
@@ -67,10 +79,10 @@ function PatientParts({ overview }: { overview: PatientOverview }) {
   const zone = useMemo(() => timelineZone(stays, 'UTC'), [stays]);
   const source = useRemoteChartSource(summary.patientId, zone);
   const [part, setPart] = useState<(typeof PARTS)[number]>('overview');
-  const [opening, setOpening] = useState<{ type: ReadingType } | undefined>(summary.findings[0]);
+  const [opening, setOpening] = useState(summary.findings[0] && chartOf(summary.findings[0], zone));
 
-  function openChart(type: ReadingType) {
-    setOpening({ type });
+  function openChart(finding: Finding) {
+    setOpening(chartOf(finding, zone));
     setPart('charts');
   }
 

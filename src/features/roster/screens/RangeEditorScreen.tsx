@@ -9,7 +9,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { FieldError, FormField } from '../../../components/Field';
+import { FormField } from '../../../components/Field';
 import { GlyphTile } from '../../../components/Glyph';
 import { Grid } from '../../../components/Grid';
 import { Column, Row } from '../../../components/Layout';
@@ -19,12 +19,12 @@ import { Page } from '../../../components/Page';
 import { Panel } from '../../../components/Panel';
 import { useSnack } from '../../../components/Snackbar';
 import { Text } from '../../../components/Text';
-import { useFailureText } from '../../../components/use-failure-text';
 import { useMeasureText } from '../../../components/use-measure-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { useUser } from '../../../services/session/use-session';
 import { useRangeOrigin } from '../../sharing/components/SafeRangeList';
+import { PatientFailure } from '../components/PatientFailure';
 import { useSetRange } from '../queries/overview';
 
 const PAIRS = [
@@ -40,7 +40,6 @@ export function RangeEditorScreen({ route, navigation }: ScreenProps<'RangeEdito
   const text = useMeasureText();
   const originOf = useRangeOrigin();
   const snack = useSnack();
-  const failureText = useFailureText();
   const change = useSetRange(patientId, type);
   const standard = DEFAULT_RANGES[type];
   const current = range ?? standard;
@@ -70,7 +69,7 @@ export function RangeEditorScreen({ route, navigation }: ScreenProps<'RangeEdito
       subtitle={patientName}
       footer={
         <>
-          <FieldError message={change.error ? failureText(change.error) : undefined} />
+          <PatientFailure error={change.error} />
           <ActionButton
             label={t('range.save')}
             height="main"

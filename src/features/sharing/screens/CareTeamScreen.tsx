@@ -6,8 +6,10 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Fetched } from '../../../components/Fetched';
 import { Page } from '../../../components/Page';
 import { Panel, RowGroup } from '../../../components/Panel';
+import { RoundButton } from '../../../components/RoundButton';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
+import { useIsCramped } from '../../../components/use-is-cramped';
 import { useStack } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
 import { InboxRow } from '../../notes/components/NoteRow';
@@ -26,14 +28,19 @@ export function CareTeamScreen() {
   const links = useLinks();
   const notes = useInbox().notes?.slice(0, LATEST_NOTES) ?? [];
   const ranges = useRecords('safe_range').list('safe_range');
-  const share = { icon: QrCode, onPress: () => stack.navigate('ShareCode') };
+  const cramped = useIsCramped();
+  const share = { label: t('share'), icon: QrCode, onPress: () => stack.navigate('ShareCode') };
   return (
     <Page
       title={t('common:tabs.CareTeam')}
       actions={
         <>
           <NotesBell />
-          <ActionButton {...share} label={t('share')} height="compact" />
+          {cramped ? (
+            <RoundButton {...share} kind="filled" />
+          ) : (
+            <ActionButton {...share} height="compact" />
+          )}
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { awaitsReview, type PatientOverview } from '@daykeel/domain';
+import { awaitsReview, type PatientOverview, type RosterStatus } from '@daykeel/domain';
 import Check from 'lucide-react-native/icons/check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,13 @@ import { useHeldRoster } from '../../queries/roster';
 
 const WIDE = { height: 'main', style: { flexGrow: 1, flexShrink: 1 } } as const;
 
+interface PatientActionsProps {
+  overview: PatientOverview;
+  only?: RosterStatus | null;
+}
+
 /** Send note, and the one tap that marks this patient reviewed and brings up the next. */
-export function PatientActions({ overview: { summary, concerns } }: { overview: PatientOverview }) {
+export function PatientActions({ overview: { summary, concerns }, only }: PatientActionsProps) {
   const { patientId, displayName: name } = summary;
   const { t } = useTranslation(['roster', 'common']);
   const cramped = useIsCramped();
@@ -24,7 +29,7 @@ export function PatientActions({ overview: { summary, concerns } }: { overview: 
   const failureText = useFailureText();
   const review = useReview(patientId, error => snack({ message: failureText(error) }));
   const next = useHeldRoster()?.items.find(
-    item => item.patientId !== patientId && awaitsReview(item),
+    item => item.patientId !== patientId && awaitsReview(item) && (!only || item.status === only),
   );
   const openNext = () => next && stack.setParams({ patientId: next.patientId });
 

@@ -1,4 +1,4 @@
-import { isLowAdherence, type ReadingType, type RosterItem } from '@daykeel/domain';
+import { isLowAdherence, type Finding, type RosterItem } from '@daykeel/domain';
 import Check from 'lucide-react-native/icons/check';
 import PillIcon from 'lucide-react-native/icons/pill';
 import type { LucideIcon } from 'lucide-react-native';
@@ -17,7 +17,7 @@ import { STATUS_LOOKS } from '../status-look';
 
 interface StatusPanelProps {
   summary: RosterItem;
-  onOpenChart(type: ReadingType): void;
+  onOpenChart(finding: Finding): void;
 }
 
 /** The patient's group, and every reason for it. */
@@ -52,7 +52,7 @@ export function StatusPanel({ summary, onOpenChart }: StatusPanelProps) {
           leading={tile(MEASURES[finding.type])}
           title={text.finding(finding)}
           detail={measures.name(finding.type)}
-          onPress={() => onOpenChart(finding.type)}
+          onPress={() => onOpenChart(finding)}
         />
       ))}
       {isLowAdherence(adherence) && (
