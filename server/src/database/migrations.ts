@@ -2,13 +2,13 @@ import { Users1790000000002 } from '../account/migrations/1790000000002-users';
 import { Sessions1790000000003 } from '../auth/migrations/1790000000003-sessions';
 import { drugsMigrations } from '../drugs/migrations';
 import { RateLimits1790000000001 } from '../limits/migrations/1790000000001-rate-limits';
-import { linksMigrations } from '../links/migrations';
-import { notesMigrations } from '../notes/migrations';
+import { CareLinks1790000000110 } from '../links/migrations/1790000000110-care-links';
+import { Notes1790000000120 } from '../notes/migrations/1790000000120-notes';
 import { Photos1790000000006 } from '../photos/migrations/1790000000006-photos';
-import { pushMigrations } from '../push/migrations';
+import { PushOutbox1790000000130 } from '../push/migrations/1790000000130-push-outbox';
 import { Records1790000000004 } from '../records/migrations/1790000000004-records';
 import { LatestReadingDays1790000000900 } from '../records/migrations/1790000000900-latest-reading-days';
-import { rosterMigrations } from '../roster/migrations';
+import { TriageDigests1790000000140 } from '../roster/migrations/1790000000140-triage-digests';
 import { Clamps1790000000005 } from '../sync/migrations/1790000000005-clamps';
 import { transferMigrations } from '../transfer/migrations';
 import { wearablesMigrations } from '../wearables/migrations';
@@ -21,11 +21,11 @@ export const migrations = [
   Records1790000000004,
   Clamps1790000000005,
   Photos1790000000006,
+  CareLinks1790000000110,
+  Notes1790000000120,
+  PushOutbox1790000000130,
+  TriageDigests1790000000140,
   ...drugsMigrations,
-  ...linksMigrations,
-  ...rosterMigrations,
-  ...notesMigrations,
-  ...pushMigrations,
   ...wearablesMigrations,
   ...transferMigrations,
   LatestReadingDays1790000000900,

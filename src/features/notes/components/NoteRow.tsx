@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GlyphTile } from '../../../components/Glyph';
 import { Column, Row } from '../../../components/Layout';
-import { Pill } from '../../../components/Pill';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useOwnTime } from '../../../components/use-own-time';
-import { useStack } from '../../../navigation/screen-types';
 import { space, useLook } from '../../../theme';
 import { NOTE_LOOKS } from './note-look';
 
@@ -44,20 +42,6 @@ export function NoteRow({ note, person, bold, status, onPress }: NoteRowProps) {
         </Row>
       </Column>
     </Tappable>
-  );
-}
-
-export function InboxRow({ note }: { note: Note }) {
-  const { t } = useTranslation('notes');
-  const stack = useStack();
-  return (
-    <NoteRow
-      note={note}
-      person={note.authorName}
-      bold={!note.readAt}
-      status={!note.readAt && <Pill label={t('unread')} tone="action" />}
-      onPress={() => stack.navigate('NoteDetail', { noteId: note.id })}
-    />
   );
 }
 

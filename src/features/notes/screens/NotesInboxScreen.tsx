@@ -5,7 +5,7 @@ import { Fetched } from '../../../components/Fetched';
 import { Page } from '../../../components/Page';
 import { DeliveryCheck } from '../components/DeliveryCheck';
 import { NoteList } from '../components/NoteList';
-import { InboxRow } from '../components/NoteRow';
+import { InboxRow } from '../components/InboxRow';
 import { useInbox } from '../hooks/use-inbox';
 
 export function NotesInboxScreen() {

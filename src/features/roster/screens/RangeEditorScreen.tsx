@@ -23,7 +23,7 @@ import { useMeasureText } from '../../../components/use-measure-text';
 import { useFormat } from '../../../i18n/WordingProvider';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { useUser } from '../../../services/session/use-session';
-import { useRangeOrigin } from '../../sharing/components/SafeRangeList';
+import { useRangeOrigin } from '../../sharing/hooks/use-range-origin';
 import { PatientFailure } from '../components/PatientFailure';
 import { useSetRange } from '../queries/overview';
 

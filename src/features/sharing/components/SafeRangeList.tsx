@@ -8,8 +8,8 @@ import { RowGroup } from '../../../components/Panel';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useMeasureText } from '../../../components/use-measure-text';
-import { useOwnTime } from '../../../components/use-own-time';
 import { space, useLook } from '../../../theme';
+import { useRangeOrigin } from '../hooks/use-range-origin';
 
 interface SafeRangeListProps {
   ranges: readonly SafeRange[];
@@ -51,16 +51,4 @@ export function SafeRangeList({ ranges, onEdit }: SafeRangeListProps) {
       })}
     </RowGroup>
   );
-}
-
-/** Says who set a range and when, or that it is the standard one. */
-export function useRangeOrigin() {
-  const { t } = useTranslation('sharing');
-  const time = useOwnTime();
-  return (range: SafeRange | undefined): string => {
-    if (!range) return t('ranges.standard');
-    return range.setByName
-      ? t('ranges.setBy', { name: range.setByName, date: time.date(range.updatedAt) })
-      : t('ranges.setByFormer');
-  };
 }

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { useIsCramped } from '../../../components/use-is-cramped';
 import { useStack } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
-import { InboxRow } from '../../notes/components/NoteRow';
+import { InboxRow } from '../../notes/components/InboxRow';
 import { NotesBell } from '../../notes/components/NotesBell';
 import { NotificationsOffBanner } from '../../notes/components/NotificationsOffBanner';
 import { useInbox } from '../../notes/hooks/use-inbox';
