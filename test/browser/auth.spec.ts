@@ -98,7 +98,7 @@ test('signing up offline says so and keeps what was typed', async ({ world }) =>
 test('signing up with an address that has an account says so before signing in to it', async ({
   world,
 }) => {
-  const { email } = await world.server.signUp();
+  const { email, get } = await world.server.signUp();
   const phone = await world.phone();
   await press('Create account', /^Doctor/)(phone);
   await phone.field('Your name').fill('Dr. Lopez');
@@ -109,6 +109,7 @@ test('signing up with an address that has an account says so before signing in t
 
   await phone.button('Use another address').click();
   await expect(phone.field('Your name')).toHaveValue('Dr. Lopez');
+  await expect.poll(async () => (await get('/account/sessions')).body.items).toHaveLength(1);
   await phone.button('Continue').click();
   await enterMailedCode(phone, world, email);
   await phone.button('Sign in').click();

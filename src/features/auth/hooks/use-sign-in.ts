@@ -50,9 +50,13 @@ export function useCodeSignIn() {
   return useMutation({
     async mutationFn({ newPassword, ...proof }: CodeErrand & { code: string }) {
       const grant = await grantFor(proof);
-      if (proof.profile && grant.profileIgnored) return { existing: grant.user };
+      const headers = { Authorization: `Bearer ${grant.token}` };
+      if (proof.profile && grant.profileIgnored) {
+        const decline = () =>
+          void api.post('/auth/logout', undefined, { headers }).catch(() => undefined);
+        return { existing: { ...grant.user, decline } };
+      }
       if (newPassword) {
-        const headers = { Authorization: `Bearer ${grant.token}` };
         // It is the current one too, if only the reply to an earlier try was lost.
         const change = { password: newPassword, currentPassword: newPassword };
         await api.put('/account/password', change, { headers });

@@ -83,6 +83,7 @@ export function EnterCodeScreen({
           cancelLabel={t('existing.another')}
           onConfirm={() => signIn.mutate({ email: errand.email, code })}
           onClose={() => {
+            existing.decline();
             signIn.reset();
             navigation.goBack();
           }}
