@@ -11,7 +11,7 @@ import {
   type SyncResponse,
 } from '@daykeel/domain';
 import { HistoryService } from '../../server/src/records/history.service';
-import { firstStay } from '../../server/src/records/record-queries';
+import { firstStay } from '../../server/src/records/record-lists';
 import type { PatientLog } from './patient-log';
 import { requireSide, type Call, type Routes, type State } from './state';
 
