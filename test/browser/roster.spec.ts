@@ -50,6 +50,23 @@ test('reviewing from one group stays in that group', async ({ world }) => {
   await expect(doctor.button('Mark reviewed')).toBeVisible();
 });
 
+test('the next patient cannot be marked within the time of a double tap', async ({ world }) => {
+  const { member } = await linkedPair(world.server);
+  await link(await world.server.signUp({ displayName: 'Quiet Ben' }), member);
+  const { button, page } = await world.phone(member);
+  await button('Next unreviewed').click();
+  await button('Reviewed, next').click({ trial: true });
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await button('Reviewed, next').click();
+  await expect(async () => {
+    await page.clock.runFor(20);
+    await expect(button('Mark reviewed')).toBeDisabled({ timeout: 200 });
+  }).toPass();
+  await page.clock.resume();
+  await expect(button('Mark reviewed')).toBeEnabled();
+});
+
 test('on a Monday, a finding opens the chart of the week that holds it', async ({ world }) => {
   const { patient, member } = await linkedPair(world.server);
   await syncDevice(patient, 'Europe/Berlin').store([aReading(at('07:00'), { value1: 52 })]);

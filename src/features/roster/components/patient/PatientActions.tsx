@@ -1,6 +1,7 @@
 import { awaitsReview, type PatientOverview, type RosterStatus } from '@daykeel/domain';
 import Check from 'lucide-react-native/icons/check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../../components/ActionButton';
 import { Row } from '../../../../components/Layout';
@@ -14,6 +15,18 @@ import { useHeldRoster } from '../../queries/roster';
 
 const WIDE = { height: 'main', style: { flexGrow: 1, flexShrink: 1 } } as const;
 
+const DOUBLE_TAP_MS = 500;
+
+/** The second half of a double tap must not mark a patient whom nobody has looked at. */
+function useHasJustAppeared() {
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isNew;
+}
+
 interface PatientActionsProps {
   overview: PatientOverview;
   only?: RosterStatus | null;
@@ -24,6 +37,7 @@ export function PatientActions({ overview: { summary, concerns }, only }: Patien
   const { patientId, displayName: name } = summary;
   const { t } = useTranslation(['roster', 'common']);
   const cramped = useIsCramped();
+  const isNew = useHasJustAppeared();
   const stack = useStack();
   const snack = useSnack();
   const failureText = useFailureText();
@@ -62,7 +76,7 @@ export function PatientActions({ overview: { summary, concerns }, only }: Patien
       ) : (
         <ActionButton {...WIDE} {...compose} kind="tinted" />
       )}
-      <ActionButton {...WIDE} {...onward} busy={review.isPending} />
+      <ActionButton {...WIDE} {...onward} disabled={isNew} busy={review.isPending} />
     </Row>
   );
 }
