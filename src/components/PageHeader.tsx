@@ -68,7 +68,7 @@ export function BackHeader({ title, subtitle, actions }: PageHeaderProps) {
       />
       <Column fill>
         {title ? (
-          <Text variant="bar" role="heading" centered={!largeText}>
+          <Text variant="bar" role="heading" centered={!largeText} numberOfLines={3}>
             {title}
           </Text>
         ) : null}

@@ -76,7 +76,7 @@ function Thumb({ from: { x, y } }: { from: Offset }) {
   return <Animated.View style={[useStyles().thumb, slide]} />;
 }
 
-const useStyles = themedStyles(({ colors, largeText }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -88,7 +88,7 @@ const useStyles = themedStyles(({ colors, largeText }) => ({
     flexGrow: 1,
     maxWidth: '100%',
     minHeight: size.touch,
-    paddingHorizontal: largeText ? space.sm : space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
