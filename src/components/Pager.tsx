@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useLook } from '../theme';
 import { Column, Row } from './Layout';
 import { RoundButton } from './RoundButton';
+import { SpokenChange } from './SpokenChange';
 import { Text } from './Text';
 
 interface PagerProps {
@@ -36,6 +37,7 @@ export function Pager({ title, previousLabel, nextLabel, atEnd, onStep }: PagerP
           title
         )}
       </Column>
+      {typeof title === 'string' && <SpokenChange text={title} />}
       <RoundButton
         kind="plain"
         directional

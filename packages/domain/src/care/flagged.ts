@@ -1,5 +1,6 @@
 import {
   flagOf,
+  isDailyTotal,
   urgentValueOf,
   type Measurement,
   type RangeLimits,
@@ -89,6 +90,6 @@ export const flaggedIn = (
   zone: Zone,
   now: Instant,
 ): Flagged[] =>
-  series.type === 'sleep' || series.type === 'steps'
+  isDailyTotal(series.type)
     ? flaggedDays(series, limits, zone, now)
     : flaggedSamples(series, limits);

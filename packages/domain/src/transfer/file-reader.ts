@@ -1,6 +1,7 @@
 import { commonProblems, readTypedNumber, textSchema } from '../common';
 import {
   CLOCK_LEEWAY,
+  isDailyTotal,
   READING_NOTE_LENGTH,
   readingSchema,
   STORED_UNITS,
@@ -92,7 +93,7 @@ function detailOf(
     detail.sensor = heading.kind === 'sensorGlucose' || undefined;
     detail.beyondLimit = value.beyondLimit;
   }
-  if (cell('span') && (value.type === 'sleep' || value.type === 'steps')) {
+  if (cell('span') && isDailyTotal(value.type)) {
     const minutes = readTypedNumber(cell('span'), { whole: true }).value ?? NaN;
     detail.spanMinutes = readingSchema.shape.spanMinutes.safeParse(minutes).data;
     if (!detail.spanMinutes) return { problem: commonProblems.notANumber, cell: cell('span') };

@@ -11,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { MEASURES } from '../../../components/measures';
 import { Panel } from '../../../components/Panel';
+import { SpokenChange } from '../../../components/SpokenChange';
 import { dotted } from '../../../i18n/medicine-text';
 import { useLook } from '../../../theme';
 import { usePlotStyle } from '../hooks/use-plot-style';
@@ -26,7 +27,6 @@ import { describeFlags } from '../words/flag-text';
 import { describeStop } from '../words/stop-text';
 import { useChartWords } from '../words/use-chart-words';
 import { ChartHeadline } from './ChartHeadline';
-import { SpokenChange } from './SpokenChange';
 import { StopDetail } from './StopDetail';
 
 /** The same for a stop when its chart is built again, and for none on another chart. */

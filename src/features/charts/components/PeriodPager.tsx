@@ -9,6 +9,7 @@ import { Row } from '../../../components/Layout';
 import { Pager } from '../../../components/Pager';
 import { Pill } from '../../../components/Pill';
 import { Placeholder } from '../../../components/Placeholder';
+import { SpokenChange } from '../../../components/SpokenChange';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { size, space, useLook } from '../../../theme';
@@ -18,7 +19,6 @@ import { SwipeToTurn } from '../plot/gestures';
 import { PLOT_HEIGHTS } from '../plot/plot-layout';
 import { periodText } from '../words/period-text';
 import { useChartWords } from '../words/use-chart-words';
-import { SpokenChange } from './SpokenChange';
 
 function PeriodHeading({ choice }: { choice: PeriodChoice }) {
   const words = useChartWords();

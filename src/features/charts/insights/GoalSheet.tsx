@@ -9,10 +9,10 @@ import { MeasureFigure } from '../../../components/MeasureFigure';
 import { RoundButton } from '../../../components/RoundButton';
 import { SegmentSwitch } from '../../../components/SegmentSwitch';
 import { Sheet } from '../../../components/Sheet';
+import { SpokenChange } from '../../../components/SpokenChange';
 import { Text } from '../../../components/Text';
 import { useFailureText } from '../../../components/use-failure-text';
 import { useLook } from '../../../theme';
-import { SpokenChange } from '../components/SpokenChange';
 import { useChartWords } from '../words/use-chart-words';
 
 const COMMON_TARGETS = { sleep: [360, 420, 480, 540], steps: [3000, 6000, 8000, 10_000] };

@@ -1,10 +1,10 @@
 import { commonProblems, type Timing } from '@daykeel/domain';
 import { useMemo, useState } from 'react';
 import { useProblemText } from '../../../i18n/use-problem-text';
+import { useToday } from '../../../services/use-today';
 import { changedDraft } from '../forms/start-date';
 import type { TimingDraft, TimingPartProps } from '../forms/timing-draft';
 import { timingDraftSchema } from '../forms/timing-schema';
-import { useToday } from './use-today';
 
 export interface TimingEditor {
   part: TimingPartProps;

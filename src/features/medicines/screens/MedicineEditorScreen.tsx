@@ -12,6 +12,7 @@ import { useAttempt, useSnack } from '../../../components/Snackbar';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import { useDoseActions, useDoseSource, useSupply } from '../../../services/doses/use-doses';
 import { useAccount } from '../../../services/session/use-session';
+import { useToday } from '../../../services/use-today';
 import { DosageFields } from '../components/editor/DosageFields';
 import { InstructionRow } from '../components/editor/InstructionRow';
 import { NameFields } from '../components/editor/NameFields';
@@ -23,7 +24,6 @@ import { medicineFormSchema, medicineValues, type CheckedMedicine } from '../for
 import { firstTiming } from '../forms/timing-draft';
 import { typedAmount } from '../forms/timing-schema';
 import { useTimingEditor } from '../hooks/use-timing-editor';
-import { useToday } from '../hooks/use-today';
 
 export function MedicineEditorScreen({ route, navigation }: ScreenProps<'MedicineEditor'>) {
   const { t } = useTranslation('medicines');

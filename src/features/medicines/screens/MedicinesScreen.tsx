@@ -15,10 +15,10 @@ import { useFormat } from '../../../i18n/WordingProvider';
 import { useStack } from '../../../navigation/screen-types';
 import { useRecords } from '../../../services/records/use-records';
 import { useHasRecentRecords } from '../../../services/sync/use-sync-status';
+import { useToday } from '../../../services/use-today';
 import { NoMedicines } from '../components/NoMedicines';
 import { ScheduleRow } from '../components/ScheduleRow';
 import { SupplyPill } from '../components/SupplyPill';
-import { useToday } from '../hooks/use-today';
 
 function DeletedMedicines({ medicines }: { medicines: Medicine[] }) {
   const { t } = useTranslation('medicines');

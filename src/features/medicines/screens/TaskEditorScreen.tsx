@@ -15,6 +15,7 @@ import { useMeasureText } from '../../../components/use-measure-text';
 import type { ScreenProps } from '../../../navigation/screen-types';
 import type { Undo } from '../../../services/doses/dose-actions';
 import { useDoseActions, useDoseSource } from '../../../services/doses/use-doses';
+import { useToday } from '../../../services/use-today';
 import { PauseRow } from '../components/PauseRow';
 import { DatesRow } from '../components/timing/DatesRow';
 import { EditorPage } from '../components/timing/EditorPage';
@@ -22,7 +23,6 @@ import { TimingPanel } from '../components/timing/TimingPanel';
 import { TASK_KINDS, taskFormSchema } from '../forms/task-form';
 import { draftOfTiming, firstTiming } from '../forms/timing-draft';
 import { useTimingEditor } from '../hooks/use-timing-editor';
-import { useToday } from '../hooks/use-today';
 import { useUndoable } from '../hooks/use-undoable';
 
 const ACTIVITIES = ['walk', 'exercise', 'water', 'feet'] as const;

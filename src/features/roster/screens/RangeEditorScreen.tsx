@@ -1,5 +1,6 @@
 import {
   DEFAULT_RANGES,
+  isDailyTotal,
   rangeFormSchema,
   rangeFormValues,
   unitOf,
@@ -108,7 +109,7 @@ export function RangeEditorScreen({ route, navigation }: ScreenProps<'RangeEdito
         </Panel>
       ))}
       <Text variant="detail" color="quiet">
-        {t(type === 'sleep' || type === 'steps' ? 'range.aboutDays' : 'range.about')}
+        {t(isDailyTotal(type) ? 'range.aboutDays' : 'range.about')}
       </Text>
       {range && (
         <ActionButton

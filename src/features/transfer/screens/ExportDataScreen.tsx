@@ -7,7 +7,7 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
 import { useOnline } from '../../../services/use-online';
-import { useToday } from '../../medicines/hooks/use-today';
+import { useToday } from '../../../services/use-today';
 import { ExportCard } from '../components/ExportCard';
 
 const PERIODS = [

@@ -1,5 +1,6 @@
 import {
   isContinuous,
+  isDailyTotal,
   localDateOf,
   localTimeOf,
   markPath,
@@ -39,7 +40,7 @@ const flaggedRow = (reading: Flagged, printing: Printing): Block => ({
     );
     const detail = detailOf(reading);
     const baseline = top + 11.5;
-    const isWholeDay = type === 'sleep' || type === 'steps';
+    const isWholeDay = isDailyTotal(type);
 
     paper.rule(paper.body, top);
     paper.text(format.date(localDateOf(at, zone), 'medium'), TEXT.body, date, baseline);

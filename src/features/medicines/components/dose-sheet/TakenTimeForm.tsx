@@ -20,9 +20,9 @@ import { useProblemText } from '../../../../i18n/use-problem-text';
 import { useFormat } from '../../../../i18n/WordingProvider';
 import { usePatientZone } from '../../../../services/records/use-records';
 import { usePorts } from '../../../../services/services-context';
+import { useToday } from '../../../../services/use-today';
 import { useAnswers } from '../../hooks/use-answers';
 import { useNextDoseText } from '../../hooks/use-next-dose-text';
-import { useToday } from '../../hooks/use-today';
 
 /** Keeps the next dose in view, so that a missed one is not made up for on top of it. */
 function NextDoseNotice({ medicineId }: { medicineId: string }) {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useAnnouncement } from '../../../components/use-announcement';
+import { useAnnouncement } from './use-announcement';
 
 /** Announcements queue up, so those that a drag or quick taps pass over are left out. */
 const REST = 300;
