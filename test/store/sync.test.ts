@@ -189,3 +189,29 @@ test('the wait between attempts doubles up to five minutes', () => {
   );
   assert.equal(retryDelay(1, 0), 1000);
 });
+
+for (const edited of [false, true]) {
+  test(`the withdrawal of ${edited ? 'an edited' : 'a'} sample is repeated after a restore, even once it has been echoed`, async () => {
+    const phone = await signedInPhone(server);
+    const { imports, records } = phone.account;
+    await imports.upsert(heartRates(1));
+    await phone.sync();
+    const [record] = records.readings('heart_rate', EVER);
+    if (edited) records.apply([{ entity: 'reading', record: { ...record, note: 'Stairs' } }]);
+    await imports.withdraw({ source: record.source });
+
+    async function withdrawalsSent(alterReply) {
+      const sent = [];
+      phone.line.carry = async ({ changes }, send) => {
+        const response = await send();
+        sent.push(...changes.filter(change => change.record.withdrawn));
+        return { ...response, data: { ...JSON.parse(response.data), ...alterReply(sent) } };
+      };
+      await phone.sync();
+      return sent.map(change => change.record.id);
+    }
+    assert.deepEqual(await withdrawalsSent(changes => ({ changes })), [record.id]);
+    const firstReply = [{ resend: true }];
+    assert.deepEqual(await withdrawalsSent(() => firstReply.pop()), [record.id]);
+  });
+}

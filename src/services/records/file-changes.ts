@@ -10,7 +10,15 @@ import {
 import { groupBy } from '../collections';
 import type { Sliced } from '../slices';
 import { isTombstone, lastOfEach } from './changes';
-import { isImported, isPinned, isSample, toSample, type Sample, type SampleState } from './sample';
+import {
+  isImported,
+  isPinned,
+  isRemoved,
+  isSample,
+  toSample,
+  type Sample,
+  type SampleState,
+} from './sample';
 import { bucketOf, type Located } from './sample-shelves';
 import type { Shelves } from './shelves';
 
@@ -58,9 +66,12 @@ function fileSamples(
   { samples }: Shelves,
   records: (Reading | Tombstone)[],
   strays: Located[],
-  { sampleState = 'sent', keepsSample }: FilingRules,
+  { sampleState = 'sent', keepsSample, madeHere }: FilingRules,
 ): Set<string> {
   const ids = new Set(records.map(record => record.id));
+  const withdrawn = new Set(
+    records.flatMap(one => (isTombstone(one) && one.withdrawn ? one.id : [])),
+  );
   const arrivals = living(records)
     .filter(isImported)
     .map(reading => ({
@@ -77,8 +88,10 @@ function fileSamples(
     const leaving = new Set<Sample>();
     for (const { id, externalId } of group) {
       const sample = stored.get(externalId);
-      if (sample && keepsSample?.(sample)) kept.add(id);
-      else if (sample) leaving.add(sample);
+      if (!sample) continue;
+      const isOwnWithdrawal = !madeHere && isRemoved(sample.state) && withdrawn.has(id);
+      if (isOwnWithdrawal || keepsSample?.(sample)) kept.add(id);
+      else leaving.add(sample);
     }
     replaced.set(
       bucket,
@@ -102,7 +115,9 @@ function fileRows(shelves: Shelves, entity: Entity, changes: RecordChange[], mad
   } else shelves.lists.replace(entity, ids, living(recordsOf(entity, changes)));
 
   for (const { record } of changes) {
-    const remembered = isTombstone(record) && (madeHere || !record.withdrawn);
+    const remembered =
+      isTombstone(record) &&
+      (madeHere || !record.withdrawn || shelves.graves.has(entity, record.id));
     if (remembered && entity !== 'safe_range') shelves.graves.add(entity, record);
     else shelves.graves.remove(entity, record.id);
   }

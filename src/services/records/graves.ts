@@ -11,6 +11,7 @@ export function openGraves(store: BucketStore, keys: () => string[]) {
   const keyOf = (entity: Entity, id: string) => `${PREFIX}${entity}/${id}`;
   const read = (key: string) => readJson<Tombstone | null>(store, key, null);
   return {
+    has: (entity: Entity, id: string): boolean => read(keyOf(entity, id)) !== null,
     isFinal(entity: Entity, id: string): boolean {
       const tombstone = read(keyOf(entity, id));
       return tombstone !== null && !tombstone.withdrawn;
