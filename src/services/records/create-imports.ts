@@ -13,7 +13,7 @@ import { inSlices, type Sliced } from '../slices';
 import { subjectOf } from './changes';
 import { fileChanges, type FilingRules } from './file-changes';
 import type { ImportCounts, ImportedDraft, Imports } from './imports';
-import { toQueued, type Ledger, type OwnChange } from './ledger';
+import type { Ledger, OwnChange } from './ledger';
 import { isImported, isRemoved, isSample, toReading, type ImportedReading } from './sample';
 import { bucketOf } from './sample-shelves';
 import { withdrawImports } from './withdraw-imports';
@@ -32,7 +32,7 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
     isSample(record) && !readings.find(record.id) && !queue.latest.has(subjectOf(asChange(record)));
   const marking: FilingRules = {
     sampleState: 'unsent',
-    beforeMoving: changes => queue.add((changes as OwnChange[]).map(toQueued)),
+    beforeMoving: ledger.safeguard,
   };
 
   function validate(draft: ImportedDraft, updatedAt: string, now: Instant) {

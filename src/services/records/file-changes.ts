@@ -11,6 +11,7 @@ import { groupBy } from '../collections';
 import type { Sliced } from '../slices';
 import { isTombstone, lastOfEach } from './changes';
 import {
+  externalIdOf,
   isImported,
   isPinned,
   isRemoved,
@@ -27,7 +28,7 @@ export interface FilingRules {
   madeHere?: boolean;
   /** The mark that saved samples get. */
   sampleState?: SampleState;
-  /** Gets the changes that move a sample to another day, which takes more than one write. */
+  /** Gets the changes that take a sample off its day, which takes more than one write. */
   beforeMoving?(changes: RecordChange[]): void;
   /** Asked at the moment of writing. A change that is not wanted leaves the record as it is. */
   wants?(change: RecordChange): boolean;
@@ -61,49 +62,65 @@ function* findStraySamples(shelves: Shelves, records: (Reading | Tombstone)[]): 
   return yield* samples.locate(sought, types);
 }
 
-/** Returns the ids that were left alone. */
-function fileSamples(
+/** Works out what the records do to the samples, and writes nothing until asked. */
+function planSamples(
   { samples }: Shelves,
   records: (Reading | Tombstone)[],
   strays: Located[],
   { sampleState = 'sent', keepsSample, madeHere }: FilingRules,
-): Set<string> {
-  const ids = new Set(records.map(record => record.id));
-  const withdrawn = new Set(
-    records.flatMap(one => (isTombstone(one) && one.withdrawn ? one.id : [])),
-  );
+) {
+  const byId = new Map(records.map(record => [record.id, record]));
   const arrivals = living(records)
     .filter(isImported)
     .map(reading => ({
       id: reading.id,
       externalId: reading.externalId,
       bucket: bucketOf(reading),
-      reading,
+      packed: isSample(reading) ? toSample(reading, sampleState) : undefined,
     }));
-  const places = groupBy([...strays.filter(({ id }) => ids.has(id)), ...arrivals], at => at.bucket);
+  const places = groupBy<Located & { packed?: Sample }, Located['bucket']>(
+    [...strays.filter(({ id }) => byId.has(id)), ...arrivals],
+    at => at.bucket,
+  );
 
   const [kept, replaced] = [new Set<string>(), new Map<Located['bucket'], Sample[]>()];
+  const moving = new Map<string, Located>();
   for (const [bucket, group] of places) {
     const stored = samples.candidates(bucket, group);
     const leaving = new Set<Sample>();
-    for (const { id, externalId } of group) {
-      const sample = stored.get(externalId);
-      if (!sample) continue;
-      const isOwnWithdrawal = !madeHere && isRemoved(sample.state) && withdrawn.has(id);
+    for (const { id, externalId, packed } of group) {
+      const [sample, record] = [stored.get(externalId), byId.get(id)];
+      if (!sample || !record) continue;
+      const isOwnWithdrawal =
+        !madeHere && isRemoved(sample.state) && isTombstone(record) && record.withdrawn;
       if (isOwnWithdrawal || keepsSample?.(sample)) kept.add(id);
       else leaving.add(sample);
+      if (leaving.has(sample) && !packed && !isTombstone(record))
+        moving.set(id, { id, bucket, externalId });
     }
     replaced.set(
       bucket,
       samples.read(bucket).filter(sample => !leaving.has(sample)),
     );
   }
-  for (const { id, bucket, reading } of arrivals) {
-    if (!kept.has(id) && isSample(reading))
-      replaced.get(bucket)?.push(toSample(reading, sampleState));
+  for (const { id, bucket, packed } of arrivals) {
+    if (packed && !kept.has(id)) replaced.get(bucket)?.push(packed);
   }
-  samples.writeAll(replaced);
-  return kept;
+
+  return {
+    /** The ids that are left alone. */
+    kept,
+    /** Those that go to another day, or become whole rows. */
+    moving,
+    write() {
+      // They leave first: once a sample is in its new place, nothing looks for it in the old one.
+      for (const { bucket, externalId } of moving.values()) {
+        const others = samples.read(bucket).filter(one => externalIdOf(one) !== externalId);
+        samples.write(bucket, others);
+      }
+      samples.writeAll(replaced);
+    },
+  };
 }
 
 function fileRows(shelves: Shelves, entity: Entity, changes: RecordChange[], madeHere = false) {
@@ -115,11 +132,9 @@ function fileRows(shelves: Shelves, entity: Entity, changes: RecordChange[], mad
   } else shelves.lists.replace(entity, ids, living(recordsOf(entity, changes)));
 
   for (const { record } of changes) {
-    const remembered =
-      isTombstone(record) &&
-      (madeHere || !record.withdrawn || shelves.graves.has(entity, record.id));
-    if (remembered && entity !== 'safe_range') shelves.graves.add(entity, record);
-    else shelves.graves.remove(entity, record.id);
+    if (!isTombstone(record) || entity === 'safe_range') continue;
+    if (madeHere || !record.withdrawn || shelves.graves.has(entity, record.id))
+      shelves.graves.add(entity, record);
   }
 }
 
@@ -135,10 +150,14 @@ export function* fileChanges(
   const latest = lastOfEach(changes);
   const strays = yield* findStraySamples(shelves, recordsOf('reading', latest));
   const wanted = rules.wants ? latest.filter(rules.wants) : latest;
-  const moving = new Set(strays.map(stray => stray.id));
-  rules.beforeMoving?.(wanted.filter(change => moving.has(change.record.id)));
-  const kept = fileSamples(shelves, recordsOf('reading', wanted), strays, rules);
-  const filed = wanted.filter(change => !kept.has(change.record.id));
+  const plan = planSamples(shelves, recordsOf('reading', wanted), strays, rules);
+  const filed = wanted.filter(change => !plan.kept.has(change.record.id));
+  rules.beforeMoving?.(filed.filter(change => plan.moving.has(change.record.id)));
+  // Graves go first, since nothing looks for a sample that has one.
+  for (const { entity, record } of filed) {
+    if (!isTombstone(record)) shelves.graves.remove(entity, record.id);
+  }
+  plan.write();
   for (const [entity, group] of groupBy(filed, change => change.entity)) {
     fileRows(shelves, entity, group, rules.madeHere);
   }

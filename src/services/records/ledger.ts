@@ -52,6 +52,9 @@ export function openLedger(store: KeyValueStore, patientId: string, clock: Clock
       queue.add(changes.map(toQueued));
       file(changes);
     },
+    /** Queues changes that are being filed, so that the next start finishes them if need be. */
+    safeguard: (changes: readonly RecordChange[]) =>
+      queue.add((changes as OwnChange[]).map(toQueued)),
     version: (entities: readonly Entity[]) =>
       entities.reduce((sum, entity) => sum + (versions.get(entity) ?? 0), 0),
     subscribe(listener: Listener) {

@@ -14,7 +14,7 @@ const versionOf = ({ print, time, stamp, state }: Sample) => [print, time, stamp
 
 /** What one reply means for the phone: first `file` what was pulled, then `settle` what was sent. */
 export function readReply(
-  { queue, shelves }: Ledger,
+  { queue, shelves, safeguard }: Ledger,
   batch: Batch,
   reply: { results: ChangeResult[]; changes: RecordChange[] },
 ) {
@@ -53,6 +53,7 @@ export function readReply(
       return !waiting || outcomeOf(waiting) === null;
     },
     keepsSample: sample => isUnsent(sample) && !isAnswered(sample),
+    beforeMoving: safeguard,
   };
 
   return {

@@ -9,7 +9,13 @@ import {
 import { importedReadingId } from '../readings';
 import { timelineZone, toIso, type Instant } from '../time';
 import type { Entity, Records } from './entities';
-import { overrules, overrulesStored, undoesAnswer, type Version } from './precedence';
+import {
+  isImportOrItsUndoing,
+  overrules,
+  overrulesStored,
+  undoesAnswer,
+  type Version,
+} from './precedence';
 
 export type LedgerEntry = Version & {
   /** A second id of an imported reading, when a client did not derive its id as Daykeel does. */
@@ -143,6 +149,8 @@ export function createLedger(stored: Iterable<LedgerEntry>, fallbackZone: string
   function succeeding(rival: LedgerEntry, incoming: LedgerEntry): LedgerEntry {
     let entry: LedgerEntry = { ...incoming, alias: rival.alias ?? incoming.alias };
     if (rival.restore && !('deleted' in rival.record)) entry.restore = true;
+    // While the reading was deleted, its sender may have been told that this very change had lost.
+    if (rival.restore && isImportOrItsUndoing(incoming)) entry.amended = true;
     if (undoesAnswer(entry, rival)) entry.restore = true;
     if (entry.record.id !== rival.record.id) entry = withFields(entry, { id: rival.record.id });
     const needsRaising =

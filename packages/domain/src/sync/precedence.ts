@@ -13,7 +13,7 @@ const isAnswered = ({ entity, record }: Version) =>
 const isDeletedSingly = ({ entity, record }: Version) =>
   entity === 'reading' && 'deleted' in record && !record.withdrawn;
 
-function isImportOrItsUndoing({ entity, record, restore }: Version) {
+export function isImportOrItsUndoing({ entity, record, restore }: Version) {
   if (entity !== 'reading') return false;
   return Boolean('deleted' in record ? record.withdrawn : record.externalId && !restore);
 }
