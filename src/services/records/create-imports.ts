@@ -29,7 +29,10 @@ export function createImports(ledger: Ledger, clock: Clock): Imports {
   // A mark on the sample does for a change of one write. Any other goes through the queue, as
   // does one that has to follow a queued change.
   const isMarkable = (record: Reading) =>
-    isSample(record) && !readings.find(record.id) && !queue.latest.has(subjectOf(asChange(record)));
+    isSample(record) &&
+    !readings.find(record.id) &&
+    !graves.has('reading', record.id) &&
+    !queue.latest.has(subjectOf(asChange(record)));
   const marking: FilingRules = {
     sampleState: 'unsent',
     beforeMoving: ledger.safeguard,

@@ -22,7 +22,10 @@ export const toQueued = (change: OwnChange) => ({ change: { ...change, changeId:
 export function openLedger(store: KeyValueStore, patientId: string, clock: Clock) {
   const shelves = openShelves(store, patientId);
   const queue = openQueue(store);
-  const stamps = openStamps(store, clock, queue);
+  const stamps = openStamps(store, clock, () => [
+    ...queue.all().map(({ change }) => Date.parse(change.record.updatedAt)),
+    ...[...shelves.samples.unsent.values()].map(({ newest }) => newest),
+  ]);
   const versions = new Map<Entity, number>();
   const listeners = new Set<Listener>();
 

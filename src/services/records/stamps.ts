@@ -3,7 +3,6 @@ import type { Clock } from '../../platform/clock';
 import type { KeyValueStore } from '../../platform/storage';
 import { uptime } from '../slices';
 import { storedValue } from '../stored-value';
-import type { Queue } from './queue';
 
 const TOLERATED_DRIFT = 2 * SECOND;
 
@@ -15,16 +14,13 @@ const serverClock = storedValue('sync/clock', {
 });
 
 /**
- * Stamps follow the server's clock, and rise above everything this phone has seen or queued, so
+ * Stamps follow the server's clock, and rise above everything this phone has seen or made, so
  * an edit always beats the record that it was made on, whatever the phone's clock does.
  */
-export function openStamps(store: KeyValueStore, clock: Clock, queue: Queue) {
+export function openStamps(store: KeyValueStore, clock: Clock, unsentStamps: () => Instant[]) {
   const known = serverClock(store);
   const newestUpTo = (limit: Instant) =>
-    queue
-      .all()
-      .map(({ change }) => Date.parse(change.record.updatedAt))
-      .reduce((a, b) => (b > limit ? a : Math.max(a, b)), known.getState().newest);
+    unsentStamps().reduce((a, b) => (b > limit ? a : Math.max(a, b)), known.getState().newest);
   /** Constant for as long as nobody sets the clock. */
   const setting = () => clock.now() - uptime();
 

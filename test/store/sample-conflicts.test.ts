@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY, MINUTE, newId, toIso } from '@daykeel/domain';
 import { useTestServer } from '../support/server';
 import { EVER, heartRate, NOON } from './drafts';
-import { syncInTurn, twoPhones } from './phones';
+import { noAnswer, syncInTurn, twoPhones } from './phones';
 
 const server = useTestServer();
 
@@ -76,4 +76,19 @@ test('an import that lost to a deletion, and wins when a copy arrives late, reac
     [phone, tablet].map(one => readingsOn(one)[0].value1),
     [70, 70],
   );
+});
+
+test('a new value beats the unanswered import that it replaces, after a restart with the clock set back', async () => {
+  const [phone] = await twoPhones(server);
+  phone.line.carry = (_, send) => send().then(() => Promise.reject(noAnswer()));
+  await phone.account.imports.upsert([heartRate(NOON, { value1: 60 })]);
+  await phone.sync();
+  Object.assign(phone.state, { online: false, clockError: -DAY });
+  await phone.restart();
+  await phone.account.imports.upsert([heartRate(NOON, { value1: 70 })]);
+
+  phone.line.carry = (_, send) => send();
+  phone.state.online = true;
+  await phone.sync();
+  assert.equal(readingsOn(phone)[0].value1, 70);
 });
