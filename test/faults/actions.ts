@@ -29,6 +29,7 @@ export function marksOf(account: Account): [id: string, mark: number][] {
 
 export interface Action {
   id: string;
+  leaves: Mark;
   /** Resolves to what it wrote, or to undefined if it found nothing to do. */
   perform(): Promise<Mark | undefined>;
 }
@@ -45,6 +46,7 @@ export function chooseAction(
   const someDay = NOON - luck.below(3) * DAY;
   const editing = (edit: Edit) => ({
     id: edit.record.id,
+    leaves: edit.remove ? null : mark,
     async perform() {
       records.apply([edit]);
       return edit.remove ? null : mark;
@@ -59,6 +61,7 @@ export function chooseAction(
   const sampleId = importedReadingId(userId, sample.externalId);
   const importing = {
     id: sampleId,
+    leaves: mark,
     perform: async () => ((await imports.upsert([measured])).skipped ? undefined : mark),
   };
   const shown = records.readings('heart_rate', EVER).find(({ id }) => id === sampleId);
@@ -89,6 +92,7 @@ export function chooseAction(
         : importing,
     () => ({
       id: sampleId,
+      leaves: null,
       perform: () =>
         imports
           .withdraw({ source: sample.source, externalId: id => id === sample.externalId })

@@ -72,7 +72,8 @@ export async function createHousehold(
       if (phone.app.alive) throw error;
       // Never confirmed, so it may be there or not. Once it shows, it counts.
       await reviveIfDead(device);
-      if (look() !== seen) history.confirm(action.id, number, seen, look());
+      if (look() !== seen && look() === action.leaves)
+        history.confirm(action.id, number, seen, look());
     }
   }
 
