@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY, MINUTE, newId, toIso } from '@daykeel/domain';
 import { useTestServer } from '../support/server';
 import { EVER, heartRate, NOON } from './drafts';
-import { noAnswer, syncInTurn, twoPhones } from './phones';
+import { noAnswer, signedInPhone, syncInTurn, twoPhones } from './phones';
 
 const server = useTestServer();
 
@@ -91,4 +91,39 @@ test('a new value beats the unanswered import that it replaces, after a restart 
   phone.state.online = true;
   await phone.sync();
   assert.equal(readingsOn(phone)[0].value1, 70);
+});
+
+test('an import made with a fast clock is never sent with that stamp, wherever the app dies', async () => {
+  for (let writes = 0, survived = false; !survived; writes++) {
+    const [phone] = await twoPhones(server);
+    Object.assign(phone.state, { online: false, clockError: DAY });
+    await phone.account.imports.upsert([heartRate(NOON)]);
+    Object.assign(phone.state, { online: true, writesLeft: writes });
+    await phone.sync();
+    survived = phone.app.alive;
+    await phone.restart();
+    await phone.sync();
+
+    const { record } = phone.line.requests.flatMap(({ changes }) => changes).at(-1);
+    assert.equal(record.type, 'heart_rate');
+    assert.ok(Date.parse(record.updatedAt) < server.clock.now() + MINUTE, `after ${writes} writes`);
+  }
+});
+
+test('an edit older than a withdrawal does not bring back a reading that was also deleted', async () => {
+  const [phone, tablet] = await twoPhones(server);
+  await phone.account.imports.upsert([heartRate(NOON)]);
+  await syncInTurn(phone, tablet);
+  const spare = await signedInPhone(server, phone.me);
+  for (const { state } of [tablet, spare]) state.online = false;
+  edit(phone);
+  edit(spare, { note: 'Stairs' });
+  server.clock.advance(MINUTE);
+  await tablet.account.imports.withdraw({ source: readingsOn(tablet)[0].source });
+
+  for (const device of [phone, tablet, spare]) {
+    device.state.online = true;
+    await device.sync();
+  }
+  assert.deepEqual(timesOn(spare), []);
 });

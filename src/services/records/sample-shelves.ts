@@ -31,6 +31,11 @@ interface Unsent {
   newest: Instant;
 }
 
+function unsentAmong(samples: readonly Sample[]): Unsent {
+  const waiting = samples.filter(isUnsent);
+  return { count: waiting.length, newest: waiting.reduce((a, b) => Math.max(a, b.stamp), 0) };
+}
+
 export interface Located {
   bucket: SampleBucket;
   id: string;
@@ -62,16 +67,14 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
 
   const saveUnsent = () => store.set(UNSENT_KEY, JSON.stringify([...unsent]));
 
-  /** Buckets join the unsent list before they are written and leave it after, in case the app dies. */
+  /** In case the app dies, the unsent list grows before the buckets are written, and shrinks after. */
   function writeAll(contents: ReadonlyMap<SampleBucket, Sample[]>) {
-    const allSent: SampleBucket[] = [];
-    for (const [bucket, samples] of contents) {
-      const waiting = samples.filter(isUnsent);
-      const newest = waiting.reduce((stamp, sample) => Math.max(stamp, sample.stamp), 0);
-      if (waiting.length > 0) unsent.set(bucket, { count: waiting.length, newest });
-      else allSent.push(bucket);
+    const marks = [...contents].map(([bucket, samples]) => ({ bucket, ...unsentAmong(samples) }));
+    const waiting = marks.filter(({ count }) => count > 0);
+    for (const { bucket, count, newest } of waiting) {
+      unsent.set(bucket, { count, newest: Math.max(newest, unsent.get(bucket)?.newest ?? 0) });
     }
-    if (allSent.length < contents.size) saveUnsent();
+    if (waiting.length > 0) saveUnsent();
 
     const places = [...contents.keys()].map(bucket => bucket.split('/'));
     for (const [type, ofType] of groupBy(places, ([name = '']) => name)) {
@@ -87,8 +90,14 @@ export function openSampleShelves(store: BucketStore, patientId: string) {
       else store.remove(`sample/${bucket}`);
       remember(bucket, samples);
     }
-    const delisted = allSent.filter(bucket => unsent.delete(bucket));
-    if (delisted.length > 0) saveUnsent();
+    const overstated = marks.filter(
+      ({ bucket, newest }) => (unsent.get(bucket)?.newest ?? 0) > newest,
+    );
+    for (const { bucket, ...mark } of overstated) {
+      if (mark.count > 0) unsent.set(bucket, mark);
+      else unsent.delete(bucket);
+    }
+    if (overstated.length > 0) saveUnsent();
   }
 
   /** The bucket's samples that may have one of the ids, by external id. */

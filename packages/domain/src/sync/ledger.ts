@@ -160,7 +160,13 @@ export function createLedger(stored: Iterable<LedgerEntry>, fallbackZone: string
 
   function merge(incoming: LedgerEntry): 'applied' | 'superseded' | 'full' {
     const rival = find(incoming);
-    if (rival && overrules(rival, incoming)) return 'superseded';
+    if (rival && overrules(rival, incoming)) {
+      // An overruled withdrawal lends the deletion its stamp, so nothing older revives the reading.
+      const { updatedAt } = incoming.record;
+      if ('deleted' in incoming.record && updatedAt > rival.record.updatedAt)
+        write(restamped(rival, updatedAt));
+      return 'superseded';
+    }
     const entry = withHistory(rival ? succeeding(rival, incoming) : incoming);
     if (rival && entry.record.updatedAt <= rival.record.updatedAt) {
       return sameRecord(entry, rival) ? 'applied' : 'superseded';
