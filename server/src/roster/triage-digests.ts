@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock';
+import { asLines, lines } from '../database/columns';
 import { Jobs } from '../jobs/jobs';
 import { DigestBuilder } from './digest-builder';
 
@@ -107,7 +108,7 @@ export class TriageDigests {
     return this.database.query(
       `INSERT INTO triage_digests
        SELECT id, version, int8range($1, expires_at), digest::json
-       FROM unnest($2::uuid[], $3::text[], $4::bigint[], string_to_array($5, chr(10)))
+       FROM unnest($2::uuid[], $3::text[], $4::bigint[], ${lines('$5')})
               AS built (id, version, expires_at, digest)
          JOIN users USING (id), set_config('synchronous_commit', 'off', true)
        ORDER BY id FOR KEY SHARE OF users
@@ -118,7 +119,7 @@ export class TriageDigests {
         rows.map(row => row.patientId),
         rows.map(row => row.version),
         digests.map(digest => digest.expiresAt),
-        digests.map(digest => JSON.stringify(digest)).join('\n'),
+        asLines(digests, digest => JSON.stringify(digest)),
       ],
     );
   }
